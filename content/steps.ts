@@ -1,0 +1,84 @@
+import type { Downloads } from './downloads';
+
+export interface ContentStep {
+  name: string;
+  /** Source directories, relative to the project, whose change makes the output stale. */
+  inputDirectories: string[];
+  /** Directories under `content/generated` that only this step writes. */
+  outputDirectories: string[];
+  /** Steps load lazily: an up-to-date build reads none of their large sources. */
+  load: () => Promise<{
+    runStep: (downloads: Downloads) => void | Promise<void>;
+  }>;
+}
+
+export const CONTENT_STEPS: ContentStep[] = [
+  {
+    name: 'fonts',
+    inputDirectories: ['content/fonts'],
+    outputDirectories: ['assets/fonts'],
+    load: () => import('./fonts/step'),
+  },
+  {
+    name: 'cities',
+    inputDirectories: [
+      'content/cities',
+      'libs/core/cities',
+      'libs/core/search',
+    ],
+    outputDirectories: ['assets/data/cities'],
+    load: () => import('./cities/step'),
+  },
+  {
+    name: 'adhkar',
+    inputDirectories: [
+      'content/adhkar',
+      'content/sources',
+      'libs/core/catalog',
+      'libs/core/search',
+    ],
+    outputDirectories: ['assets/data/adhkar'],
+    load: () => import('./adhkar/step'),
+  },
+  {
+    name: 'daily',
+    inputDirectories: ['content/daily', 'content/sources', 'libs/core/daily'],
+    outputDirectories: ['assets/data/daily'],
+    load: () => import('./daily/step'),
+  },
+  {
+    name: 'quran',
+    inputDirectories: ['content/quran', 'content/sources', 'libs/core/quran'],
+    outputDirectories: ['assets/data/quran'],
+    load: () => import('./quran/step'),
+  },
+  {
+    name: 'tafsir',
+    inputDirectories: ['content/tafsir', 'content/sources', 'libs/core/quran'],
+    outputDirectories: ['assets/data/tafsir'],
+    load: () => import('./tafsir/step'),
+  },
+  {
+    name: 'quranSearch',
+    inputDirectories: [
+      'content/quranSearch',
+      'content/sources',
+      'libs/core/quranSearch',
+      'libs/core/search',
+    ],
+    outputDirectories: ['assets/data/quranSearch'],
+    load: () => import('./quranSearch/step'),
+  },
+  {
+    name: 'voices',
+    inputDirectories: ['content/voices'],
+    outputDirectories: ['voices', 'sounds/athan'],
+    load: () => import('./voices/step'),
+  },
+  {
+    name: 'hadith',
+    inputDirectories: ['content/hadith', 'libs/core/hadith'],
+    outputDirectories: ['assets/data/hadith', 'sounds/hadith'],
+    load: () => import('./hadith/step'),
+  },
+];

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { prayerSettingsSchema } from '../prayer/settings';
+import type { RecordDefinitions } from '../records/definition';
+import { isKnownTimezone } from '../time';
+
+export const GPS_LOCATION_ID = 'gps';
+
+function isGpsLocationId(id: string): boolean {
+  return id === GPS_LOCATION_ID;
+}
+
+export const locationRecordDefinitions = {
+  location: {
+    isDeviceOnly: isGpsLocationId,
+    schema: z.looseObject({
+      name: z.string(),
+      lat: z.number().min(-90).max(90),
+      lng: z.number().min(-180).max(180),
+      timezone: z.string().refine(isKnownTimezone),
+      countryCode: z.string().optional(),
+      source: z.enum(['gps', 'search']),
+    }),
+  },
+  /** Keyed by location id. An absent field follows the suggestion for the location. */
+  prayerSettings: {
+    isDeviceOnly: isGpsLocationId,
+    schema: prayerSettingsSchema.partial().loose(),
+  },
+  activeLocation: {
+    isDeviceOnly: true,
+    schema: z.looseObject({ locationId: z.string().optional() }),
+  },
+} satisfies RecordDefinitions;

@@ -1,0 +1,86 @@
+import { z } from 'zod';
+
+export const PRAYERS = [
+  'fajr',
+  'sunrise',
+  'dhuhr',
+  'asr',
+  'maghrib',
+  'isha',
+] as const;
+export const OBLIGATORY_PRAYERS = [
+  'fajr',
+  'dhuhr',
+  'asr',
+  'maghrib',
+  'isha',
+] as const;
+export const METHODS = [
+  'MWL',
+  'ISNA',
+  'Egypt',
+  'UmmAlQura',
+  'Karachi',
+  'Dubai',
+  'Kuwait',
+  'Qatar',
+  'Singapore',
+  'Turkey',
+  'Tehran',
+  'MoonsightingCommittee',
+  'TurkeyEurope',
+  'Russia',
+  'Tatarstan',
+  'Kazakhstan',
+  'Malaysia',
+  'Indonesia',
+  'Morocco',
+  'Custom',
+] as const;
+export const ASR_SCHOOLS = ['standard', 'hanafi'] as const;
+export const HIGH_LATITUDE_RULES = [
+  'middleOfNight',
+  'seventh',
+  'angle',
+] as const;
+
+export type Prayer = (typeof PRAYERS)[number];
+export type ObligatoryPrayer = (typeof OBLIGATORY_PRAYERS)[number];
+export type Method = (typeof METHODS)[number];
+export type AsrSchool = (typeof ASR_SCHOOLS)[number];
+export type HighLatitudeRule = (typeof HIGH_LATITUDE_RULES)[number];
+
+export const prayerSettingsSchema = z.object({
+  method: z.enum(METHODS),
+  asrSchool: z.enum(ASR_SCHOOLS),
+  highLatRule: z.enum(HIGH_LATITUDE_RULES),
+  /** Twilight angles in degrees for the `Custom` method. */
+  customAngles: z
+    .object({
+      fajr: z.number().min(9).max(22),
+      isha: z.number().min(9).max(22),
+    })
+    .optional(),
+  /** Minutes added to a time wherever it is used. */
+  correctionMinutes: z
+    .partialRecord(z.enum(PRAYERS), z.int().min(-60).max(60))
+    .optional(),
+});
+
+export type PrayerSettings = z.infer<typeof prayerSettingsSchema>;
+
+export interface PrayerLocation {
+  lat: number;
+  lng: number;
+  /** IANA name. */
+  timezone: string;
+  /** ISO 3166-1 alpha-2. */
+  countryCode?: string;
+}
+
+export interface ConfiguredLocation extends PrayerLocation {
+  settings: PrayerSettings;
+}
+
+/** Instants in epoch milliseconds. */
+export type DayTimes = Record<Prayer, number>;

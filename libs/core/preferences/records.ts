@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../language';
+import type { RecordDefinitions } from '../records/definition';
+
+export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export const ACCENTS = ['teal', 'purple', 'emerald', 'blue', 'orange'] as const;
+/** Factors on top of the system's font scale. */
+export const TEXT_SCALES = [0.9, 1, 1.15, 1.3] as const;
+export const ARABIC_SCALE_PERCENT_RANGE = {
+  min: 80,
+  max: 200,
+  step: 20,
+} as const;
+
+export type ThemeMode = (typeof THEME_MODES)[number];
+export type Accent = (typeof ACCENTS)[number];
+
+export const preferenceRecordDefinitions = {
+  installation: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      deviceId: z.string().optional(),
+      isOnboarded: z.boolean().default(false),
+    }),
+  },
+  appearance: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      /** Absent until chosen: the device's language applies. */
+      language: z.enum(LANGUAGES).optional(),
+      themeMode: z.enum(THEME_MODES).default('system'),
+      accent: z.enum(ACCENTS).default('teal'),
+      textScale: z.literal(TEXT_SCALES).default(1),
+      arabicScalePercent: z
+        .int()
+        .min(ARABIC_SCALE_PERCENT_RANGE.min)
+        .max(ARABIC_SCALE_PERCENT_RANGE.max)
+        .default(100),
+    }),
+  },
+  /** Whether each optional card appears on Today when it is relevant. */
+  todayCards: {
+    schema: z.looseObject({
+      ramadan: z.boolean().default(true),
+      friday: z.boolean().default(true),
+      dislikedTime: z.boolean().default(true),
+      readingPlan: z.boolean().default(true),
+      dailyText: z.boolean().default(true),
+    }),
+  },
+} satisfies RecordDefinitions;

@@ -1,0 +1,3 @@
+import type { RecordDefinitions } from '../records/definition';
+
+export const quranRecordDefinitions = {} satisfies RecordDefinitions;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+/** The unit of storage, sync and backup. A tombstone has `deleted: true` and `data: null`. */
+export interface StoredRecord<Data = unknown> {
+  type: string;
+  id: string;
+  /** ISO 8601 in UTC with milliseconds, so that string order equals chronological order. */
+  updatedAt: string;
+  deleted: boolean;
+  data: Data | null;
+}
+
+export type RecordKey = Pick<StoredRecord, 'type' | 'id'>;
+
+/** The id of a record type that has one record, such as a settings group. */
+export const SINGLETON_ID = 'default';
+
+/** Types and ids are object keys, so they must not name an inherited property. */
+function isOwnKey(key: string): boolean {
+  return !(key in Object.prototype);
+}
+
+/** Validates everything but `data`, and normalises `updatedAt`. */
+export const recordEnvelopeSchema = z.object({
+  type: z
+    .string()
+    .regex(/^[A-Za-z][\w.-]{0,63}$/)
+    .refine(isOwnKey),
+  id: z.string().min(1).max(256).refine(isOwnKey),
+  updatedAt: z.iso
+    .datetime({ offset: true })
+    .transform(text => new Date(text).toISOString()),
+  deleted: z.boolean(),
+  data: z.unknown().default(null),
+});
+
+/** Returns `max(now, previousUpdatedAt + 1 ms)`, so that a slow clock cannot lose an edit. */
+export function calculateUpdatedAt(
+  now: number,
+  previousUpdatedAt?: string,
+): string {
+  const earliestInstant = previousUpdatedAt
+    ? Date.parse(previousUpdatedAt) + 1
+    : 0;
+  return new Date(Math.max(now, earliestInstant)).toISOString();
+}
