@@ -1,1 +1,4 @@
+export * from './calculateDayTimes';
+export * from './schedule';
 export * from './settings';
+export * from './suggestPrayerSettings';

@@ -21,6 +21,7 @@ export const preferenceRecordDefinitions = {
     schema: z.looseObject({
       deviceId: z.string().optional(),
       isOnboarded: z.boolean().default(false),
+      acknowledgedQuarantineCount: z.int().default(0),
     }),
   },
   appearance: {

@@ -1,0 +1,158 @@
+import type { KeyValueStorage } from '../../core/device';
+import type { StoredRecord } from '../../core/records';
+import type { RecordTables } from '../records/slice';
+import {
+  getStorageKey,
+  parseStorageValue,
+  QUARANTINE_KEY_PREFIX,
+  RECORD_KEY_PREFIX,
+  serializeStorageValue,
+} from './storageValue';
+
+/** Android accepts a larger value but can never read it back (2 MB cursor window). */
+const MAX_VALUE_BYTE_COUNT = 1_900_000;
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Maps record tables to storage values, and writes only the values that changed. */
+export class RecordStorage {
+  private stagedTables: RecordTables = {};
+  private readonly recordsByKey = new Map<string, Map<string, StoredRecord>>();
+  private readonly byteCountByKey = new Map<string, number>();
+  private readonly dirtyKeys = new Set<string>();
+  /** Unreadable values that are not yet copied to a quarantine key. */
+  private readonly damagedTextByKey = new Map<string, string>();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly createId: () => string,
+  ) {}
+
+  /** Rejects, having changed nothing, if storage cannot be read. */
+  async readTables(): Promise<{
+    tables: RecordTables;
+    quarantinedValueCount: number;
+  }> {
+    const keys = await this.storage.listKeys();
+    const textByKey = await this.storage.getItems(
+      keys.filter(key => key.startsWith(RECORD_KEY_PREFIX)),
+    );
+    const tables: Record<string, Record<string, StoredRecord>> = {};
+    for (const [key, text] of textByKey) {
+      if (text === null) continue;
+      const { records, isDamaged } = parseStorageValue(text);
+      this.byteCountByKey.set(key, countBytes(text));
+      for (const record of records) {
+        (tables[record.type] ??= {})[record.id] = record;
+        this.getPartition(getStorageKey(record)).set(record.id, record);
+      }
+      if (isDamaged) {
+        this.damagedTextByKey.set(key, text);
+        this.dirtyKeys.add(key);
+      }
+    }
+    this.stagedTables = tables;
+    const quarantineKeys = keys.filter(key =>
+      key.startsWith(QUARANTINE_KEY_PREFIX),
+    );
+    return {
+      tables,
+      quarantinedValueCount: quarantineKeys.length + this.damagedTextByKey.size,
+    };
+  }
+
+  /** Marks each value that differs from the previously staged tables for the next write. */
+  stageTables(tables: RecordTables): void {
+    for (const type of Object.keys({ ...this.stagedTables, ...tables })) {
+      const previousTable = this.stagedTables[type] ?? {};
+      const table = tables[type] ?? {};
+      if (table === previousTable) continue;
+      for (const record of Object.values(table)) {
+        if (record !== previousTable[record.id])
+          this.markDirty(record).set(record.id, record);
+      }
+      for (const record of Object.values(previousTable)) {
+        if (!table[record.id]) this.markDirty(record).delete(record.id);
+      }
+    }
+    this.stagedTables = tables;
+  }
+
+  /** Writes run one at a time. A value that fails stays dirty, and the others are still tried. */
+  writeDirtyValues(): Promise<void> {
+    const write = this.lastWrite.then(async () => {
+      const failures: { key: string; error: unknown }[] = [];
+      for (const key of [...this.dirtyKeys]) {
+        this.dirtyKeys.delete(key);
+        await this.writeValue(key).catch((error: unknown) => {
+          this.dirtyKeys.add(key);
+          failures.push({ key, error });
+        });
+      }
+      const [failure] = failures;
+      if (failure) {
+        throw new Error(`Failed to write storage key ${failure.key}`, {
+          cause: failure.error,
+        });
+      }
+    });
+    this.lastWrite = write.catch(() => undefined);
+    return write;
+  }
+
+  async removeQuarantinedValues(): Promise<void> {
+    for (const key of await this.storage.listKeys()) {
+      if (key.startsWith(QUARANTINE_KEY_PREFIX))
+        await this.storage.removeItem(key);
+    }
+  }
+
+  getStoredByteCount(): number {
+    return [...this.byteCountByKey.values()].reduce(
+      (sum, byteCount) => sum + byteCount,
+      0,
+    );
+  }
+
+  private getPartition(key: string): Map<string, StoredRecord> {
+    const partition =
+      this.recordsByKey.get(key) ?? new Map<string, StoredRecord>();
+    this.recordsByKey.set(key, partition);
+    return partition;
+  }
+
+  private markDirty(record: StoredRecord): Map<string, StoredRecord> {
+    const key = getStorageKey(record);
+    this.dirtyKeys.add(key);
+    return this.getPartition(key);
+  }
+
+  private async writeValue(key: string): Promise<void> {
+    const damagedText = this.damagedTextByKey.get(key);
+    if (damagedText !== undefined) {
+      await this.storage.setItem(
+        `${QUARANTINE_KEY_PREFIX}${this.createId()}/${key}`,
+        damagedText,
+      );
+      this.damagedTextByKey.delete(key);
+    }
+    const records = [...this.getPartition(key).values()];
+    if (records.length === 0) {
+      await this.storage.removeItem(key);
+      this.byteCountByKey.delete(key);
+      return;
+    }
+    const text = serializeStorageValue(records);
+    const byteCount = countBytes(text);
+    if (byteCount > MAX_VALUE_BYTE_COUNT) {
+      throw new RangeError(
+        `A value must not exceed ${MAX_VALUE_BYTE_COUNT} bytes, received ${byteCount}`,
+      );
+    }
+    await this.storage.setItem(key, text);
+    this.byteCountByKey.set(key, byteCount);
+  }
+}

@@ -1,0 +1,74 @@
+import {
+  calculateUpdatedAt,
+  recordDefinitions,
+  SINGLETON_ID,
+  type RecordData,
+  type RecordType,
+  type SettingsType,
+  type StoredRecord,
+} from '../../core/records';
+import type { AppThunk } from '../types';
+import { selectSettings, selectTable } from './selectors';
+import { recordsStored } from './slice';
+
+/** `data: null` deletes. An omitted field keeps its stored value; `undefined` clears it. */
+export type RecordChange = {
+  [Type in RecordType]: {
+    type: Type;
+    id: string;
+    data: RecordData<Type> | null;
+  };
+}[RecordType];
+
+function applyChanges(
+  changes: readonly { type: RecordType; id: string; data: object | null }[],
+): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    // Onboarding writes at the epoch, so a new device never overwrites a later choice.
+    const now = selectSettings(state, 'installation').isOnboarded
+      ? clock.getTime()
+      : 0;
+    const records = changes.map(({ type, id, data }): StoredRecord => {
+      const previousRecord = selectTable(state, type)[id];
+      return {
+        type,
+        id,
+        updatedAt: calculateUpdatedAt(now, previousRecord?.updatedAt),
+        deleted: data === null,
+        data:
+          data &&
+          recordDefinitions[type].schema.parse({
+            ...previousRecord?.data,
+            ...data,
+          }),
+      };
+    });
+    dispatch(recordsStored(records));
+  };
+}
+
+/** Validates, dates and stores local edits in one action. */
+export function writeRecords(changes: readonly RecordChange[]): AppThunk {
+  return applyChanges(changes);
+}
+
+export function writeRecord<Type extends RecordType>(
+  type: Type,
+  id: string,
+  data: RecordData<Type>,
+): AppThunk {
+  return applyChanges([{ type, id, data }]);
+}
+
+export function deleteRecord(type: RecordType, id: string): AppThunk {
+  return applyChanges([{ type, id, data: null }]);
+}
+
+export function updateSettings<Type extends SettingsType>(
+  type: Type,
+  changedFields: Partial<RecordData<Type>>,
+  id = SINGLETON_ID,
+): AppThunk {
+  return applyChanges([{ type, id, data: changedFields }]);
+}

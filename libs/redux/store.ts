@@ -1,0 +1,154 @@
+import { configureStore } from '@reduxjs/toolkit';
+import {
+  persistReducer,
+  persistStore,
+  type PersistedState,
+} from 'redux-persist';
+import type { KeyValueStorage } from '../core/device';
+import type { Clock } from '../core/time';
+import { ensureDeviceId } from './installation';
+import { RecordStorage } from './persistence/RecordStorage';
+import { RECORD_FORMAT_VERSION } from './persistence/migrations';
+import {
+  storageStatusChanged,
+  storageStatusSlice,
+} from './persistence/statusSlice';
+import {
+  recordsCleared,
+  reduceRecords,
+  type RecordsState,
+} from './records/slice';
+import type { AppStore, ThunkDependencies } from './types';
+
+const WRITE_RETRY_DELAY_MS = 5000;
+
+export interface Persistence {
+  /** Resolves once the stored records are in the store. Dispatch no edit before that. */
+  whenReady: Promise<void>;
+  /** Repeats the read after `readState` became `failed`. */
+  retryRead: () => void;
+  /** Resolves once every edit so far is in device storage; rejects if a write fails. */
+  flushWrites: () => Promise<void>;
+  /** Erases every record and quarantined value, and assigns a new device id. */
+  eraseRecords: () => Promise<void>;
+}
+
+interface StoreOptions {
+  storage: KeyValueStorage;
+  clock: Clock;
+  createId: () => string;
+}
+
+export function createAppStore({ storage, clock, createId }: StoreOptions): {
+  store: AppStore;
+  persistence: Persistence;
+} {
+  const recordStorage = new RecordStorage(storage, createId);
+  let resumeRead: (() => void) | undefined;
+  let writeRetryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // redux-persist treats a rejected or timed-out read as empty storage and then overwrites it,
+  // so this read never rejects and `timeout` is off.
+  async function readState(): Promise<RecordsState & PersistedState> {
+    try {
+      const { tables, quarantinedValueCount } =
+        await recordStorage.readTables();
+      store.dispatch(storageStatusChanged({ quarantinedValueCount }));
+      return {
+        tables,
+        _persist: { version: RECORD_FORMAT_VERSION, rehydrated: false },
+      };
+    } catch {
+      await new Promise<void>(resolve => {
+        resumeRead = resolve;
+        store.dispatch(storageStatusChanged({ readState: 'failed' }));
+      });
+      return readState();
+    }
+  }
+
+  function reportWriteResult(hasWriteFailure: boolean): void {
+    if (store.getState().storageStatus.hasWriteFailure === hasWriteFailure)
+      return;
+    store.dispatch(storageStatusChanged({ hasWriteFailure }));
+  }
+
+  async function flushWrites(): Promise<void> {
+    await whenReady;
+    recordStorage.stageTables(store.getState().records.tables);
+    try {
+      await recordStorage
+        .writeDirtyValues()
+        .finally(() => clearTimeout(writeRetryTimer));
+      reportWriteResult(false);
+    } catch (error) {
+      reportWriteResult(true);
+      writeRetryTimer = setTimeout(
+        () => void writeState(),
+        WRITE_RETRY_DELAY_MS,
+      );
+      throw error;
+    }
+  }
+
+  /** A failure is reported through `storageStatus` instead of a rejection. */
+  function writeState(): Promise<void> {
+    return flushWrites().catch(() => undefined);
+  }
+
+  const extraArgument: ThunkDependencies = {
+    clock,
+    createId,
+    getStoredByteCount: () => recordStorage.getStoredByteCount(),
+  };
+  const records = persistReducer<RecordsState>(
+    {
+      key: 'records',
+      timeout: 0,
+      serialize: false,
+      getStoredState: readState,
+      storage: {
+        getItem: readState,
+        setItem: writeState,
+        removeItem: eraseRecords,
+      },
+    },
+    reduceRecords,
+  );
+  const store = configureStore({
+    reducer: { records, storageStatus: storageStatusSlice.reducer },
+    // Both checks walk the whole state on every action; the record schemas guard it instead.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+  const whenReady = new Promise<void>(resolve => {
+    persistStore(store, null, () => {
+      store.dispatch(ensureDeviceId());
+      store.dispatch(storageStatusChanged({ readState: 'ready' }));
+      resolve();
+    });
+  });
+
+  async function eraseRecords(): Promise<void> {
+    store.dispatch(recordsCleared());
+    store.dispatch(ensureDeviceId());
+    await flushWrites();
+    await recordStorage.removeQuarantinedValues();
+    store.dispatch(storageStatusChanged({ quarantinedValueCount: 0 }));
+  }
+
+  return {
+    store,
+    persistence: {
+      whenReady,
+      flushWrites,
+      eraseRecords,
+      retryRead: () => resumeRead?.(),
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Clock } from '../core/time';
+import type { StorageStatus } from './persistence/statusSlice';
+import type { RecordsState } from './records/slice';
+
+export interface RootState {
+  records: RecordsState;
+  storageStatus: StorageStatus;
+}
+
+export interface ThunkDependencies {
+  clock: Clock;
+  /** Returns a random UUID. */
+  createId: () => string;
+  /** Returns the UTF-8 size of the records in device storage. */
+  getStoredByteCount: () => number;
+}
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
+  dispatch: AppDispatch;
+};
