@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACING, useTheme } from '../styles';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  tone?: 'accent' | 'warning' | 'danger';
+  icon?: IconName;
+  action?: Action;
+  testID?: string;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  action,
+  testID,
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row
+      role={tone === 'accent' ? 'status' : 'alert'}
+      testID={testID}
+      gap="none"
+      justify="flex-end"
+      canWrap
+      style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Row gap="small" style={styles.message}>
+        <Icon name={icon} size={20} color={tone} />
+        <Text variant="secondary" color="text">
+          {message}
+        </Text>
+      </Row>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="smallLabel" color={tone} isCentered>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.gap, borderRadius: RADIUS.chip },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    paddingVertical: SPACING.gap,
+  },
+  action: { justifyContent: 'center', paddingHorizontal: SPACING.small },
+});

@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../styles';
+import { Icon, IconBox, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  | 'role'
+  | 'aria-checked'
+  | 'aria-expanded'
+  | 'aria-label'
+  | 'disabled'
+  | 'testID'
+> {
+  title: string;
+  subtitle?: string;
+  /** A short current value, shown at the end. */
+  value?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  onPress?: () => void;
+  /** Replaces the chevron. It may be a control only if the row has no `onPress`. */
+  accessory?: ReactNode;
+  /** A full-width control below the title. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  isDestructive,
+  onPress,
+  accessory,
+  children,
+  ...props
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && (
+        <IconBox
+          name={icon}
+          color={isDestructive ? 'danger' : 'accent'}
+          background={isDestructive ? 'dangerTint' : 'accentTint'}
+        />
+      )}
+      <Column gap="none" align="flex-start" style={styles.labels}>
+        <Text
+          variant="label"
+          color={isDestructive ? 'danger' : 'text'}
+          direction="auto"
+          style={styles.label}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" style={styles.label}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {value !== undefined && (
+        <Text variant="secondary" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {accessory ??
+        (onPress && <Icon name="chevron-right" color="secondaryText" />)}
+    </>
+  );
+  return (
+    <View>
+      {onPress ? (
+        <Touchable {...props} onPress={onPress} style={styles.row}>
+          {content}
+        </Touchable>
+      ) : (
+        <View testID={props.testID} style={[styles.row, styles.wrappingRow]}>
+          {content}
+        </View>
+      )}
+      {children ? <Column style={styles.control}>{children}</Column> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.small,
+  },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: SPACING.tiny,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  label: { maxWidth: '100%' },
+  value: { maxWidth: '40%' },
+  control: { paddingBottom: SPACING.gap },
+});

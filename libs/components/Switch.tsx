@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, RADIUS } from '../styles';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+
+/** Drawn here because the native switch follows the system's direction, not the app's. */
+function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={[styles.thumb, isOn && styles.activeThumb]}>
+        {isOn && <Icon name="check" size={14} color="accent" />}
+      </View>
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'accessory'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...props
+}: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...props}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      accessory={<SwitchTrack isOn={isOn} />}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    width: 48,
+    height: 28,
+    paddingHorizontal: 4,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.control,
+  },
+  activeTrack: {
+    alignItems: 'flex-end',
+    paddingHorizontal: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    width: 16,
+    height: 16,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.secondaryText,
+  },
+  activeThumb: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.onAccent,
+  },
+}));

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  detectTextDirection,
+  getLanguageDirection,
+  type Direction,
+  type Language,
+} from '../core/language';
+import {
+  TYPOGRAPHY,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../styles';
+
+/** Arabic script needs taller lines, or Android clips its marks. */
+const LINE_HEIGHT_RATIO = { ltr: 1.35, rtl: 1.6 };
+const MAX_SYSTEM_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives digits equal widths, so that a changing number does not shift. */
+  isTabular?: boolean;
+  /** The language of this block, if it is not the interface's. It sets the direction. */
+  language?: Language;
+  /** `auto` takes the direction from a string child, for text that the user wrote. */
+  direction?: Direction | 'auto';
+}
+
+/**
+ * A block of text, aligned to the start of its own direction. `textAlign: left | right` is
+ * logical on a phone and physical in a browser, so no other component aligns text.
+ */
+export function Text({
+  variant = 'body',
+  color = variant === 'secondary' ? 'secondaryText' : 'text',
+  isCentered,
+  isTabular,
+  language,
+  direction,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const plainText = typeof props.children === 'string' ? props.children : '';
+  const textDirection =
+    (direction === 'auto' ? detectTextDirection(plainText) : direction) ??
+    getLanguageDirection(language ?? theme.language);
+  const fontSize = TYPOGRAPHY[variant].fontSize * theme.textScale;
+  return (
+    <NativeText
+      accessibilityLanguage={language}
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
+      {...props}
+      style={[
+        {
+          fontSize,
+          fontWeight: TYPOGRAPHY[variant].fontWeight,
+          lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO[textDirection]),
+          color: theme.colors[color],
+          direction: textDirection,
+          writingDirection: textDirection,
+          textAlign: isCentered ? 'center' : undefined,
+          fontVariant: isTabular ? ['tabular-nums'] : undefined,
+          flexShrink: 1,
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import type { TFunction } from 'i18next';
+import { normalizeDigits } from '../core/input';
+import type { Language } from '../core/language';
+import { getClockTimeInZone, SECOND_MS, type IsoDate } from '../core/time';
+import { getTranslator } from './i18n';
+
+const DATE_STYLES = {
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Every language is formatted with Western digits. */
+export interface Formatter {
+  language: Language;
+  t: TFunction;
+  formatTime: (instant: number, timezone: string) => string;
+  /** `clockTime` is `HH:mm`. */
+  formatClockTime: (clockTime: string) => string;
+  formatDate: (date: IsoDate, style: DateStyle) => string;
+  /** `month` is in 1..12. */
+  getHijriMonthName: (month: number) => string;
+  formatHijriDate: (date: {
+    year: number;
+    month: number;
+    day: number;
+  }) => string;
+}
+
+const dateFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+function getDateFormat(
+  language: Language,
+  style: DateStyle,
+): Intl.DateTimeFormat {
+  const cacheKey = `${language}:${style}`;
+  const dateFormat =
+    dateFormatCache.get(cacheKey) ??
+    // British English puts the day first, as the Hijri date beside it does.
+    new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+      ...DATE_STYLES[style],
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
+  dateFormatCache.set(cacheKey, dateFormat);
+  return dateFormat;
+}
+
+export function createFormatter(
+  language: Language,
+  uses24HourClock: boolean,
+): Formatter {
+  const t = getTranslator(language);
+
+  function formatClockTime(clockTime: string): string {
+    if (uses24HourClock) return clockTime;
+    const hour = Number(clockTime.slice(0, 2));
+    const time = `${hour % 12 || 12}${clockTime.slice(2)}`;
+    return t(hour < 12 ? 'clock.am' : 'clock.pm', { time });
+  }
+
+  function getHijriMonthName(month: number): string {
+    const name = t('hijriMonths', { returnObjects: true })[month - 1];
+    if (name === undefined)
+      throw new RangeError(`month must be in 1..12, received ${month}`);
+    return name;
+  }
+
+  return {
+    language,
+    t,
+    formatClockTime,
+    getHijriMonthName,
+    formatTime: (instant, timezone) =>
+      formatClockTime(getClockTimeInZone(instant, timezone)),
+    formatDate: (date, style) =>
+      normalizeDigits(getDateFormat(language, style).format(Date.parse(date))),
+    formatHijriDate: ({ year, month, day }) =>
+      `${day} ${getHijriMonthName(month)} ${year}`,
+  };
+}
+
+/** Returns `H:MM:SS`, rounded up so that zero shows only once the time has come. */
+export function formatCountdown(remainingMs: number): string {
+  const secondCount = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  const padDigits = (value: number): string =>
+    String(value % 60).padStart(2, '0');
+  const minuteCount = Math.floor(secondCount / 60);
+  return `${Math.floor(minuteCount / 60)}:${padDigits(minuteCount)}:${padDigits(secondCount)}`;
+}

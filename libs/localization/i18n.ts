@@ -1,0 +1,37 @@
+import { createInstance, type TFunction } from 'i18next';
+// Hermes has no Intl.PluralRules, without which i18next picks wrong Arabic and Russian forms.
+import 'intl-pluralrules';
+import type { Language } from '../core/language';
+import ar from './locales/ar';
+import en from './locales/en';
+import ru from './locales/ru';
+import tr from './locales/tr';
+import ur from './locales/ur';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  resources: {
+    ar: { translation: ar },
+    en: { translation: en },
+    ru: { translation: ru },
+    tr: { translation: tr },
+    ur: { translation: ur },
+  },
+  // The result is never parsed as HTML.
+  interpolation: { escapeValue: false },
+});
+
+/** Returns `t` for code outside React. */
+export function getTranslator(language: Language): TFunction {
+  return i18n.getFixedT(language);
+}

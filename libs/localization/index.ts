@@ -1,0 +1,3 @@
+export * from './formatter';
+export * from './i18n';
+export * from './prayerNames';
