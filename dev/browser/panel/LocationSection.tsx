@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import type { PanelSectionProps } from './fields';
+
+export function LocationSection({ controls }: PanelSectionProps): ReactNode {
+  void controls;
+  return null;
+}

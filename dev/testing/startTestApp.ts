@@ -1,0 +1,36 @@
+import { completeOnboarding } from '../../libs/redux/installation';
+import { startServices } from '../../src/services';
+import { createDevPlatform } from '../platform';
+import { createDevDevice } from '../platform/device';
+import { fileContentReader } from '../platform/fileContentReader';
+
+/** Creates the stand-ins for one process, with a stopped clock. Reuse `disk` for a restart. */
+export function createTestPlatform({
+  os = 'android' as 'android' | 'ios',
+  now = '2027-01-07T07:00:00Z' as string | number,
+  timezone = 'Europe/Istanbul',
+  disk = new Map<string, string>(),
+  serverUrl = 'http://127.0.0.1:0',
+} = {}) {
+  const device = createDevDevice({ os, disk, timezone, getBaseTime: () => 0 });
+  device.clock.setTime(new Date(now).getTime());
+  const host = {
+    serverUrl,
+    content: fileContentReader,
+    languageCodes: ['en'],
+    DateTimePicker: () => null,
+  };
+  return { ...createDevPlatform(device, host), disk };
+}
+
+/** Starts the store and the services without React, as a background task does. */
+export async function startTestApp({
+  isOnboarded = true,
+  ...options
+}: Parameters<typeof createTestPlatform>[0] & { isOnboarded?: boolean } = {}) {
+  const { platform, controls, disk } = createTestPlatform(options);
+  const services = startServices(platform);
+  await services.persistence.whenReady;
+  if (isOnboarded) services.store.dispatch(completeOnboarding());
+  return { ...services, controls, disk };
+}

@@ -1,0 +1,88 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { APP_KEY_PREFIX } from '../dev/platform/storage';
+import { SINGLETON_ID } from '../libs/core/records';
+import { RECORD_FORMAT_VERSION } from '../libs/redux/persistence/migrations';
+import { getStorageKey } from '../libs/redux/persistence/storageValue';
+
+export { expect };
+
+/** Fails a test whose page logs an error, throws, or sends a request to another host. */
+export const test = baseTest.extend<{
+  expectedErrorPattern: RegExp | undefined;
+}>({
+  expectedErrorPattern: [undefined, { option: true }],
+  page: async ({ page, expectedErrorPattern }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on(
+      'console',
+      message => message.type() === 'error' && errors.push(message.text()),
+    );
+    page.on('request', request => {
+      const { protocol, hostname } = new URL(request.url());
+      if (protocol.startsWith('http') && hostname !== 'localhost') {
+        errors.push(`Request to another host: ${request.url()}`);
+      }
+    });
+    await runTest(page);
+    expect(errors.filter(error => !expectedErrorPattern?.test(error))).toEqual(
+      [],
+    );
+  },
+});
+
+/**
+ * Opens `path`, by default in Istanbul on Thursday 2027-01-07 at 10:00 local time.
+ * `city: ''` skips onboarding with no location, and `city: undefined` shows onboarding.
+ */
+export async function openApp(
+  page: Page,
+  path: string,
+  parameters: Record<string, string | undefined> = {},
+) {
+  const entries = Object.entries({
+    city: 'Istanbul',
+    now: '2027-01-07T07:00:00Z',
+    ...parameters,
+  });
+  const query = new URLSearchParams(
+    entries.filter(([, value]) => value !== undefined),
+  );
+  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${query}`);
+  await page.getByRole('main').waitFor();
+}
+
+/** Moves the device's clock and resumes the app. */
+export async function setDeviceTime(page: Page, now: string) {
+  await page.evaluate(instant => {
+    window.devDevice.clock.setTime(instant);
+    window.devDevice.isForeground.set(true);
+  }, Date.parse(now));
+}
+
+/** Puts records into device storage before the first page load. */
+export async function seedRecords(
+  page: Page,
+  records: { type: string; id?: string; data: object }[],
+  version = RECORD_FORMAT_VERSION,
+) {
+  const values = {};
+  for (const { type, id = SINGLETON_ID, data } of records) {
+    const value = (values[APP_KEY_PREFIX + getStorageKey({ type, id })] ??= {
+      version,
+      records: [],
+    });
+    value.records.push({
+      type,
+      id,
+      updatedAt: '2027-01-01T00:00:00.000Z',
+      deleted: false,
+      data,
+    });
+  }
+  await page.addInitScript(valuesByKey => {
+    if (localStorage.length > 0) return;
+    for (const [key, value] of Object.entries(valuesByKey))
+      localStorage.setItem(key, JSON.stringify(value));
+  }, values);
+}

@@ -1,0 +1,72 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import {
+  ErrorBoundary,
+  FailureView,
+  Skeleton,
+  ToastProvider,
+} from '../libs/components';
+import { useAppSelector } from '../libs/redux/hooks';
+import { selectIsOnboarded } from '../libs/redux/installation';
+import { AppearanceProvider } from './AppearanceProvider';
+import { SCREEN_CONTENT_STYLE } from './components';
+import { ServicesContext, useServices } from './hooks';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Platform } from './platform';
+import { OnboardingScreen } from './screens/Onboarding/OnboardingScreen';
+import { startServices } from './services';
+
+function AppContent(): ReactNode {
+  const { persistence } = useServices();
+  const readState = useAppSelector(state => state.storageStatus.readState);
+  const isOnboarded = useAppSelector(selectIsOnboarded);
+  if (readState === 'failed')
+    return <FailureView cause="storage" onRetry={persistence.retryRead} />;
+  if (readState === 'loading') {
+    return (
+      <SafeAreaView style={SCREEN_CONTENT_STYLE}>
+        <Skeleton />
+      </SafeAreaView>
+    );
+  }
+  return isOnboarded ? <RootNavigator /> : <OnboardingScreen />;
+}
+
+export function App({ platform }: { platform: Platform }): ReactElement {
+  const services = startServices(platform);
+
+  useEffect(() => {
+    const handleLifecycleChange = (isForeground: boolean): void => {
+      if (!isForeground) return;
+      // A read that failed while the device was locked succeeds now.
+      services.persistence.retryRead();
+      void services.handleForeground();
+    };
+    handleLifecycleChange(platform.lifecycle.isForeground());
+    return platform.lifecycle.subscribe(handleLifecycleChange);
+  }, [platform, services]);
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={services.store}>
+        <QueryClientProvider client={services.queryClient}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <AppearanceProvider>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <AppContent />
+                </ToastProvider>
+              </ErrorBoundary>
+            </AppearanceProvider>
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useId } from 'react';
+import { usePlatform } from './useServices';
+
+/** Keeps the display on while the calling screen is focused. */
+export function useKeepAwake(): void {
+  const { wakeLock } = usePlatform();
+  const tag = useId();
+  useFocusEffect(useCallback(() => wakeLock.acquireLock(tag), [wakeLock, tag]));
+}

@@ -1,0 +1,94 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../../libs/components';
+import { useTheme } from '../../libs/styles';
+import { useServices } from '../hooks';
+import { linking, resolvePath } from './linking';
+import type { Tab } from './routeDefinition';
+import { ROUTES, TAB_NAMES, TABS } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<Record<Tab, undefined>>();
+const Stack = createNativeStackNavigator();
+
+/** Every stack holds every screen, so that going back returns to where the user came from. */
+function TabStack({ route }: { route: { name: Tab } }): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={TABS[route.name].rootRouteName}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      {Object.entries(ROUTES).map(([name, { getComponent }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent as () => ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const { colors, direction, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
+  const navigationTheme = useMemo(
+    (): Theme => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        ...colors,
+        primary: colors.accent,
+        notification: colors.danger,
+      },
+    }),
+    [colors, isDark],
+  );
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    return links.subscribe(path => {
+      const state = resolvePath(path);
+      if (state) navigationRef.resetRoot(state);
+    });
+  }, [isReady, links, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={navigationTheme}
+      direction={direction}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setIsReady(true)}
+    >
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        tabBar={props => <TabBar {...props} />}
+      >
+        {TAB_NAMES.map(tab => (
+          <Tabs.Screen key={tab} name={tab} component={TabStack} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import { TodayScreen } from '../../screens/Today/TodayScreen';
+import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+import { HelpScreen } from '../../screens/Help/HelpScreen';
+import { ReadingPlanScreen } from '../../screens/ReadingPlan/ReadingPlanScreen';
+import { MissedPrayersScreen } from '../../screens/MissedPrayers/MissedPrayersScreen';
+import type { RouteDefinitions } from '../routeDefinition';
+
+export const generalRoutes = {
+  Today: { tab: 'today', path: 'today', getComponent: () => TodayScreen },
+  Settings: {
+    tab: 'settings',
+    path: 'settings',
+    getComponent: () => SettingsScreen,
+  },
+  Help: {
+    tab: 'settings',
+    path: 'settings/help',
+    getComponent: () => HelpScreen,
+  },
+  ReadingPlan: {
+    tab: 'quran',
+    path: 'quran/plan',
+    getComponent: () => ReadingPlanScreen,
+  },
+  MissedPrayers: {
+    tab: 'prayer',
+    path: 'prayer/missed',
+    getComponent: () => MissedPrayersScreen,
+  },
+} satisfies RouteDefinitions;

@@ -1,0 +1,5 @@
+import type { AlertCapabilities } from '../../alerts';
+
+export function createAlertAdapters(): AlertCapabilities {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CompassCapabilities } from '../../compass';
+
+export function createCompassAdapters(): CompassCapabilities {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationCapabilities } from '../../location';
+
+export function createLocationAdapters(): LocationCapabilities {
+  return {};
+}

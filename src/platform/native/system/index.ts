@@ -1,0 +1,79 @@
+import {
+  MainBundlePath,
+  readFile,
+  readFileAssets,
+} from '@dr.pogodin/react-native-fs';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking, Platform, Share } from 'react-native';
+import HapticFeedback from 'react-native-haptic-feedback';
+import {
+  getLocales,
+  getTimeZone,
+  uses24HourClock,
+} from 'react-native-localize';
+import type { SystemCapabilities } from '../../system';
+import { AndroidDateTimePicker, IosDateTimePicker } from './DateTimePicker';
+
+const HAPTIC_TYPES = {
+  tick: 'impactLight',
+  completion: 'impactHeavy',
+  undo: 'notificationWarning',
+} as const;
+
+export function createSystemAdapters(serverUrl: string): SystemCapabilities {
+  const isAndroid = Platform.OS === 'android';
+  return {
+    os: isAndroid ? 'android' : 'ios',
+    serverUrl,
+    clock: { getTime: () => Date.now() },
+    storage: {
+      listKeys: () => AsyncStorage.getAllKeys(),
+      getItems: async keys => new Map(await AsyncStorage.multiGet(keys)),
+      setItem: (key, value) => AsyncStorage.setItem(key, value),
+      removeItem: key => AsyncStorage.removeItem(key),
+    },
+    content: {
+      readText: path =>
+        isAndroid
+          ? readFileAssets(`data/${path}`, 'utf8')
+          : readFile(`${MainBundlePath}/data/${path}`, 'utf8'),
+    },
+    lifecycle: {
+      isForeground: () => AppState.currentState === 'active',
+      subscribe: listener => {
+        const subscription = AppState.addEventListener('change', state =>
+          listener(state === 'active'),
+        );
+        return () => subscription.remove();
+      },
+    },
+    locale: {
+      getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+      getTimezone: getTimeZone,
+      uses24HourClock,
+    },
+    haptics: {
+      playEffect: effect =>
+        HapticFeedback.trigger(HAPTIC_TYPES[effect], {
+          enableVibrateFallback: true,
+        }),
+    },
+    wakeLock: {
+      acquireLock: tag => {
+        void activateKeepAwakeAsync(tag);
+        return () => void deactivateKeepAwake(tag);
+      },
+    },
+    systemUi: {
+      shareText: async message => {
+        await Share.share({ message });
+      },
+      openAppSettings: () => Linking.openSettings(),
+      openUrl: async url => {
+        await Linking.openURL(url);
+      },
+    },
+    DateTimePicker: isAndroid ? AndroidDateTimePicker : IosDateTimePicker,
+  };
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import {
+  ArabicText,
+  ChoiceRow,
+  ListRow,
+  Section,
+  SegmentedControl,
+  Stepper,
+} from '../../../libs/components';
+import { LANGUAGE_ENDONYMS } from '../../../libs/core/language';
+import {
+  ARABIC_SCALE_PERCENT_RANGE,
+  TEXT_SCALES,
+  THEME_MODES,
+} from '../../../libs/core/preferences/records';
+import type { RecordData } from '../../../libs/core/records';
+import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
+import { updateSettings } from '../../../libs/redux/records';
+import { useFormatter } from '../../hooks';
+import { useLanguageChoice } from '../../hooks/useLanguageChoice';
+import { AccentSwatches } from './AccentSwatches';
+
+export function AppearanceSection(): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const appearance = useSettings('appearance');
+  const languageChoice = useLanguageChoice();
+  const updateAppearance = (fields: Partial<RecordData<'appearance'>>): void =>
+    dispatch(updateSettings('appearance', fields));
+  const formatPercent = (percent: number): string =>
+    t('common.percent', { percent: Math.round(percent) });
+  return (
+    <Section title={t('settings.appearance')}>
+      <ChoiceRow icon="translate" testID="language-row" {...languageChoice} />
+      <ListRow icon="theme-light-dark" title={t('settings.theme')}>
+        <SegmentedControl
+          label={t('settings.theme')}
+          options={THEME_MODES.map(value => ({
+            value,
+            label: t(`settings.themeModes.${value}`),
+          }))}
+          value={appearance.themeMode}
+          onChange={themeMode => updateAppearance({ themeMode })}
+        />
+      </ListRow>
+      <ListRow icon="palette-outline" title={t('settings.accent')}>
+        <AccentSwatches onChange={accent => updateAppearance({ accent })} />
+      </ListRow>
+      <ListRow icon="format-size" title={t('settings.textSize')}>
+        <SegmentedControl
+          label={t('settings.textSize')}
+          options={TEXT_SCALES.map(value => ({
+            value,
+            label: formatPercent(value * 100),
+          }))}
+          value={appearance.textScale}
+          onChange={textScale => updateAppearance({ textScale })}
+        />
+      </ListRow>
+      <ListRow
+        icon="abjad-arabic"
+        title={t('settings.arabicSize')}
+        accessory={
+          <Stepper
+            {...ARABIC_SCALE_PERCENT_RANGE}
+            label={t('settings.arabicSize')}
+            value={appearance.arabicScalePercent}
+            valueText={formatPercent(appearance.arabicScalePercent)}
+            onChange={arabicScalePercent =>
+              updateAppearance({ arabicScalePercent })
+            }
+          />
+        }
+      >
+        <ArabicText font="adhkar" isCentered>
+          {LANGUAGE_ENDONYMS.ar}
+        </ArabicText>
+      </ListRow>
+    </Section>
+  );
+}

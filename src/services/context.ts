@@ -1,0 +1,21 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Persistence } from '../../libs/redux/store';
+import type { AppStore } from '../../libs/redux/types';
+import type { Platform } from '../platform';
+import type { LinkQueue } from './createLinkQueue';
+
+export interface ServiceContext {
+  platform: Platform;
+  store: AppStore;
+  persistence: Persistence;
+  queryClient: QueryClient;
+  links: LinkQueue;
+}
+
+/** A service's factory runs before the store is ready; both of these hooks run after. */
+export interface Service {
+  /** Runs once per process, including a process that a background task starts. */
+  handleStart?: () => void;
+  /** Runs when the interface opens and each time that it returns to the foreground. */
+  handleForeground?: () => void;
+}

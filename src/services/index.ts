@@ -1,0 +1,75 @@
+import { QueryClient } from '@tanstack/react-query';
+import uuid from 'react-native-uuid';
+import { createAppStore } from '../../libs/redux/store';
+import type { Platform } from '../platform';
+import { createAdhkarService, type AdhkarService } from './adhkar';
+import { createAlertService, type AlertService } from './alerts';
+import type { Service, ServiceContext } from './context';
+import { createLinkQueue } from './createLinkQueue';
+import { createLocationService, type LocationService } from './location';
+import { createSyncService, type SyncService } from './sync';
+
+export interface Services extends ServiceContext {
+  location: LocationService;
+  adhkar: AdhkarService;
+  alerts: AlertService;
+  sync: SyncService;
+  handleForeground: () => Promise<void>;
+}
+
+/** Content is local, and a request that needs the network reports its own failure. */
+const QUERY_DEFAULTS = { networkMode: 'always', retry: false } as const;
+
+const servicesByPlatform = new WeakMap<Platform, Services>();
+
+function createServices(platform: Platform): Services {
+  const context: ServiceContext = {
+    ...createAppStore({
+      storage: platform.storage,
+      clock: platform.clock,
+      createId: () => uuid.v4(),
+    }),
+    platform,
+    queryClient: new QueryClient({
+      defaultOptions: { queries: QUERY_DEFAULTS, mutations: QUERY_DEFAULTS },
+    }),
+    links: createLinkQueue(),
+  };
+  const alerts = createAlertService(context);
+  const services = {
+    location: createLocationService(context),
+    adhkar: createAdhkarService(context),
+    alerts,
+    sync: createSyncService(context, alerts),
+  };
+
+  /** Each hook gets its own promise, so that one that throws does not stop the others. */
+  async function runHooks(hookName: keyof Service): Promise<void> {
+    await Promise.all(
+      Object.values<Service>(services).map(service =>
+        context.persistence.whenReady.then(service[hookName]),
+      ),
+    );
+  }
+
+  void runHooks('handleStart');
+  platform.lifecycle.subscribe(isForeground => {
+    // Timers stop in the background. A failed write is shown through `storageStatus`.
+    if (!isForeground) context.persistence.flushWrites().catch(() => undefined);
+  });
+  return {
+    ...context,
+    ...services,
+    handleForeground: () => runHooks('handleForeground'),
+  };
+}
+
+/**
+ * Returns the one store and set of services that the interface and the background tasks of a
+ * process share. The first call registers the background handlers.
+ */
+export function startServices(platform: Platform): Services {
+  const services = servicesByPlatform.get(platform) ?? createServices(platform);
+  servicesByPlatform.set(platform, services);
+  return services;
+}
