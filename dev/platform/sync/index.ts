@@ -1,5 +1,6 @@
 import type { SyncCapabilities } from '../../../src/platform/sync';
 import type { DevDevice } from '../device';
+import { createHttpAdapterStandIn } from './httpAdapter';
 
 export type SyncControls = object;
 
@@ -7,6 +8,8 @@ export function createSyncStandIns(device: DevDevice): {
   capabilities: SyncCapabilities;
   controls: SyncControls;
 } {
-  void device;
-  return { capabilities: {}, controls: {} };
+  return {
+    capabilities: { httpAdapter: createHttpAdapterStandIn(device) },
+    controls: {},
+  };
 }

@@ -1,5 +1,5 @@
 import type { SyncCapabilities } from '../../sync';
 
 export function createSyncAdapters(): SyncCapabilities {
-  return {};
+  return { httpAdapter: 'xhr' };
 }
