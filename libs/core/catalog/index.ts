@@ -1,0 +1,2 @@
+export * from './builtinLists';
+export * from './catalog';
