@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { normalizeDigits, trimInput } from '../input';
+import { LANGUAGES } from '../language';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+
+/** The longest address that fits an SMTP path (RFC 5321, 4.5.3.1.3). */
+const MAX_EMAIL_LENGTH = 254;
+const DIGIT_GROUP_PATTERN = /\d(?:[ \t\u2010-\u2015-]{0,3}\d){0,15}/g;
+
+function normalizeTypedText(text: string): string {
+  return normalizeDigits(trimInput(text).normalize('NFKC'));
+}
+
+/** A Turkish keyboard gives İ for a capital i and ı for a small I. */
+function normalizeEmail(text: string): string {
+  return normalizeTypedText(text).replace(/[İı]/g, 'i').toLowerCase();
+}
+
+/** Returns the only code in `text`, which may be grouped or pasted with its sentence. */
+function extractSignInCode(text: string): string | undefined {
+  const codes = (normalizeTypedText(text).match(DIGIT_GROUP_PATTERN) ?? [])
+    .map(group => group.replace(/\D/g, ''))
+    .filter(digits => digits.length === SIGN_IN_CODE_LENGTH);
+  return new Set(codes).size === 1 ? codes[0] : undefined;
+}
+
+/** `message` is reported for every invalid value; a form passes its translated text. */
+export function createEmailSchema(message: string): z.ZodType<string, string> {
+  return z
+    .string(message)
+    .transform(normalizeEmail)
+    .pipe(z.string().max(MAX_EMAIL_LENGTH, message))
+    .pipe(z.email(message));
+}
+
+/** `message` is reported for every invalid value; a form passes its translated text. */
+export function createSignInCodeSchema(
+  message: string,
+): z.ZodType<string, string> {
+  return z.string(message).transform(extractSignInCode).pipe(z.string(message));
+}
+
+const emailSchema = createEmailSchema('expected an email address');
+
+/** `POST /auth/request-code`. Without `language`, the server uses `Accept-Language`. */
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  language: z.enum(LANGUAGES).optional(),
+});
+
+/** `POST /auth/verify` */
+export const verifyRequestSchema = z.object({
+  email: emailSchema,
+  code: createSignInCodeSchema(
+    `expected a string of ${SIGN_IN_CODE_LENGTH} digits`,
+  ),
+});
+
+export const verifyResponseSchema = z.object({ token: z.string().min(1) });
+
+export type CodeRequest = z.output<typeof codeRequestSchema>;
+export type VerifyRequest = z.output<typeof verifyRequestSchema>;
+export type VerifyResponse = z.output<typeof verifyResponseSchema>;

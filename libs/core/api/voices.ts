@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../language';
+
+const voiceFileSchema = z.object({
+  /** The last segment of `GET /voices/{remoteKey}`. It is a safe file name and changes with the content. */
+  remoteKey: z.string().regex(/^[\w-]{1,100}\.(m4a|wav)$/),
+  sizeBytes: z.int().positive(),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  durationSeconds: z.number().positive(),
+});
+
+export const voiceSchema = voiceFileSchema.extend({
+  id: z.string().regex(/^[a-z][a-z0-9_]{0,63}$/),
+  /** Equal to `labels.en`. */
+  label: z.string(),
+  labels: z.record(z.enum(LANGUAGES), z.string()),
+  kind: z.enum(['full', 'fajr', 'takbeer']),
+  /** The opening takbeer as a WAV under 30 s, the limit of an iOS notification sound. */
+  clip: voiceFileSchema,
+  credit: z.string(),
+  license: z.string(),
+  originalUrl: z.string().optional(),
+});
+
+/** `GET /voices` */
+export const voiceListSchema = z.array(voiceSchema);
+
+export type VoiceFile = z.output<typeof voiceFileSchema>;
+export type Voice = z.output<typeof voiceSchema>;
