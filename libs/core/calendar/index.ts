@@ -1,0 +1,2 @@
+export * from './fasting';
+export * from './hijri';
