@@ -9,17 +9,23 @@ function isGpsLocationId(id: string): boolean {
   return id === GPS_LOCATION_ID;
 }
 
+const locationSchema = z.object({
+  name: z.string(),
+  /** By language code, for the languages in which the name differs from `name`. */
+  localizedNames: z.record(z.string(), z.string()).optional(),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  timezone: z.string().refine(isKnownTimezone),
+  countryCode: z.string().optional(),
+  source: z.enum(['gps', 'search']),
+});
+
+export type LocationData = z.infer<typeof locationSchema>;
+
 export const locationRecordDefinitions = {
   location: {
     isDeviceOnly: isGpsLocationId,
-    schema: z.looseObject({
-      name: z.string(),
-      lat: z.number().min(-90).max(90),
-      lng: z.number().min(-180).max(180),
-      timezone: z.string().refine(isKnownTimezone),
-      countryCode: z.string().optional(),
-      source: z.enum(['gps', 'search']),
-    }),
+    schema: locationSchema.loose(),
   },
   /** Keyed by location id. An absent field follows the suggestion for the location. */
   prayerSettings: {

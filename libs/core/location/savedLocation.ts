@@ -1,0 +1,17 @@
+import type { Language } from '../language';
+import type { PrayerSettings } from '../prayer';
+import type { LocationData } from './records';
+
+export type { LocationData };
+
+export interface SavedLocation extends LocationData {
+  id: string;
+  settings: PrayerSettings;
+}
+
+export function getLocationName(
+  location: Pick<LocationData, 'name' | 'localizedNames'>,
+  language: Language,
+): string {
+  return location.localizedNames?.[language] ?? location.name;
+}
