@@ -1,3 +1,39 @@
+import { z } from 'zod';
 import type { RecordDefinitions } from '../records/definition';
+import { PAGE_COUNT } from './counts';
+import { isAyahReference } from './reference';
 
-export const quranRecordDefinitions = {} satisfies RecordDefinitions;
+export const MAX_NOTE_LENGTH = 2000;
+export const READER_VIEWS = ['mushaf', 'ayat'] as const;
+export const READER_PALETTES = ['app', 'day', 'night'] as const;
+
+export const quranRecordDefinitions = {
+  /** Ids are random, so that notes written for one ayah on two devices are both kept. */
+  bookmark: {
+    partitionKeyLength: 1,
+    schema: z
+      .looseObject({
+        surah: z.int(),
+        ayah: z.int(),
+        note: z.string().max(MAX_NOTE_LENGTH).optional(),
+        createdAt: z.iso.datetime(),
+      })
+      .refine(bookmark => isAyahReference(bookmark)),
+  },
+  readingPosition: {
+    schema: z.looseObject({
+      /** Absent until the reader is first opened. */
+      page: z.int().min(1).max(PAGE_COUNT).optional(),
+    }),
+  },
+  readerSettings: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      view: z.enum(READER_VIEWS).default('mushaf'),
+      palette: z.enum(READER_PALETTES).default('app'),
+      isTranslationShown: z.boolean().default(true),
+      /** Absent until chosen: the work in the interface's language applies. */
+      tafsirId: z.string().optional(),
+    }),
+  },
+} satisfies RecordDefinitions;

@@ -1,0 +1,5 @@
+export * from './counts';
+export * from './divisions';
+export * from './files';
+export * from './reference';
+export * from './surahs';

@@ -1,0 +1,23 @@
+import type { Language } from '../language';
+import { SURAH_COUNT } from './counts';
+import SURAH_NAMES from './surahNames.json';
+
+const MEDINAN_SURAHS = [
+  2, 3, 4, 5, 8, 9, 13, 22, 24, 33, 47, 48, 49, 55, 57, 58, 59, 60, 61, 62, 63,
+  64, 65, 66, 76, 98, 99, 110,
+];
+
+/** Returns the name without the word "surah". Urdu uses the Arabic names. */
+export function getSurahName(surah: number, language: Language): string {
+  const names = SURAH_NAMES[surah - 1];
+  if (!names) {
+    throw new RangeError(
+      `surah must be in 1..${SURAH_COUNT}, received ${surah}`,
+    );
+  }
+  return names[language === 'ur' ? 'ar' : language];
+}
+
+export function getRevelationPeriod(surah: number): 'meccan' | 'medinan' {
+  return MEDINAN_SURAHS.includes(surah) ? 'medinan' : 'meccan';
+}
