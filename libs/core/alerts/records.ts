@@ -1,3 +1,88 @@
+import { z } from 'zod';
 import type { RecordDefinitions } from '../records/definition';
+import { clockTimeSchema } from '../time';
 
-export const alertRecordDefinitions = {} satisfies RecordDefinitions;
+/** For a reminder, `athan` is the voice mode and `silent` is the text-only mode. */
+export const ALERT_MODES = ['athan', 'vibrate', 'silent'] as const;
+export const ADHKAR_FREQUENCIES = [
+  'off',
+  'daily',
+  'twiceDaily',
+  'everyPrayer',
+] as const;
+export const SUHOOR_DAY_CHOICES = [
+  'ramadan',
+  'fastingDays',
+  'everyDay',
+] as const;
+export const MAX_OFFSET_MINUTES = 60;
+
+export type AlertMode = (typeof ALERT_MODES)[number];
+
+const reminderSettingsSchema = z.object({
+  adhkarFrequency: z.enum(ADHKAR_FREQUENCIES).default('twiceDaily'),
+  suhoorDays: z.enum(SUHOOR_DAY_CHOICES).default('ramadan'),
+  kahfTime: clockTimeSchema.default('09:00'),
+});
+
+const voiceSettingsSchema = z.object({
+  /** The voice of each prayer that has none of its own. */
+  voiceId: z.string().optional(),
+  isTakbeerOnly: z.boolean().default(false),
+});
+
+const downloadedVoiceSchema = z.object({
+  label: z.string(),
+  kind: z.enum(['full', 'fajr', 'takbeer']),
+  sizeBytes: z.int(),
+  fileName: z.string(),
+  /** The opening Takbeer, which is short enough for an iOS notification. */
+  clipFileName: z.string(),
+});
+
+export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+export type VoiceSettings = z.infer<typeof voiceSettingsSchema>;
+export type DownloadedVoice = z.infer<typeof downloadedVoiceSchema> & {
+  id: string;
+};
+
+export const alertRecordDefinitions = {
+  /** Keyed by `AlertId`. An absent field has the default for that id. */
+  alert: {
+    schema: z.looseObject({
+      enabled: z.boolean().optional(),
+      mode: z.enum(ALERT_MODES).optional(),
+      voiceId: z.string().optional(),
+      offsetMin: z
+        .int()
+        .min(-MAX_OFFSET_MINUTES)
+        .max(MAX_OFFSET_MINUTES)
+        .optional(),
+      advanceMin: z.int().min(0).max(MAX_OFFSET_MINUTES).optional(),
+      advanceMode: z.enum(ALERT_MODES).optional(),
+      userModified: z.boolean().default(false),
+    }),
+  },
+  reminderSettings: { schema: reminderSettingsSchema.loose() },
+  voiceSettings: { schema: voiceSettingsSchema.loose() },
+  /** Keyed by voice id, and written only after its files are verified. */
+  downloadedVoice: {
+    isDeviceOnly: true,
+    schema: downloadedVoiceSchema.loose(),
+  },
+  deviceAlerts: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      isEnabled: z.boolean().default(true),
+      /** Epoch milliseconds. */
+      mutedUntil: z.number().default(0),
+    }),
+  },
+  /** The instant for which each recent or pending notification id was last scheduled. */
+  scheduleLog: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      timestampById: z.record(z.string(), z.number()).default({}),
+    }),
+  },
+} satisfies RecordDefinitions;

@@ -1,7 +1,18 @@
 import type { StoredRecord } from '../../core/records';
 
+/** Version 2 makes vibration the default. A mode that the user chose is kept. */
+function resetUnmodifiedAlertMode(record: StoredRecord): StoredRecord {
+  const { type, data } = record;
+  if (type !== 'alert' || typeof data !== 'object' || data === null)
+    return record;
+  if ('userModified' in data && data.userModified === true) return record;
+  return { ...record, data: { ...data, mode: 'vibrate' } };
+}
+
 /** The migration at index `n` converts a record of format version `n + 1` to version `n + 2`. */
-const MIGRATIONS: readonly ((record: StoredRecord) => StoredRecord)[] = [];
+const MIGRATIONS: readonly ((record: StoredRecord) => StoredRecord)[] = [
+  resetUnmodifiedAlertMode,
+];
 
 export const RECORD_FORMAT_VERSION = MIGRATIONS.length + 1;
 

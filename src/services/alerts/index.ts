@@ -1,11 +1,16 @@
 import type { Service, ServiceContext } from '../context';
 
 export interface AlertService extends Service {
+  /** Asks for the notification and exact-alarm permissions. Never rejects. */
+  requestPermissions: () => Promise<void>;
   /** Stops audio, cancels every pending notification and deletes the downloaded voices. */
   eraseDeviceData: () => Promise<void>;
 }
 
 export function createAlertService(context: ServiceContext): AlertService {
   void context;
-  return { eraseDeviceData: () => Promise.resolve() };
+  return {
+    requestPermissions: () => Promise.resolve(),
+    eraseDeviceData: () => Promise.resolve(),
+  };
 }
