@@ -11,7 +11,6 @@ export function createAccessibilityActions(
   actions: readonly Action[],
 ): AccessibilityActionProps {
   return {
-    // iOS speaks and reports `name`, Android speaks `label`.
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),

@@ -1,3 +1,78 @@
+import { z } from 'zod';
 import type { RecordDefinitions } from '../records/definition';
+import { isoDateSchema } from '../time/dates';
 
-export const adhkarRecordDefinitions = {} satisfies RecordDefinitions;
+export const LINKED_PRAYERS = ['none', 'fajr', 'asr'] as const;
+
+const listSchema = z.object({
+  name: z.string(),
+  linkedPrayer: z.enum(LINKED_PRAYERS),
+  /** Orders the lists that `listOrder` does not name. */
+  sortIndex: z.int(),
+});
+
+const listItemSchema = z.object({
+  /** Null for a free counter. Absent while a built-in list's own target applies. */
+  target: z.int().min(1).nullish(),
+  /** Orders the items that `listItemOrder` does not name. Absent for a built-in list's own item. */
+  sortIndex: z.int().optional(),
+  /** Hides a built-in list's own item, for which a tombstone means "back to the default". */
+  isRemoved: z.boolean().optional(),
+});
+
+const customItemSchema = z.object({
+  source: z.enum(['custom', 'counter']),
+  /** The dhikr in any script, or the counter's name. */
+  text: z.string(),
+  reference: z.string().optional(),
+});
+
+/** Runs on every tap, where `z.record` would cost a full parse per counted item. */
+function isCountMap(value: unknown): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    !Array.isArray(value) &&
+    Object.values(value).every(Number.isSafeInteger)
+  );
+}
+
+const countSessionSchema = z.object({
+  listId: z.string(),
+  date: isoDateSchema,
+  /** This device's share by item id, negative once it has undone another device's taps. */
+  counts: z.custom<Readonly<Record<string, number>>>(isCountMap),
+  resetGeneration: z.int().min(0),
+  completedAt: z.iso.datetime().optional(),
+});
+
+export type LinkedPrayer = (typeof LINKED_PRAYERS)[number];
+export type ListItemData = z.infer<typeof listItemSchema>;
+export type CustomItem = z.infer<typeof customItemSchema>;
+export type CountSession = z.infer<typeof countSessionSchema>;
+
+export const adhkarRecordDefinitions = {
+  /** The user's own lists, keyed by a UUID. */
+  list: { partitionKeyLength: 1, schema: listSchema.loose() },
+  listOrder: {
+    schema: z.looseObject({ listIds: z.array(z.string()).default([]) }),
+  },
+  /** Keyed by `listId/itemId`; five characters give each list a partition of its own. */
+  listItem: { partitionKeyLength: 5, schema: listItemSchema.loose() },
+  /** Keyed by list id. */
+  listItemOrder: {
+    partitionKeyLength: 1,
+    schema: z.looseObject({ itemIds: z.array(z.string()).default([]) }),
+  },
+  /** Keyed by a UUID. Each belongs to one list and is deleted with its `listItem`. */
+  customItem: { partitionKeyLength: 1, schema: customItemSchema.loose() },
+  /** Keyed by `date/listId/deviceId`, or `date/afterPrayer/prayer/deviceId`. */
+  countSession: { partitionKeyLength: 10, schema: countSessionSchema.loose() },
+  dhikrDisplay: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      showsTransliteration: z.boolean().default(true),
+      showsMeaning: z.boolean().default(true),
+    }),
+  },
+} satisfies RecordDefinitions;

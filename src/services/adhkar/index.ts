@@ -1,8 +1,9 @@
+import { pruneCountSessions } from '../../../libs/redux/adhkar';
 import type { Service, ServiceContext } from '../context';
 
 export type AdhkarService = Service;
 
-export function createAdhkarService(context: ServiceContext): AdhkarService {
-  void context;
-  return {};
+export function createAdhkarService({ store }: ServiceContext): AdhkarService {
+  const pruneSessions = (): void => store.dispatch(pruneCountSessions());
+  return { handleStart: pruneSessions, handleForeground: pruneSessions };
 }

@@ -1,0 +1,26 @@
+export const ADHKAR_LIMITS = {
+  nameLength: 100,
+  textLength: 10_000,
+  target: 1_000_000,
+  itemCount: 500,
+  listCount: 200,
+  /** Android's AsyncStorage holds 6 MB; the rest is left for counts and the database's overhead. */
+  storedByteCount: 4_000_000,
+} as const;
+
+type CapacityLimit = 'itemCount' | 'listCount' | 'storedByteCount';
+
+export class CapacityError extends RangeError {
+  constructor(
+    readonly limit: CapacityLimit,
+    value: number,
+  ) {
+    super(
+      `${limit} must not exceed ${ADHKAR_LIMITS[limit]}, received ${value}`,
+    );
+  }
+}
+
+export function assertCapacity(limit: CapacityLimit, value: number): void {
+  if (value > ADHKAR_LIMITS[limit]) throw new CapacityError(limit, value);
+}

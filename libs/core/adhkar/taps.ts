@@ -1,0 +1,50 @@
+import type { ListItem } from './lists';
+import type { CountSession } from './records';
+import { getItemCount, isItemDone } from './sessions';
+
+/** No dhikr is recited this quickly, so a tap this soon after a completion continues its rhythm. */
+export const RAPID_TAP_INTERVAL_MS = 700;
+
+interface TapResult {
+  item: ListItem;
+  isCounted: boolean;
+  /** The tap completes `item` before it could be read, so `item` must stay expanded. */
+  isPremature: boolean;
+}
+
+/** Returns the first unfinished item with a target from `startItemId` on, wrapping round. */
+export function findPendingItem(
+  sessions: readonly CountSession[],
+  items: readonly ListItem[],
+  startItemId?: string,
+): ListItem | undefined {
+  const startIndex = Math.max(
+    0,
+    items.findIndex(item => item.itemId === startItemId),
+  );
+  const isPending = (item: ListItem): boolean =>
+    item.target !== null && !isItemDone(sessions, item);
+  return items.slice(startIndex).find(isPending) ?? items.find(isPending);
+}
+
+/**
+ * Decides what a tap on an expanded item counts. A tap on a finished item only closes it,
+ * unless the tapping has not paused: then it goes to the next item, so that no tap is lost.
+ */
+export function resolveTap(
+  sessions: readonly CountSession[],
+  items: readonly ListItem[],
+  tappedItem: ListItem,
+  isRapid: boolean,
+): TapResult {
+  const item =
+    isRapid && isItemDone(sessions, tappedItem)
+      ? (findPendingItem(sessions, items, tappedItem.itemId) ?? tappedItem)
+      : tappedItem;
+  const count = getItemCount(sessions, item);
+  return {
+    item,
+    isCounted: count !== item.target,
+    isPremature: isRapid && count + 1 === item.target,
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  calculateProgress,
+  createSession,
+  getItemCount,
+  isExpiredRecord,
+  setItemCount,
+  type CountScope,
+  type CountSession,
+  type ListItem,
+} from '../../core/adhkar';
+import {
+  recordsRemoved,
+  selectRecordData,
+  selectTable,
+  writeRecord,
+} from '../records';
+import type { AppThunk, RootState } from '../types';
+import {
+  selectOwnSessionId,
+  selectProgress,
+  selectSessions,
+} from './countSelectors';
+
+/** Returns an empty session if this device has none in the current generation. */
+function selectOwnSession(state: RootState, scope: CountScope): CountSession {
+  const sessions = selectSessions(state, scope);
+  const storedSession = selectRecordData(
+    state,
+    'countSession',
+    selectOwnSessionId(state, scope),
+  );
+  return (
+    sessions.find(session => session === storedSession) ??
+    createSession(scope, sessions)
+  );
+}
+
+function writeOwnSession(scope: CountScope, session: CountSession): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      writeRecord(
+        'countSession',
+        selectOwnSessionId(getState(), scope),
+        session,
+      ),
+    );
+}
+
+/** Returns the new count, or undefined if `step` would take the count out of `0..target`. */
+export function changeCount(
+  scope: CountScope,
+  item: ListItem,
+  step: 1 | -1,
+): AppThunk<number | undefined> {
+  return (dispatch, getState, { clock }) => {
+    const sessions = selectSessions(getState(), scope);
+    const previousCount = getItemCount(sessions, item);
+    const count = previousCount + step;
+    if (count < 0 || count > (item.target ?? Infinity)) return undefined;
+
+    const ownSession = selectOwnSession(getState(), scope);
+    const otherSessions = sessions.filter(session => session !== ownSession);
+    const session = setItemCount(ownSession, otherSessions, item.itemId, count);
+    // Only a step to or from the target can change completion, so other taps skip the scan.
+    if (count === item.target || previousCount === item.target) {
+      const { isComplete } = calculateProgress(
+        [...otherSessions, session],
+        scope.items,
+      );
+      session.completedAt = isComplete
+        ? new Date(clock.getTime()).toISOString()
+        : undefined;
+    }
+    dispatch(writeOwnSession(scope, session));
+    return count;
+  };
+}
+
+/** Sets `completedAt` when an edit, or the sum of two devices' counts, completed the list. */
+export function recordCompletion(scope: CountScope): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const isRecorded = selectSessions(state, scope).some(
+      session => session.completedAt,
+    );
+    if (isRecorded || !selectProgress(state, scope).isComplete) return;
+    const completedAt = new Date(clock.getTime()).toISOString();
+    dispatch(
+      writeOwnSession(scope, {
+        ...selectOwnSession(state, scope),
+        completedAt,
+      }),
+    );
+  };
+}
+
+export function resetCounts(scope: CountScope): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      writeOwnSession(
+        scope,
+        createSession(scope, selectSessions(getState(), scope), true),
+      ),
+    );
+}
+
+/** Leaves no tombstones: every device and the server drop the same records by their ids. */
+export function pruneCountSessions(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    const expiredRecords = Object.values(
+      selectTable(getState(), 'countSession'),
+    ).filter(record => isExpiredRecord(record, now));
+    if (expiredRecords.length > 0) dispatch(recordsRemoved(expiredRecords));
+  };
+}

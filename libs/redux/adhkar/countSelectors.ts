@@ -1,0 +1,140 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  calculateHistory,
+  calculateProgress,
+  createCountScope,
+  filterCurrentSessions,
+  findAdhkarPeriod,
+  getItemCount,
+  type AdhkarPeriod,
+  type CountScope,
+  type CountSession,
+  type DayStatus,
+  type ListItem,
+  type ListProgress,
+} from '../../core/adhkar';
+import type { ObligatoryPrayer } from '../../core/prayer';
+import type { IsoDate } from '../../core/time';
+import { selectDeviceId } from '../installation';
+import { selectActiveLocation } from '../location/selectors';
+import {
+  selectLiveRecords,
+  selectTable,
+  type LiveRecord,
+  type RecordTable,
+} from '../records';
+import type { RootState } from '../types';
+import { selectListItems } from './listSelectors';
+
+const getScope = weakMapMemoize(
+  (
+    items: readonly ListItem[],
+    listId: string,
+    date: IsoDate,
+    prayer: ObligatoryPrayer,
+  ) => createCountScope(listId, items, { date, prayer }),
+);
+
+const getSessions = weakMapMemoize(
+  (table: RecordTable<CountSession>, idPrefix: string) =>
+    filterCurrentSessions(
+      Object.keys(table)
+        .filter(id => id.startsWith(idPrefix))
+        .flatMap(id => table[id]?.data ?? []),
+    ),
+);
+
+const getProgress = weakMapMemoize(calculateProgress);
+
+const getHistory = weakMapMemoize(
+  (
+    records: readonly LiveRecord<'countSession'>[],
+    items: readonly ListItem[],
+    listId: string,
+    currentDate: IsoDate,
+  ) =>
+    calculateHistory({
+      listId,
+      items,
+      currentDate,
+      records: records.filter(record => record.data.listId === listId),
+    }),
+);
+
+export function selectCountScope(
+  state: RootState,
+  listId: string,
+  { date, prayer }: AdhkarPeriod,
+): CountScope {
+  return getScope(selectListItems(state, listId), listId, date, prayer);
+}
+
+/** `deviceTimezone` applies only when there is no location. */
+export function selectCountScopeAt(
+  state: RootState,
+  listId: string,
+  instant: number,
+  deviceTimezone: string,
+): CountScope {
+  return selectCountScope(
+    state,
+    listId,
+    findAdhkarPeriod(instant, selectActiveLocation(state), deviceTimezone),
+  );
+}
+
+export function selectOwnSessionId(
+  state: RootState,
+  scope: CountScope,
+): string {
+  return scope.sessionIdPrefix + selectDeviceId(state);
+}
+
+/** Returns every device's session in the highest reset generation. */
+export function selectSessions(
+  state: RootState,
+  scope: CountScope,
+): readonly CountSession[] {
+  return getSessions(selectTable(state, 'countSession'), scope.sessionIdPrefix);
+}
+
+export function selectItemCount(
+  state: RootState,
+  scope: CountScope,
+  item: ListItem,
+): number {
+  return getItemCount(selectSessions(state, scope), item);
+}
+
+export function selectProgress(
+  state: RootState,
+  scope: CountScope,
+): ListProgress {
+  return getProgress(selectSessions(state, scope), scope.items);
+}
+
+/** Returns whether the list is complete for the day, or the prayer, that `instant` falls in. */
+export function selectIsListCompleteAt(
+  state: RootState,
+  listId: string,
+  instant: number,
+  deviceTimezone: string,
+): boolean {
+  return selectProgress(
+    state,
+    selectCountScopeAt(state, listId, instant, deviceTimezone),
+  ).isComplete;
+}
+
+export function selectHistory(
+  state: RootState,
+  listId: string,
+  currentDate: IsoDate,
+): readonly DayStatus[] {
+  return getHistory(
+    selectLiveRecords(state, 'countSession'),
+    selectListItems(state, listId),
+    listId,
+    currentDate,
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  assertCapacity,
+  getNextSortIndex,
+  isDefaultItem,
+  type CustomItem,
+  type ListItem,
+} from '../../core/adhkar';
+import { updateSettings, type RecordChange } from '../records';
+import type { AppThunk, RootState } from '../types';
+import { selectListItemData, selectListItems } from './listSelectors';
+import {
+  createItemChange,
+  createItemDeletions,
+  writeWithinCapacity,
+  writeWithUndo,
+} from './recordChanges';
+
+function createAdditions(
+  state: RootState,
+  listId: string,
+  items: readonly ListItem[],
+): RecordChange[] {
+  const currentItems = selectListItems(state, listId);
+  const currentIds = new Set(currentItems.map(item => item.itemId));
+  const newItems = items.filter(item => !currentIds.has(item.itemId));
+  const firstSortIndex = getNextSortIndex(currentItems);
+  assertCapacity('itemCount', currentItems.length + newItems.length);
+  return newItems.map(({ itemId, target }, index) =>
+    createItemChange(
+      listId,
+      itemId,
+      isDefaultItem(listId, itemId)
+        ? {}
+        : { target, sortIndex: firstSortIndex + index },
+    ),
+  );
+}
+
+/** Appends the catalog items that the list lacks. Throws `CapacityError`. */
+export function addCatalogItems(
+  listId: string,
+  items: readonly ListItem[],
+): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(writeWithinCapacity(createAdditions(getState(), listId, items)));
+}
+
+/** Appends a custom dhikr or a counter, and returns its item id. Throws `CapacityError`. */
+export function addCustomItem(
+  listId: string,
+  customItem: CustomItem,
+  target: number | null,
+): AppThunk<string> {
+  return (dispatch, getState, { createId }) => {
+    const itemId = createId();
+    dispatch(
+      writeWithinCapacity([
+        { type: 'customItem', id: itemId, data: customItem },
+        ...createAdditions(getState(), listId, [{ itemId, target }]),
+      ]),
+    );
+    return itemId;
+  };
+}
+
+/** Writes only what is given, and ignores an item that is not in the list. Throws `CapacityError`. */
+export function updateListItem(
+  listId: string,
+  itemId: string,
+  { target, customItem }: { target?: number | null; customItem?: CustomItem },
+): AppThunk {
+  return (dispatch, getState) => {
+    if (
+      !selectListItems(getState(), listId).some(item => item.itemId === itemId)
+    )
+      return;
+    const changes: RecordChange[] = [];
+    if (customItem)
+      changes.push({ type: 'customItem', id: itemId, data: customItem });
+    if (target !== undefined) {
+      changes.push(
+        createItemChange(listId, itemId, {
+          ...selectListItemData(getState(), listId).get(itemId),
+          target,
+        }),
+      );
+    }
+    dispatch(writeWithinCapacity(changes));
+  };
+}
+
+/** Returns the thunk that undoes the removal. */
+export function removeListItems(
+  listId: string,
+  itemIds: readonly string[],
+): AppThunk<AppThunk> {
+  return writeWithUndo(
+    itemIds.flatMap(itemId =>
+      isDefaultItem(listId, itemId)
+        ? createItemChange(listId, itemId, { isRemoved: true })
+        : createItemDeletions(listId, itemId),
+    ),
+  );
+}
+
+export function reorderListItems(listId: string, itemIds: string[]): AppThunk {
+  return updateSettings('listItemOrder', { itemIds }, listId);
+}

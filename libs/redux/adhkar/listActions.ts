@@ -1,0 +1,72 @@
+import {
+  assertCapacity,
+  getNextSortIndex,
+  type CustomList,
+} from '../../core/adhkar';
+import type { BuiltinListId } from '../../core/catalog';
+import { selectRecordData, updateSettings } from '../records';
+import type { AppThunk } from '../types';
+import { selectCustomLists } from './listSelectors';
+import {
+  createContentDeletions,
+  writeWithinCapacity,
+  writeWithUndo,
+} from './recordChanges';
+
+type ListFields = Pick<CustomList, 'name' | 'linkedPrayer'>;
+
+/** Returns the new list's id. Throws `CapacityError`. */
+export function createList(fields: ListFields): AppThunk<string> {
+  return (dispatch, getState, { createId }) => {
+    const lists = selectCustomLists(getState());
+    assertCapacity('listCount', lists.length + 1);
+    const id = createId();
+    dispatch(
+      writeWithinCapacity([
+        {
+          type: 'list',
+          id,
+          data: { ...fields, sortIndex: getNextSortIndex(lists) },
+        },
+      ]),
+    );
+    return id;
+  };
+}
+
+/** Ignores a deleted list. Throws `CapacityError`. */
+export function updateList(
+  listId: string,
+  fields: Partial<ListFields>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const list = selectRecordData(getState(), 'list', listId);
+    if (list)
+      dispatch(
+        writeWithinCapacity([
+          { type: 'list', id: listId, data: { ...list, ...fields } },
+        ]),
+      );
+  };
+}
+
+export function reorderLists(listIds: string[]): AppThunk {
+  return updateSettings('listOrder', { listIds });
+}
+
+/** Deletes an own list with its items, and returns the thunk that undoes it. */
+export function deleteList(listId: string): AppThunk<AppThunk> {
+  return (dispatch, getState) =>
+    dispatch(
+      writeWithUndo([
+        { type: 'list', id: listId, data: null },
+        ...createContentDeletions(getState(), listId),
+      ]),
+    );
+}
+
+/** Restores the default items, targets and order, and returns the thunk that undoes it. */
+export function resetBuiltinList(listId: BuiltinListId): AppThunk<AppThunk> {
+  return (dispatch, getState) =>
+    dispatch(writeWithUndo(createContentDeletions(getState(), listId)));
+}
