@@ -8,6 +8,7 @@ export * from './ConfirmSheet';
 export * from './ErrorBoundary';
 export * from './Highlights';
 export * from './Icon';
+export * from './LinkCard';
 export * from './ListRow';
 export * from './Progress';
 export * from './SearchBar';

@@ -1,5 +1,8 @@
 import type { IsoDate } from '../time';
 
+/** Covers the longest postnatal period in any school. */
+export const MAX_PAUSE_DAY_COUNT = 60;
+
 export interface Pause {
   startDate: IsoDate;
   /** The last paused date. */

@@ -1,6 +1,60 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, StateCard } from '../../../libs/components';
+import { useAppDispatch } from '../../../libs/redux/hooks';
+import { undoMarkRead } from '../../../libs/redux/plan';
 import { Screen } from '../../components';
+import { usePlanView } from '../../components/plan/planView';
+import { NewPlanForm } from './NewPlanForm';
+import { PlanSettingsSection } from './PlanSettingsSection';
+import { PlanStatisticsCard } from './PlanStatisticsCard';
+import { PortionCard } from './PortionCard';
 
 export function ReadingPlanScreen(): ReactElement {
-  return <Screen title="ReadingPlan" />;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const view = usePlanView();
+  const [isCreating, setIsCreating] = useState(false);
+  const openForm = (): void => setIsCreating(true);
+
+  if (!view || isCreating) {
+    return (
+      <Screen title={t('plan.newTitle')}>
+        <NewPlanForm
+          currentPlan={view?.plan}
+          onClose={() => setIsCreating(false)}
+        />
+      </Screen>
+    );
+  }
+  const undoButton = view.plan.canUndo &&
+    view.plan.lastReadDate === view.today && (
+      <Button
+        variant="plain"
+        icon="undo"
+        label={t('plan.undoMark')}
+        onPress={() => dispatch(undoMarkRead())}
+      />
+    );
+  return (
+    <Screen title={t('plan.title')}>
+      {view.plan.status === 'completed' ? (
+        <>
+          <StateCard
+            icon="check-circle-outline"
+            title={t('plan.completedTitle')}
+            message={t('plan.completedMessage')}
+            action={{ label: t('plan.startNew'), onPress: openForm }}
+          />
+          {undoButton}
+        </>
+      ) : (
+        <>
+          <PortionCard {...view}>{undoButton}</PortionCard>
+          <PlanStatisticsCard {...view} />
+          <PlanSettingsSection {...view} onStartNew={openForm} />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,136 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Banner,
+  Button,
+  Card,
+  SegmentedControl,
+  TextField,
+} from '../../../libs/components';
+import {
+  assemblePlan,
+  calculatePlanDay,
+  createPlanSettings,
+  type ReadingPlan,
+} from '../../../libs/core/plan';
+import { addDays } from '../../../libs/core/time';
+import { useAppDispatch } from '../../../libs/redux/hooks';
+import { startPlan } from '../../../libs/redux/plan';
+import { PickerRow } from '../../components';
+import { ReplacePlanSheet } from '../../components/plan/ReplacePlanSheet';
+import { useFormatter, useToday } from '../../hooks';
+import {
+  createPlanFormSchema,
+  type PlanFormInput,
+  type PlanFormOutput,
+} from './planFormSchema';
+
+const DEFAULT_DAY_COUNT = 30;
+
+function PlanPreview({ goal, startPage }: PlanFormOutput): ReactElement {
+  const { t, formatDate } = useFormatter();
+  const today = useToday();
+  const day = calculatePlanDay(
+    assemblePlan('', createPlanSettings(goal, startPage, today)),
+    today,
+  );
+  const date = formatDate(day.expectedFinishDate, 'dayMonthYear');
+  return (
+    <Banner
+      testID="plan-preview"
+      tone="accent"
+      icon="flag-outline"
+      message={t('plan.preview', { count: day.pagesPerDay, date })}
+    />
+  );
+}
+
+export function NewPlanForm({
+  currentPlan,
+  onClose,
+}: {
+  currentPlan: ReadingPlan | undefined;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const schema = useMemo(() => createPlanFormSchema(t), [t]);
+  const [pendingValues, setPendingValues] = useState<PlanFormOutput>();
+  const { control, handleSubmit, setValue } = useForm<
+    PlanFormInput,
+    unknown,
+    PlanFormOutput
+  >({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      mode: 'pagesPerDay',
+      pagesPerDay: '4',
+      finishDate: addDays(today, DEFAULT_DAY_COUNT - 1),
+      startPage: '1',
+    },
+  });
+  const input = useWatch({ control });
+  const previewValues = schema.safeParse(input).data;
+
+  const createPlan = ({ goal, startPage }: PlanFormOutput): void => {
+    dispatch(startPlan(goal, startPage, today));
+    onClose();
+  };
+  const submitForm = handleSubmit(values =>
+    currentPlan?.status === 'active'
+      ? setPendingValues(values)
+      : createPlan(values),
+  );
+
+  return (
+    <Card>
+      <SegmentedControl
+        label={t('plan.goal')}
+        options={[
+          { value: 'pagesPerDay', label: t('plan.pagesPerDay') },
+          { value: 'finishBy', label: t('plan.finishDate') },
+        ]}
+        value={input.mode}
+        onChange={mode => setValue('mode', mode)}
+      />
+      {input.mode === 'finishBy' ? (
+        <PickerRow
+          icon="calendar-outline"
+          mode="date"
+          title={t('plan.finishDate')}
+          value={input.finishDate ?? today}
+          minimumDate={today}
+          onChange={date => setValue('finishDate', date)}
+        />
+      ) : (
+        <TextField
+          control={control}
+          name="pagesPerDay"
+          label={t('plan.pagesPerDay')}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+      <TextField
+        control={control}
+        name="startPage"
+        label={t('plan.startPage')}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      {previewValues && <PlanPreview {...previewValues} />}
+      <Button label={t('plan.start')} onPress={() => void submitForm()} />
+      {currentPlan && (
+        <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
+      )}
+      {pendingValues && (
+        <ReplacePlanSheet
+          onConfirm={() => createPlan(pendingValues)}
+          onClose={() => setPendingValues(undefined)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { ListRow, ProgressBar, Section } from '../../../libs/components';
+import { calculateStreak } from '../../../libs/core/plan';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectPauses } from '../../../libs/redux/pause';
+import type { PlanView } from '../../components/plan/planView';
+import { useFormatter } from '../../hooks';
+
+export function PlanStatisticsCard({
+  plan,
+  day,
+  today,
+}: PlanView): ReactElement {
+  const { t, formatDate } = useFormatter();
+  const streak = calculateStreak(plan, today, useAppSelector(selectPauses));
+  return (
+    <Section>
+      <ListRow
+        icon="chart-arc"
+        testID="plan-percent"
+        title={t('plan.progress')}
+        value={t('common.percent', {
+          percent: Math.floor(day.completedFraction * 100),
+        })}
+      >
+        <ProgressBar
+          fraction={day.completedFraction}
+          label={t('plan.progress')}
+        />
+      </ListRow>
+      <ListRow
+        icon="calendar-check-outline"
+        testID="plan-streak"
+        title={t('plan.streak')}
+        value={t('common.dayCount', { count: streak })}
+      />
+      {!day.isOverdue && (
+        <ListRow
+          icon="book-open-outline"
+          testID="plan-pace"
+          title={t('plan.pagesPerDay')}
+          value={String(day.pagesPerDay)}
+        />
+      )}
+      {!day.isOverdue && (
+        <ListRow
+          icon="flag-outline"
+          title={t('plan.expectedFinish')}
+          value={formatDate(day.expectedFinishDate, 'dayMonthYear')}
+        />
+      )}
+    </Section>
+  );
+}
