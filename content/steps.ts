@@ -42,7 +42,13 @@ export const CONTENT_STEPS: ContentStep[] = [
   },
   {
     name: 'daily',
-    inputDirectories: ['content/daily', 'content/sources', 'libs/core/daily'],
+    inputDirectories: [
+      'content/daily',
+      'content/adhkar',
+      'content/sources',
+      'libs/core/daily',
+      'libs/core/quran',
+    ],
     outputDirectories: ['assets/data/daily'],
     load: () => import('./daily/step'),
   },
@@ -80,5 +86,11 @@ export const CONTENT_STEPS: ContentStep[] = [
     inputDirectories: ['content/hadith', 'libs/core/hadith'],
     outputDirectories: ['assets/data/hadith', 'sounds/hadith'],
     load: () => import('./hadith/step'),
+  },
+  {
+    name: 'credits',
+    inputDirectories: ['content/credits', 'libs/core/credits'],
+    outputDirectories: ['assets/data/credits'],
+    load: () => import('./credits/step'),
   },
 ];

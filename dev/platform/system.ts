@@ -16,6 +16,7 @@ export interface DevHost extends Pick<
 export interface SystemControls {
   hapticEffects: HapticEffect[];
   wakeLockTags: Set<string>;
+  pressBack: () => void;
   /** The latest share sheet, link or settings page that the app asked the system to open. */
   lastSystemRequest: DevSetting<
     { kind: 'share' | 'url' | 'settings'; text: string } | undefined
@@ -26,7 +27,9 @@ export function createSystemStandIns(
   device: DevDevice,
   { languageCodes, ...hostCapabilities }: DevHost,
 ): { capabilities: SystemCapabilities; controls: SystemControls } {
+  const backPress = createMemorySetting(undefined);
   const controls: SystemControls = {
+    pressBack: () => backPress.set(undefined),
     hapticEffects: [],
     wakeLockTags: new Set(),
     lastSystemRequest:
@@ -63,6 +66,9 @@ export function createSystemStandIns(
         },
       },
       systemUi: {
+        interceptBackPress: backPress.subscribe,
+        moveAccessibilityFocus: view =>
+          (view as Pick<HTMLElement, 'focus'>).focus({ preventScroll: true }),
         shareText: text => recordRequest('share', text),
         openUrl: url => recordRequest('url', url),
         openAppSettings: () => recordRequest('settings'),

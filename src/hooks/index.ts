@@ -3,6 +3,7 @@ export * from './useClockValue';
 export * from './useContent';
 export * from './useFormatter';
 export * from './useKeepAwake';
+export * from './useLanguageChoice';
 export * from './useNextPrayer';
 export * from './useServices';
 export * from './useToday';

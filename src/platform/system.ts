@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 import type {
   ContentReader,
   KeyValueStorage,
@@ -33,6 +34,9 @@ export interface SystemUi {
   shareText: (text: string) => Promise<void>;
   openAppSettings: () => Promise<void>;
   openUrl: (url: string) => Promise<void>;
+  moveAccessibilityFocus: (view: HostInstance) => void;
+  /** Replaces the default action of Android's back button, outside the navigator. */
+  interceptBackPress: (listener: () => void) => Unsubscribe;
 }
 
 export interface DateTimePickerProps {

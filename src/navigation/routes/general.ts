@@ -1,6 +1,8 @@
+import { SourcesScreen } from '../../screens/Sources/SourcesScreen';
 import { TodayScreen } from '../../screens/Today/TodayScreen';
 import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
 import { HelpScreen } from '../../screens/Help/HelpScreen';
+import { PrivacyScreen } from '../../screens/Privacy/PrivacyScreen';
 import { ReadingPlanScreen } from '../../screens/ReadingPlan/ReadingPlanScreen';
 import { MissedPrayersScreen } from '../../screens/MissedPrayers/MissedPrayersScreen';
 import type { RouteDefinitions } from '../routeDefinition';
@@ -16,6 +18,16 @@ export const generalRoutes = {
     tab: 'settings',
     path: 'settings/help',
     getComponent: () => HelpScreen,
+  },
+  Privacy: {
+    tab: 'settings',
+    path: 'settings/privacy',
+    getComponent: () => PrivacyScreen,
+  },
+  Sources: {
+    tab: 'settings',
+    path: 'settings/sources',
+    getComponent: () => SourcesScreen,
   },
   ReadingPlan: {
     tab: 'quran',

@@ -1,6 +1,49 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { convertToHijri } from '../../../libs/core/calendar';
+import { useSettings } from '../../../libs/redux/hooks';
+import { NoLocationCard, Screen } from '../../components';
+import { TodayListCards } from '../../components/adhkar/TodayListCards';
+import { AlertPermissionBanner } from '../../components/alerts/AlertPermissionBanner';
+import { LocationChip } from '../../components/location/LocationChip';
+import { TravelBanner } from '../../components/location/TravelBanner';
+import { ReadingPlanCard } from '../../components/plan/ReadingPlanCard';
+import { PrayerTimeGrid } from '../../components/prayer/PrayerTimeGrid';
+import { useActiveLocation, useFormatter, useToday } from '../../hooks';
+import { DailyTextCard } from './DailyTextCard';
+import { FridayCard } from './FridayCard';
+import { NextPrayerCard } from './NextPrayerCard';
+import { PauseBanner } from './PauseBanner';
+import { RamadanCard } from './RamadanCard';
 
 export function TodayScreen(): ReactElement {
-  return <Screen title="Today" />;
+  const { formatHijriDate } = useFormatter();
+  const location = useActiveLocation();
+  const today = useToday();
+  const { adjustmentDays } = useSettings('calendarSettings');
+  const visibility = useSettings('todayCards');
+  return (
+    <Screen>
+      <LocationChip
+        detail={formatHijriDate(convertToHijri(today, adjustmentDays))}
+      />
+      <TravelBanner />
+      <AlertPermissionBanner />
+      <PauseBanner />
+      {location ? (
+        <>
+          <NextPrayerCard location={location} today={today} />
+          <PrayerTimeGrid location={location} date={today} />
+          {visibility.ramadan && (
+            <RamadanCard location={location} today={today} />
+          )}
+        </>
+      ) : (
+        <NoLocationCard />
+      )}
+      <TodayListCards />
+      {visibility.friday && <FridayCard location={location} today={today} />}
+      {visibility.readingPlan && <ReadingPlanCard />}
+      {visibility.dailyText && <DailyTextCard today={today} />}
+    </Screen>
+  );
 }

@@ -5,7 +5,14 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Linking, Platform, Share } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Linking,
+  Platform,
+  Share,
+} from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import {
   getLocales,
@@ -69,6 +76,18 @@ export function createSystemAdapters(serverUrl: string): SystemCapabilities {
       shareText: async message => {
         await Share.share({ message });
       },
+      interceptBackPress: listener => {
+        const subscription = BackHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            listener();
+            return true;
+          },
+        );
+        return () => subscription.remove();
+      },
+      moveAccessibilityFocus: view =>
+        AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
       openAppSettings: () => Linking.openSettings(),
       openUrl: async url => {
         await Linking.openURL(url);

@@ -1,0 +1,83 @@
+import { CREDITS_FILE, type Credits } from '../../libs/core/credits';
+import manifest from '../manifest.json';
+import { writeDataFile } from '../output';
+
+function listRecordingCredits(): Credits['audio'] {
+  const recordings = Object.values(manifest).filter(
+    entry => 'originalUrl' in entry,
+  );
+  const creditByName = new Map(
+    recordings.map(({ credit, license, originalUrl }) => [
+      credit,
+      { name: credit, license, url: originalUrl },
+    ]),
+  );
+  return [...creditByName.values()];
+}
+
+export function runStep(): void {
+  const credits: Credits = {
+    adhkar: [
+      {
+        name: 'azkar',
+        license: 'CC BY-NC-ND 4.0',
+        url: 'https://www.npmjs.com/package/azkar',
+      },
+    ],
+    quran: [
+      {
+        name: 'King Fahd Glorious Qur’an Printing Complex',
+        url: 'https://qurancomplex.gov.sa',
+      },
+      {
+        name: 'Tanzil Project',
+        license: 'CC BY 3.0',
+        url: 'https://tanzil.net',
+      },
+      {
+        name: 'quran-madina-html',
+        license: 'Waqf GPL 2.0',
+        url: 'https://github.com/tarekeldeeb/quran-madina-html',
+      },
+      {
+        name: 'quran-meta',
+        license: 'MIT',
+        url: 'https://github.com/quran-center/quran-meta',
+      },
+    ],
+    translations: [{ name: 'Tanzil Project', url: 'https://tanzil.net/trans' }],
+    tafsir: [
+      { name: 'Tanzil Project', url: 'https://tanzil.net/trans' },
+      { name: 'QuranEnc.com', url: 'https://quranenc.com' },
+    ],
+    times: [
+      {
+        name: 'Adhan',
+        license: 'MIT',
+        url: 'https://github.com/batoulapps/adhan-js',
+      },
+      {
+        name: 'GeoNames',
+        license: 'CC BY 4.0',
+        url: 'https://www.geonames.org',
+      },
+    ],
+    audio: [
+      ...listRecordingCredits(),
+      { name: 'eSpeak NG', url: 'https://github.com/espeak-ng/espeak-ng' },
+    ],
+    fonts: [
+      {
+        name: 'Scheherazade New, SIL',
+        license: 'OFL 1.1',
+        url: 'https://software.sil.org/scheherazade',
+      },
+      {
+        name: 'Material Design Icons',
+        license: 'Apache 2.0',
+        url: 'https://pictogrammers.com',
+      },
+    ],
+  };
+  writeDataFile(CREDITS_FILE.path, JSON.stringify(credits));
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Icon, ListRow, Text } from '../../../libs/components';
+import { usePlatform } from '../../hooks';
+
+export const HELP_TOPICS = {
+  alerts: ['modes', 'lateAlert', 'athanLength', 'scheduling', 'hadithVoice'],
+  prayer: ['timesDiffer', 'estimatedTimes', 'hijriDate', 'qibla'],
+  reading: ['counting', 'adhkarDay', 'ownLists', 'quran'],
+  data: ['sync', 'backup'],
+} as const;
+
+export type HelpGroup = keyof typeof HELP_TOPICS;
+type HelpTopic = (typeof HELP_TOPICS)[HelpGroup][number];
+
+export function HelpTopics({ group }: { group: HelpGroup }): ReactElement {
+  const { t } = useTranslation();
+  const { os } = usePlatform();
+  const [expandedTopic, setExpandedTopic] = useState<HelpTopic>();
+  return (
+    <Column gap="none">
+      {HELP_TOPICS[group].map(topic => {
+        const text = t(`help.topics.${topic}`, { returnObjects: true });
+        const isExpanded = topic === expandedTopic;
+        return (
+          <ListRow
+            key={topic}
+            title={text.question}
+            aria-expanded={isExpanded}
+            accessory={
+              <Icon
+                name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                color="secondaryText"
+              />
+            }
+            onPress={() => setExpandedTopic(isExpanded ? undefined : topic)}
+          >
+            {isExpanded && (
+              <Text color="secondaryText">
+                {'answer' in text ? text.answer : text[os]}
+              </Text>
+            )}
+          </ListRow>
+        );
+      })}
+    </Column>
+  );
+}
