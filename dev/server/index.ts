@@ -1,5 +1,82 @@
-/** Starts the server with a local mail catcher. */
-export function startDevServer(port: number): Promise<void> {
-  void port;
-  return Promise.resolve();
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { GENERATED_DIRECTORY, PROJECT_DIRECTORY } from '../../content/paths';
+import {
+  readVoiceList,
+  VOICES_DIRECTORY,
+  writeVoiceDirectory,
+} from '../../content/voices/voiceDirectory';
+import { createContext } from '../../server/context';
+import { createApp } from '../../server/createApp';
+import {
+  startHttpServer,
+  type HttpServer,
+} from '../../server/http/startHttpServer';
+import { describeStartupError } from '../../server/logging';
+import { startServer } from '../../server/startServer';
+import { createDevRoutes } from './createDevRoutes';
+import { DEV_ENVIRONMENT } from './environment';
+import { createDatabaseIfMissing, getDevDatabaseUrl } from './localDatabase';
+import { createChime, createStandInVoices } from './standInAudio';
+import { startMailCatcher } from './startMailCatcher';
+
+const STAND_IN_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/standInAudio');
+const STAND_IN_TAKBEER_SECONDS = 6;
+const SOUND_DIRECTORIES = [
+  path.join(GENERATED_DIRECTORY, 'sounds/athan'),
+  path.join(GENERATED_DIRECTORY, 'sounds/hadith'),
+  STAND_IN_DIRECTORY,
+];
+
+function writeStandInAudio(): void {
+  writeVoiceDirectory(STAND_IN_DIRECTORY, createStandInVoices());
+  writeFileSync(
+    path.join(STAND_IN_DIRECTORY, 'takbeer.wav'),
+    createChime(STAND_IN_TAKBEER_SECONDS).data,
+  );
+}
+
+/** Returns whether the database exists now; if not, it prints why in one line. */
+async function prepareDatabase(databaseUrl: string): Promise<boolean> {
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+    return true;
+  } catch (error) {
+    console.warn(
+      `Account sync is off: PostgreSQL is unavailable (${describeStartupError(error)}). Start it or set DATABASE_URL, then run this again.`,
+    );
+    return false;
+  }
+}
+
+/** Starts the server with a local mail catcher. Without PostgreSQL it still serves the audio. */
+export async function startDevServer(
+  port: number,
+  databaseUrl = getDevDatabaseUrl(),
+): Promise<HttpServer> {
+  writeStandInAudio();
+  const hasRecordings = readVoiceList(VOICES_DIRECTORY).length > 0;
+  const mailCatcher = await startMailCatcher(({ to, text }) =>
+    console.log(`Sign-in code for ${to}: ${/\d{6}/.exec(text)?.[0]}`),
+  );
+  const context = createContext({
+    ...DEV_ENVIRONMENT,
+    LOG_LEVEL: 'warn',
+    VOICES_DIRECTORY: hasRecordings ? VOICES_DIRECTORY : STAND_IN_DIRECTORY,
+    ...process.env,
+    // `/dev/mail` shows every code, so the dev server never listens beyond loopback.
+    HOST: DEV_ENVIRONMENT.HOST,
+    PORT: String(port),
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailCatcher.smtpUrl,
+  });
+  const app = createApp(context);
+  app.route('/', createDevRoutes(mailCatcher.mails, SOUND_DIRECTORIES));
+  const server = (await prepareDatabase(databaseUrl))
+    ? await startServer(context, app)
+    : await startHttpServer(app, port, context.config.HOST);
+  return {
+    port: server.port,
+    stop: () => server.stop().then(mailCatcher.stop),
+  };
 }

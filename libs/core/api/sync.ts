@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { recordEnvelopeSchema, type StoredRecord } from '../records/envelope';
+import { DAY_MS } from '../time/dates';
 
-/** The limits of one `PUT /sync` body and of one `GET /sync` page. */
+/** The limits of one `PUT /sync` body. A `GET /sync` page ends on reaching either. */
 export const MAX_SYNC_RECORD_COUNT = 1000;
 export const MAX_SYNC_BYTES = 2_000_000;
 
 const MAX_DATA_DEPTH = 64;
-const MAX_CLOCK_LEAD_MS = 2 * 24 * 60 * 60 * 1000;
+const MAX_CLOCK_LEAD_MS = 2 * DAY_MS;
 
 /** U+0000 and unpaired surrogates, which a PostgreSQL key cannot hold. */
 function hasUnstorableCharacter(text: string): boolean {
@@ -49,7 +50,11 @@ export function isFutureRecord(
 
 /** `PUT /sync`. A `generationId` other than the account's refuses the whole request. */
 export const pushRequestSchema = z.object({
-  records: z.array(syncRecordSchema),
+  // The length is checked first, so that an overlong array is refused without being read.
+  records: z
+    .array(z.unknown())
+    .max(MAX_SYNC_RECORD_COUNT)
+    .pipe(z.array(syncRecordSchema)),
   generationId: z.string().nullish(),
 });
 

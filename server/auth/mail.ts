@@ -1,0 +1,70 @@
+import { createTransport } from 'nodemailer';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../libs/core/api';
+import { getLanguageDirection, type Language } from '../../libs/core/language';
+import { SECOND_MS } from '../../libs/core/time/dates';
+import { getTranslator } from '../../libs/localization/i18n';
+import type { Config } from '../config';
+
+/** Under the app's 10 s timeout, so that it can name the cause. */
+const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+interface CodeMail {
+  email: string;
+  code: string;
+  language: Language;
+}
+
+/** Holds no text from the request, so nothing needs escaping. */
+function composeMessage({ code, language }: CodeMail): {
+  subject: string;
+  text: string;
+  html: string;
+} {
+  const t = getTranslator(language);
+  const instruction = t('mail.instruction');
+  const validity = t('mail.validity', { count: SIGN_IN_CODE_LIFETIME_MINUTES });
+  const notice = t('mail.notice');
+  return {
+    subject: t('mail.subject'),
+    text: [instruction, code, validity, notice].join('\n\n'),
+    html: `<div lang="${language}" dir="${getLanguageDirection(language)}" style="font:16px/1.6 sans-serif">
+<p>${instruction}</p>
+<p style="font-size:32px;font-weight:700;letter-spacing:4px">${code}</p>
+<p>${validity}</p>
+<p>${notice}</p>
+</div>`,
+  };
+}
+
+/** Nodemailer would otherwise send the password and the code in clear when STARTTLS is not offered. */
+function isTlsRequired(smtpUrl: string): boolean {
+  const { hostname, searchParams } = new URL(smtpUrl);
+  return (
+    !LOOPBACK_HOSTNAMES.includes(hostname) &&
+    searchParams.get('requireTLS') !== 'false'
+  );
+}
+
+/** Resolves when the SMTP server has accepted the message. */
+export async function sendCodeMail(
+  config: Config,
+  mail: CodeMail,
+): Promise<void> {
+  await createTransport({
+    url: config.SMTP_URL,
+    requireTLS: isTlsRequired(config.SMTP_URL),
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  }).sendMail({
+    from: config.MAIL_FROM,
+    to: mail.email,
+    headers: {
+      'Auto-Submitted': 'auto-generated',
+      'Content-Language': mail.language,
+    },
+    ...composeMessage(mail),
+  });
+}

@@ -1,0 +1,85 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import { zValidator } from '@hono/zod-validator';
+import { eq } from 'drizzle-orm';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { languageDetector } from 'hono/language';
+import {
+  codeRequestSchema,
+  verifyRequestSchema,
+  type VerifyResponse,
+} from '../../libs/core/api';
+import { LANGUAGES, type Language } from '../../libs/core/language';
+import type { ServerContext } from '../context';
+import { accounts, sessions } from '../database/schema';
+import { createAddressList, getClientKey } from '../http/clientAddress';
+import { limitBodySize, rejectInvalidInput } from '../http/validation';
+import { consumeRateLimit, type RateLimitName } from './rateLimits';
+import { requireSession } from './sessions';
+import { issueCode, redeemCode } from './signIn';
+
+const MAX_BODY_BYTES = 4000;
+
+function limitClientRate(
+  context: ServerContext,
+  name: RateLimitName,
+): MiddlewareHandler {
+  const trustedProxies = createAddressList(context.config.TRUSTED_PROXIES);
+  return async (http, next) => {
+    const clientKey = getClientKey(
+      getConnInfo(http).remote.address ?? '',
+      http.req.header('X-Forwarded-For'),
+      trustedProxies,
+    );
+    await consumeRateLimit(context, name, clientKey);
+    await next();
+  };
+}
+
+export function createAuthRoutes(context: ServerContext): Hono {
+  const { database } = context;
+  const routes = new Hono();
+
+  routes.post(
+    '/auth/request-code',
+    limitBodySize(MAX_BODY_BYTES),
+    zValidator('json', codeRequestSchema, rejectInvalidInput),
+    limitClientRate(context, 'ADDRESS_CODES_PER_HOUR'),
+    languageDetector({
+      order: ['header'],
+      caches: false,
+      supportedLanguages: [...LANGUAGES],
+      fallbackLanguage: 'en',
+    }),
+    async http => {
+      const { email, language = http.get('language') as Language } =
+        http.req.valid('json');
+      await issueCode(context, email, language);
+      return http.json({});
+    },
+  );
+
+  routes.post(
+    '/auth/verify',
+    limitBodySize(MAX_BODY_BYTES),
+    zValidator('json', verifyRequestSchema, rejectInvalidInput),
+    limitClientRate(context, 'ADDRESS_ATTEMPTS_PER_HOUR'),
+    async http => {
+      const token = await redeemCode(context, http.req.valid('json'));
+      return http.json({ token } satisfies VerifyResponse);
+    },
+  );
+
+  routes.post('/auth/sign-out', requireSession(context), async http => {
+    const { tokenHash } = http.get('session');
+    await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    return http.body(null, 204);
+  });
+
+  routes.delete('/account', requireSession(context), async http => {
+    const { accountId } = http.get('session');
+    await database.delete(accounts).where(eq(accounts.id, accountId));
+    return http.body(null, 204);
+  });
+
+  return routes;
+}

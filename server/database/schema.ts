@@ -1,0 +1,78 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+/** Every change to an account's records first locks its row here. */
+export const accounts = pgTable('accounts', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  generationId: uuid('generation_id').notNull().defaultRandom(),
+  /** The highest `records.receivedAt` ever assigned; it never decreases. */
+  lastReceivedAt: bigint('last_received_at', { mode: 'number' })
+    .notNull()
+    .default(0),
+  /** The total size of `records.json`. */
+  usedBytes: bigint('used_bytes', { mode: 'number' }).notNull().default(0),
+});
+
+const accountColumns = {
+  accountId: uuid('account_id')
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+};
+
+const expiryColumns = {
+  expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
+};
+
+export const records = pgTable(
+  'records',
+  {
+    ...accountColumns,
+    type: text('type').notNull(),
+    id: text('id').notNull(),
+    /** Epoch milliseconds, strictly increasing per account in commit order. */
+    receivedAt: bigint('received_at', { mode: 'number' }).notNull(),
+    /** The whole record. It is text because jsonb refuses \u0000 and unpaired surrogates. */
+    json: text('json').notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.accountId, table.type, table.id] }),
+    uniqueIndex().on(table.accountId, table.receivedAt),
+    index('records_count_session_index')
+      .on(sql`${table.id} collate "C"`)
+      .where(sql`${table.type} = 'countSession'`),
+  ],
+);
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    ...accountColumns,
+    ...expiryColumns,
+  },
+  table => [index().on(table.accountId), index().on(table.expiresAt)],
+);
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text('email_hash').primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  attemptCount: integer('attempt_count').notNull(),
+  ...expiryColumns,
+});
+
+export const rateLimitWindows = pgTable('rate_limit_windows', {
+  keyHash: text('key_hash').primaryKey(),
+  requestCount: integer('request_count').notNull(),
+  ...expiryColumns,
+});
