@@ -1,20 +1,18 @@
-import { writeRecord } from '../../libs/redux/records';
-import type { Services } from '../../src/services';
+import { createCityEntry } from '../../libs/core/location';
+import { addLocation } from '../../libs/redux/location';
+import type { ServiceContext } from '../../src/services/context';
+import { loadCity } from '../../src/services/location/loadCities';
+import { findCities } from '../findCities';
 
 /** Saves and activates the first result of a city search for `query`. */
-export function applyCityParameter(
-  services: Services,
+export async function applyCityParameter(
+  context: ServiceContext,
   query: string,
 ): Promise<void> {
-  services.store.dispatch(
-    writeRecord('location', 'city:745044', {
-      name: query,
-      lat: 41.01384,
-      lng: 28.94966,
-      timezone: 'Europe/Istanbul',
-      countryCode: 'TR',
-      source: 'search',
-    }),
+  const [result] = await findCities(context, query);
+  if (!result)
+    throw new RangeError(`city must match a city's name, received ${query}`);
+  context.store.dispatch(
+    addLocation(createCityEntry(await loadCity(context, result.cityIndex))),
   );
-  return Promise.resolve();
 }

@@ -5,8 +5,9 @@ import { isKnownTimezone } from '../time';
 
 export const GPS_LOCATION_ID = 'gps';
 
+/** Also true for the ids under which the GPS entry's settings for other countries are kept. */
 function isGpsLocationId(id: string): boolean {
-  return id === GPS_LOCATION_ID;
+  return id.startsWith(GPS_LOCATION_ID);
 }
 
 const locationSchema = z.object({
@@ -35,5 +36,14 @@ export const locationRecordDefinitions = {
   activeLocation: {
     isDeviceOnly: true,
     schema: z.looseObject({ locationId: z.string().optional() }),
+  },
+  /** What the user has yet to read about the GPS entry. */
+  travelNotice: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      kind: z.enum(['moved', 'methodChanged', 'outdated']).optional(),
+      /** The device's zone at the last `outdated` notice, which is not repeated in that zone. */
+      outdatedTimezone: z.string().optional(),
+    }),
   },
 } satisfies RecordDefinitions;

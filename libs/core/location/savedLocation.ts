@@ -4,6 +4,11 @@ import type { LocationData } from './records';
 
 export type { LocationData };
 
+export interface LocationEntry {
+  id: string;
+  data: LocationData;
+}
+
 export interface SavedLocation extends LocationData {
   id: string;
   settings: PrayerSettings;

@@ -1,3 +1,4 @@
 export * from './matching';
 export * from './normalization';
 export * from './ranges';
+export * from './sortedKeys';

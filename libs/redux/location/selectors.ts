@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { SavedLocation } from '../../core/location';
+import { GPS_LOCATION_ID, type SavedLocation } from '../../core/location';
 import { suggestPrayerSettings } from '../../core/prayer';
 import { selectLiveRecords, selectSettings, selectTable } from '../records';
 import type { RootState } from '../types';
@@ -33,4 +33,10 @@ export function selectActiveLocation(
   const locations = selectSavedLocations(state);
   const { locationId } = selectSettings(state, 'activeLocation');
   return locations.find(location => location.id === locationId) ?? locations[0];
+}
+
+export function selectGpsLocation(state: RootState): SavedLocation | undefined {
+  return selectSavedLocations(state).find(
+    location => location.id === GPS_LOCATION_ID,
+  );
 }

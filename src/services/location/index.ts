@@ -1,10 +1,79 @@
+import {
+  GPS_LOCATION_ID,
+  type LocationData,
+  type SavedLocation,
+} from '../../../libs/core/location';
+import { MINUTE_MS, SECOND_MS } from '../../../libs/core/time';
+import {
+  reportOutdatedLocation,
+  selectActiveLocation,
+  storeGpsLocation,
+} from '../../../libs/redux/location';
+import type { PositionFailure, PositionOptions } from '../../platform/location';
 import type { Service, ServiceContext } from '../context';
+import { describeDevicePosition } from './describePosition';
 
-export type LocationService = Service;
+export type LocationFailure = PositionFailure | 'blocked';
+
+export interface LocationService extends Service {
+  /** Asks for permission if needed, and returns where the device is. It stores nothing. */
+  requestDeviceLocation: () => Promise<LocationData | LocationFailure>;
+  /** Moves the GPS entry with the device, if it is the active location. It never prompts. */
+  refreshGpsLocation: () => Promise<void>;
+}
+
+const POSITION_OPTIONS: PositionOptions = {
+  timeoutMs: 15 * SECOND_MS,
+  maximumAgeMs: 5 * MINUTE_MS,
+};
 
 export function createLocationService(
   context: ServiceContext,
 ): LocationService {
-  void context;
-  return {};
+  const { platform, store } = context;
+
+  async function readDeviceLocation(): Promise<LocationData | PositionFailure> {
+    const result = await platform.geolocation.getPosition(POSITION_OPTIONS);
+    return typeof result === 'string'
+      ? result
+      : describeDevicePosition(context, result);
+  }
+
+  async function requestDeviceLocation(): Promise<
+    LocationData | LocationFailure
+  > {
+    const permission = await platform.geolocation.requestPermission();
+    return permission === 'granted' ? readDeviceLocation() : permission;
+  }
+
+  function getActiveGpsLocation(): SavedLocation | undefined {
+    const location = selectActiveLocation(store.getState());
+    return location?.id === GPS_LOCATION_ID ? location : undefined;
+  }
+
+  async function refreshGpsLocation(): Promise<void> {
+    if (!getActiveGpsLocation()) return;
+    const result = await platform.geolocation
+      .hasPermission()
+      .then<LocationData | PositionFailure>(isGranted =>
+        isGranted ? readDeviceLocation() : 'denied',
+      )
+      .catch(() => 'error' as const);
+    // The user may have chosen another location in the meantime.
+    const location = getActiveGpsLocation();
+    if (!location) return;
+    const deviceTimezone = platform.locale.getTimezone();
+    if (typeof result !== 'string') {
+      store.dispatch(storeGpsLocation(result, { isRequested: false }));
+    } else if (result !== 'timeout' || deviceTimezone !== location.timezone) {
+      // A timeout alone is common indoors, and the next resume tries again.
+      store.dispatch(reportOutdatedLocation(deviceTimezone));
+    }
+  }
+
+  return {
+    requestDeviceLocation,
+    refreshGpsLocation,
+    handleForeground: () => void refreshGpsLocation(),
+  };
 }

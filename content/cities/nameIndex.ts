@@ -1,0 +1,160 @@
+import {
+  getLanguageBit,
+  MAX_CITY_RESULT_COUNT,
+  scoreNameRow,
+  type CityDirectory,
+  type NameBlock,
+  type NameRow,
+} from '../../libs/core/cities';
+import { LANGUAGES } from '../../libs/core/language';
+import {
+  compareKeys,
+  hasArabicScript,
+  normalizeSearchText,
+} from '../../libs/core/search';
+import { groupItems, splitIntoChunks } from '../collections';
+import type { NamedCity } from './names';
+
+interface NameEntry {
+  key: string;
+  row: NameRow;
+}
+
+const ROWS_PER_BLOCK = 600;
+const MIN_INNER_KEY_LENGTH = 3;
+const SEARCHABLE_KEY_PATTERN = /^([a-z\d]+|[а-я\d]+|[ء-يٹپچڈڑژگ\d]+)$/;
+/** Airport codes, and the lower-case machine transliterations that the source lists as names. */
+const NON_NAME_PATTERN = /^\p{Ll}|^[A-Z]+$|[()[\]،]/u;
+
+function createNameKey(name: string): string {
+  return normalizeSearchText(name).replaceAll(' ', '');
+}
+
+/** Returns the keys that start at a later word, or after the Arabic article. */
+function listInnerKeys(name: string): string[] {
+  const words = normalizeSearchText(name).replace(/^ال/, '$& ').split(' ');
+  return words
+    .map((_, index) => words.slice(index + 1).join(''))
+    .filter(key => key.length >= MIN_INNER_KEY_LENGTH);
+}
+
+function getUsualName({ names }: NamedCity, key: string): string {
+  if (hasArabicScript(key)) return names.ar;
+  return /[а-я]/.test(key) ? names.ru : names.en;
+}
+
+export function listNameEntries(
+  city: NamedCity,
+  cityIndex: number,
+  regionIndex: number,
+): NameEntry[] {
+  const weight = Math.round(10 * Math.log10(city.population + 1000));
+  const entries: NameEntry[] = [];
+  for (const [name, languages] of groupItems(
+    LANGUAGES,
+    language => city.names[language],
+  )) {
+    const languageMask = languages.reduce(
+      (mask, language) => mask | getLanguageBit(language),
+      0,
+    );
+    for (const [index, key] of [
+      createNameKey(name),
+      ...listInnerKeys(name),
+    ].entries()) {
+      entries.push({
+        key,
+        row: [
+          name,
+          cityIndex,
+          regionIndex,
+          weight,
+          index === 0 ? 1 : 0,
+          languageMask,
+        ],
+      });
+    }
+  }
+  for (const name of [...city.aliases, ...city.alternateNames]) {
+    const key = createNameKey(name);
+    const isAlias = city.aliases.includes(name);
+    const isSearchable =
+      isAlias ||
+      (SEARCHABLE_KEY_PATTERN.test(key) && !NON_NAME_PATTERN.test(name));
+    if (!isSearchable || entries.some(entry => entry.key === key)) continue;
+    entries.push({
+      key,
+      row: [
+        name,
+        cityIndex,
+        regionIndex,
+        weight,
+        isAlias ? 1 : 0,
+        0,
+        getUsualName(city, key),
+      ],
+    });
+  }
+  return entries;
+}
+
+function createBlock(entries: readonly NameEntry[]): NameBlock {
+  return {
+    keys: entries.map(entry => entry.key),
+    rows: entries.map(entry => entry.row),
+  };
+}
+
+/** Keeps exact matches, and the displayed spellings of the best cities. */
+function selectBestEntries(
+  prefix: string,
+  entries: readonly NameEntry[],
+): NameEntry[] {
+  const primaryRows = entries
+    .map(entry => entry.row)
+    .filter(({ 4: isPrimary }) => isPrimary);
+  const rankedCityIndices = primaryRows
+    .sort(
+      (first, second) =>
+        scoreNameRow(second, false) - scoreNameRow(first, false),
+    )
+    .map(({ 1: cityIndex }) => cityIndex);
+  const bestCityIndices = [...new Set(rankedCityIndices)].slice(
+    0,
+    MAX_CITY_RESULT_COUNT,
+  );
+  return entries.filter(
+    ({ key, row: { 1: cityIndex, 4: isPrimary } }) =>
+      key === prefix || (isPrimary && bestCityIndices.includes(cityIndex)),
+  );
+}
+
+function listFrequentPrefixes(
+  entries: readonly NameEntry[],
+  prefixLength = 1,
+): CityDirectory['frequentPrefixes'] {
+  return [...groupItems(entries, entry => entry.key.slice(0, prefixLength))]
+    .filter(([, group]) => group.length > ROWS_PER_BLOCK)
+    .flatMap(([prefix, group]) => [
+      [prefix, createBlock(selectBestEntries(prefix, group))],
+      ...listFrequentPrefixes(group, prefixLength + 1),
+    ]);
+}
+
+export function buildNameIndex(
+  entries: readonly NameEntry[],
+): Pick<CityDirectory, 'firstKeys' | 'frequentPrefixes'> & {
+  blocks: NameBlock[];
+} {
+  const sortedEntries = entries.toSorted((first, second) =>
+    compareKeys(first.key, second.key),
+  );
+  const blocks = splitIntoChunks(sortedEntries, ROWS_PER_BLOCK).map(
+    createBlock,
+  );
+  return {
+    blocks,
+    firstKeys: blocks.map(block => block.keys[0] ?? ''),
+    frequentPrefixes: listFrequentPrefixes(sortedEntries),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './files';
+export * from './nearestCity';
+export * from './searchCities';

@@ -1,0 +1,167 @@
+import type { Language } from '../language';
+import {
+  findPrefixRange,
+  listBlockIndices,
+  matchesAllTokens,
+  tokenizeQuery,
+} from '../search';
+import {
+  getLanguageBit,
+  type CityDirectory,
+  type NameBlock,
+  type NameRow,
+} from './files';
+
+export const MAX_CITY_RESULT_COUNT = 20;
+const MAX_NAME_TOKEN_COUNT = 8;
+
+/** In the unit of a row's weight, where 10 equals ten times the population. */
+const SCORE_BONUS = {
+  exactPrimary: 40,
+  exactAlternate: 20,
+  partialPrimary: 0,
+  partialAlternate: -25,
+  deviceTimezone: 12,
+};
+
+/** One reading of a query: a city's name, then words of its region or country. */
+export interface CityQueryReading {
+  /** Without spaces, since people disagree on where a name has them. */
+  nameKey: string;
+  qualifiers: string[];
+}
+
+export interface CityResult {
+  cityIndex: number;
+  /** The spelling that matched. */
+  name: string;
+  /** The usual name if it differs, the region and the country. */
+  details: string[];
+}
+
+interface CitySearchOptions {
+  directory: CityDirectory;
+  /** The blocks that `listNameBlockIndices` names. */
+  blocks: readonly NameBlock[];
+  language: Language;
+  deviceTimezone: string;
+}
+
+/** Returns the readings of `query`, longest name first. A comma ends the name. */
+export function parseCityQuery(query: string): CityQueryReading[] {
+  const tokens = tokenizeQuery(query);
+  if (tokens.length === 0) return [];
+  const maxNameLength = Math.min(
+    tokenizeQuery(query.split(/[,،]/)[0] ?? '').length || tokens.length,
+    MAX_NAME_TOKEN_COUNT,
+  );
+  return Array.from({ length: maxNameLength }, (_, offset) => ({
+    nameKey: tokens.slice(0, maxNameLength - offset).join(''),
+    qualifiers: tokens.slice(maxNameLength - offset),
+  }));
+}
+
+function findFrequentBlock(
+  directory: CityDirectory,
+  nameKey: string,
+): NameBlock | undefined {
+  return directory.frequentPrefixes.find(entry => entry[0] === nameKey)?.[1];
+}
+
+export function listNameBlockIndices(
+  directory: CityDirectory,
+  readings: readonly CityQueryReading[],
+): number[] {
+  const blockIndices = readings.flatMap(({ nameKey }) =>
+    findFrequentBlock(directory, nameKey)
+      ? []
+      : listBlockIndices(directory.firstKeys, nameKey),
+  );
+  return [...new Set(blockIndices)];
+}
+
+export function scoreNameRow(
+  { 3: weight, 4: isPrimary }: NameRow,
+  isExact: boolean,
+): number {
+  return (
+    weight +
+    SCORE_BONUS[
+      `${isExact ? 'exact' : 'partial'}${isPrimary ? 'Primary' : 'Alternate'}`
+    ]
+  );
+}
+
+function matchesRegion(
+  directory: CityDirectory,
+  regionIndex: number,
+  qualifiers: string[],
+): boolean {
+  const [, regionKey, countryCode = ''] = directory.regions[regionIndex] ?? [];
+  return matchesAllTokens(
+    `${regionKey} ${directory.countries[countryCode]?.[1]}`,
+    qualifiers,
+  );
+}
+
+function createResult(directory: CityDirectory, row: NameRow): CityResult {
+  const { 0: name, 1: cityIndex, 2: regionIndex, 6: usualName = name } = row;
+  const [regionName = '', , countryCode = ''] =
+    directory.regions[regionIndex] ?? [];
+  const otherNames = [...new Set([name, usualName, regionName])].slice(1);
+  const countryName = directory.countries[countryCode]?.[0] ?? '';
+  return {
+    cityIndex,
+    name,
+    details: [...otherNames, countryName].filter(Boolean),
+  };
+}
+
+/** Returns one row per matching city, best first: the spelling nearest to the user's language. */
+function rankRows(
+  { nameKey, qualifiers }: CityQueryReading,
+  { directory, blocks, language, deviceTimezone }: CitySearchOptions,
+): NameRow[] {
+  const languageBit = getLanguageBit(language);
+  const getPreference = ({ 4: isPrimary, 5: languageMask }: NameRow): number =>
+    languageMask & languageBit ? 2 : isPrimary;
+  const frequentBlock = findFrequentBlock(directory, nameKey);
+  const matches = new Map<number, { row: NameRow; score: number }>();
+  for (const { keys, rows } of frequentBlock ? [frequentBlock] : blocks) {
+    const { start, end } = findPrefixRange(keys, nameKey);
+    rows.slice(start, end).forEach((row, offset) => {
+      const { 1: cityIndex, 2: regionIndex } = row;
+      if (
+        qualifiers.length > 0 &&
+        !matchesRegion(directory, regionIndex, qualifiers)
+      )
+        return;
+      const isInDeviceTimezone =
+        directory.regions[regionIndex]?.[3] === deviceTimezone;
+      const score =
+        scoreNameRow(row, keys[start + offset] === nameKey) +
+        (isInDeviceTimezone ? SCORE_BONUS.deviceTimezone : 0);
+      const match = matches.get(cityIndex) ?? { row, score };
+      if (getPreference(row) > getPreference(match.row)) match.row = row;
+      match.score = Math.max(match.score, score);
+      matches.set(cityIndex, match);
+    });
+  }
+  return [...matches.values()]
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_CITY_RESULT_COUNT)
+    .map(match => match.row);
+}
+
+/** Returns the results of the first reading that has any. */
+export function searchCities(
+  readings: readonly CityQueryReading[],
+  options: CitySearchOptions,
+): CityResult[] {
+  for (const reading of readings) {
+    const rows = rankRows(reading, options);
+    if (rows.length > 0)
+      return rows.map(row => createResult(options.directory, row));
+  }
+  return [];
+}

@@ -1,0 +1,68 @@
+import type { LocationEntry } from '../../core/location';
+import { SINGLETON_ID } from '../../core/records';
+import { selectIsOnboarded } from '../installation';
+import {
+  recordsRemoved,
+  selectRecordData,
+  selectSettings,
+  writeRecords,
+  type RecordChange,
+} from '../records';
+import type { AppThunk } from '../types';
+
+/** Stores `changes` and the choice of location in one action, so that alerts are planned once. */
+export function activateLocation(
+  locationId: string,
+  changes: readonly RecordChange[] = [],
+): AppThunk {
+  return (dispatch, getState) => {
+    const previousId = selectSettings(getState(), 'activeLocation').locationId;
+    dispatch(
+      writeRecords([
+        ...changes,
+        { type: 'activeLocation', id: SINGLETON_ID, data: { locationId } },
+      ]),
+    );
+    if (
+      selectIsOnboarded(getState()) ||
+      !previousId ||
+      previousId === locationId
+    )
+      return;
+    // In onboarding, a second choice corrects the first. A tombstone would reach other devices.
+    dispatch(
+      recordsRemoved([
+        { type: 'location', id: previousId },
+        { type: 'prayerSettings', id: previousId },
+      ]),
+    );
+  };
+}
+
+/** Saves and activates a location. One that is already saved keeps its settings. */
+export function addLocation({ id, data }: LocationEntry): AppThunk {
+  return activateLocation(id, [{ type: 'location', id, data }]);
+}
+
+/** Deletes a location with its settings, and returns the changes that restore them. */
+export function deleteLocation(id: string): AppThunk<RecordChange[]> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const undoChanges: RecordChange[] = [
+      {
+        type: 'location',
+        id,
+        data: selectRecordData(state, 'location', id) ?? null,
+      },
+      {
+        type: 'prayerSettings',
+        id,
+        data: selectRecordData(state, 'prayerSettings', id) ?? null,
+      },
+    ];
+    dispatch(
+      writeRecords(undoChanges.map(change => ({ ...change, data: null }))),
+    );
+    return undoChanges;
+  };
+}

@@ -1,0 +1,113 @@
+import {
+  getSettingsAreaId,
+  GPS_LOCATION_ID,
+  hasMoved,
+  type LocationData,
+} from '../../core/location';
+import { SINGLETON_ID, type RecordData } from '../../core/records';
+import {
+  selectRecordData,
+  selectSettings,
+  updateSettings,
+  writeRecords,
+  type RecordChange,
+} from '../records';
+import type { AppThunk, RootState } from '../types';
+import { activateLocation } from './actions';
+import { selectActiveLocation, selectGpsLocation } from './selectors';
+
+type TravelNotice = RecordData<'travelNotice'>;
+
+/** Puts aside the settings of the area left, and restores those of the area entered. */
+function listSettingsChanges(
+  state: RootState,
+  previous: LocationData,
+  current: LocationData,
+): RecordChange[] {
+  const previousAreaId = getSettingsAreaId(previous);
+  const currentAreaId = getSettingsAreaId(current);
+  if (previousAreaId === currentAreaId) return [];
+  // The Asr school and the high-latitude rule are personal, and travel with the user.
+  const copySettings = (sourceId: string, id: string): RecordChange => {
+    const { method, customAngles, correctionMinutes } = selectSettings(
+      state,
+      'prayerSettings',
+      sourceId,
+    );
+    return {
+      type: 'prayerSettings',
+      id,
+      data: { method, customAngles, correctionMinutes },
+    };
+  };
+  return [
+    copySettings(GPS_LOCATION_ID, previousAreaId),
+    copySettings(currentAreaId, GPS_LOCATION_ID),
+  ];
+}
+
+function listMoveChanges(state: RootState, data: LocationData): RecordChange[] {
+  const previous = selectGpsLocation(state);
+  return [
+    { type: 'location', id: GPS_LOCATION_ID, data },
+    ...(previous
+      ? listSettingsChanges(state, previous, data)
+      : [{ type: 'travelNotice', id: SINGLETON_ID, data: null } as const]),
+  ];
+}
+
+function updateNotice({ kind, outdatedTimezone }: TravelNotice): AppThunk {
+  return (dispatch, getState) => {
+    const notice = selectSettings(getState(), 'travelNotice');
+    if (kind === notice.kind && outdatedTimezone === notice.outdatedTimezone)
+      return;
+    dispatch(updateSettings('travelNotice', { kind, outdatedTimezone }));
+  };
+}
+
+/** Stores a position of the device. One that the user asked for is stored and activated even if near. */
+export function storeGpsLocation(
+  data: LocationData,
+  { isRequested }: { isRequested: boolean },
+): AppThunk {
+  return (dispatch, getState) => {
+    const previous = selectGpsLocation(getState());
+    const changes = listMoveChanges(getState(), data);
+    if (isRequested) dispatch(activateLocation(GPS_LOCATION_ID, changes));
+    else if (previous && hasMoved(previous, data))
+      dispatch(writeRecords(changes));
+
+    const current = selectGpsLocation(getState());
+    if (!previous || !current) return;
+    const unreadKind = selectSettings(getState(), 'travelNotice').kind;
+    let kind = unreadKind === 'outdated' ? undefined : unreadKind;
+    if (previous.settings.method !== current.settings.method)
+      kind = 'methodChanged';
+    else if (previous.name !== current.name) kind ??= 'moved';
+    dispatch(updateNotice({ kind }));
+  };
+}
+
+/** Warns, once per time zone of the device, that the GPS entry could not be refreshed. */
+export function reportOutdatedLocation(deviceTimezone: string): AppThunk {
+  return (dispatch, getState) => {
+    if (
+      selectSettings(getState(), 'travelNotice').outdatedTimezone ===
+      deviceTimezone
+    )
+      return;
+    dispatch(
+      updateNotice({ kind: 'outdated', outdatedTimezone: deviceTimezone }),
+    );
+  };
+}
+
+export function dismissTravelNotice(): AppThunk {
+  return updateSettings('travelNotice', { kind: undefined });
+}
+
+export function selectTravelNoticeKind(state: RootState): TravelNotice['kind'] {
+  return selectActiveLocation(state)?.id === GPS_LOCATION_ID
+    ? selectSettings(state, 'travelNotice').kind
+    : undefined;
+}

@@ -1,0 +1,56 @@
+import {
+  CANDIDATE_MARGIN_KM,
+  chooseNearestCity,
+  CITIES_PER_TILE,
+  getCityTileFile,
+  sortTilesByDistance,
+  TILE_BOUNDS_FILE,
+  type City,
+} from '../../../libs/core/cities';
+import { estimateDistanceKm, type Position } from '../../../libs/core/location';
+import type { ServiceContext } from '../context';
+import { loadContent } from '../loadContent';
+
+/** A city further away says nothing about a position's name or country. */
+const MAX_CITY_DISTANCE_KM = 400;
+
+export async function loadCity(
+  context: ServiceContext,
+  cityIndex: number,
+): Promise<City> {
+  const tile = await loadContent(
+    context,
+    getCityTileFile(Math.floor(cityIndex / CITIES_PER_TILE)),
+  );
+  const city = tile[cityIndex % CITIES_PER_TILE];
+  if (!city) throw new RangeError(`cityIndex ${cityIndex} is not in its tile`);
+  return city;
+}
+
+export async function loadNearestCity(
+  context: ServiceContext,
+  position: Position,
+  timezone?: string,
+): Promise<City | undefined> {
+  const tiles = sortTilesByDistance(
+    await loadContent(context, TILE_BOUNDS_FILE),
+    position,
+  );
+  const cities: City[] = [];
+  let searchRadiusKm = MAX_CITY_DISTANCE_KM;
+  for (const tile of tiles) {
+    if (tile.distanceKm > searchRadiusKm) break;
+    for (const city of await loadContent(
+      context,
+      getCityTileFile(tile.tileIndex),
+    )) {
+      const distanceKm = estimateDistanceKm(position, city);
+      if (distanceKm <= searchRadiusKm) cities.push(city);
+      searchRadiusKm = Math.min(
+        searchRadiusKm,
+        distanceKm + CANDIDATE_MARGIN_KM,
+      );
+    }
+  }
+  return chooseNearestCity(cities, position, timezone);
+}
