@@ -1,4 +1,6 @@
 export * from './calculateDayTimes';
+export * from './dayPeriods';
+export { getMethodParameters } from './methods';
 export * from './schedule';
 export * from './settings';
 export * from './suggestPrayerSettings';

@@ -50,20 +50,28 @@ export type Method = (typeof METHODS)[number];
 export type AsrSchool = (typeof ASR_SCHOOLS)[number];
 export type HighLatitudeRule = (typeof HIGH_LATITUDE_RULES)[number];
 
+export const CUSTOM_ANGLE_RANGE = { min: 9, max: 22, step: 0.5 } as const;
+export const DEFAULT_CUSTOM_ANGLES = { fajr: 18, isha: 17 };
+export const CORRECTION_MINUTES_RANGE = { min: -60, max: 60 } as const;
+
+const angleSchema = z
+  .number()
+  .min(CUSTOM_ANGLE_RANGE.min)
+  .max(CUSTOM_ANGLE_RANGE.max);
+const correctionSchema = z
+  .int()
+  .min(CORRECTION_MINUTES_RANGE.min)
+  .max(CORRECTION_MINUTES_RANGE.max);
+
 export const prayerSettingsSchema = z.object({
   method: z.enum(METHODS),
   asrSchool: z.enum(ASR_SCHOOLS),
   highLatRule: z.enum(HIGH_LATITUDE_RULES),
   /** Twilight angles in degrees for the `Custom` method. */
-  customAngles: z
-    .object({
-      fajr: z.number().min(9).max(22),
-      isha: z.number().min(9).max(22),
-    })
-    .optional(),
+  customAngles: z.object({ fajr: angleSchema, isha: angleSchema }).optional(),
   /** Minutes added to a time wherever it is used. */
   correctionMinutes: z
-    .partialRecord(z.enum(PRAYERS), z.int().min(-60).max(60))
+    .partialRecord(z.enum(PRAYERS), correctionSchema)
     .optional(),
 });
 

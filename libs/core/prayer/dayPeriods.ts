@@ -1,0 +1,63 @@
+import { MINUTE_MS, type IsoDate } from '../time';
+import { getMethodParameters } from './methods';
+import { findAdjacentPrayers, getDayTimes } from './schedule';
+import type { ConfiguredLocation } from './settings';
+import { DEGREE_MS } from './solarGeometry';
+
+const DEFAULT_LOW_SUN_MINUTES = 20;
+const ZENITH_MS = 10 * MINUTE_MS;
+
+/** Instants; `end` is exclusive. */
+export interface Period {
+  start: number;
+  end: number;
+}
+
+export interface DislikedPeriod extends Period {
+  kind: 'sunrise' | 'zenith' | 'sunset';
+}
+
+/** Returns the three approximate periods in which voluntary prayer is disliked (Muslim 831). */
+export function getDislikedPeriods(
+  location: ConfiguredLocation,
+  date: IsoDate,
+): [DislikedPeriod, DislikedPeriod, DislikedPeriod] {
+  const { sunrise, dhuhr, asr, maghrib } = getDayTimes(location, date);
+  const { lowSunMinutes = DEFAULT_LOW_SUN_MINUTES, maghribAngle = 0 } =
+    getMethodParameters(location.settings);
+  const lowSunMs = lowSunMinutes * MINUTE_MS;
+  // A very short morning still leaves its middle third to Duha.
+  const maxMorningPeriodMs = (dhuhr - sunrise) / 3;
+  const sunset = maghrib - maghribAngle * DEGREE_MS;
+  return [
+    {
+      kind: 'sunrise',
+      start: sunrise,
+      end: sunrise + Math.min(lowSunMs, maxMorningPeriodMs),
+    },
+    {
+      kind: 'zenith',
+      start: dhuhr - Math.min(ZENITH_MS, maxMorningPeriodMs),
+      end: dhuhr,
+    },
+    { kind: 'sunset', start: Math.max(asr, sunset - lowSunMs), end: maghrib },
+  ];
+}
+
+export function getDuhaPeriod(
+  location: ConfiguredLocation,
+  date: IsoDate,
+): Period {
+  const [sunrisePeriod, zenithPeriod] = getDislikedPeriods(location, date);
+  return { start: sunrisePeriod.end, end: zenithPeriod.start };
+}
+
+export function findDislikedPeriod(
+  location: ConfiguredLocation,
+  now: number,
+): DislikedPeriod | undefined {
+  const { date } = findAdjacentPrayers(location, now, ['sunrise']).current;
+  return getDislikedPeriods(location, date).find(
+    ({ start, end }) => start <= now && now < end,
+  );
+}

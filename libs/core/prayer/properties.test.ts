@@ -1,0 +1,145 @@
+import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
+import fc from 'fast-check';
+import {
+  ASR_SCHOOLS,
+  calculateDayTimes,
+  HIGH_LATITUDE_RULES,
+  METHODS,
+  PRAYERS,
+} from '.';
+import { addDays, getDateInZone, HOUR_MS, MINUTE_MS } from '../time';
+
+const RUN_OPTIONS = { seed: 1448, numRuns: 4000 };
+
+function generateDegrees(limit) {
+  return fc.oneof(
+    {
+      weight: 19,
+      arbitrary: fc
+        .noBias(fc.integer({ min: -limit * 100, max: limit * 100 }))
+        .map(value => value / 100),
+    },
+    { weight: 1, arbitrary: fc.constantFrom(-limit, 0, limit) },
+  );
+}
+
+/** Zones up to three hours from solar time, on either side of the date line. */
+function generateLocation(maxLatitude) {
+  return fc
+    .tuple(
+      generateDegrees(maxLatitude),
+      generateDegrees(180),
+      fc.integer({ min: -3, max: 3 }),
+    )
+    .map(([lat, lng, shiftHours]) => {
+      const offsetHours = ((Math.round(lng / 15) + shiftHours + 34) % 24) - 10;
+      return {
+        lat,
+        lng,
+        timezone: `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`,
+      };
+    });
+}
+
+const dates = fc
+  .noBias(fc.nat(365 * 30))
+  .map(dayCount => addDays('2020-01-01', dayCount));
+const settingsFields = {
+  method: fc.constantFrom(...METHODS),
+  asrSchool: fc.constantFrom(...ASR_SCHOOLS),
+  highLatRule: fc.constantFrom(...HIGH_LATITUDE_RULES),
+  customAngles: fc.record({
+    fajr: fc.integer({ min: 9, max: 22 }),
+    isha: fc.integer({ min: 9, max: 22 }),
+  }),
+};
+const corrections = fc.dictionary(
+  fc.constantFrom(...PRAYERS),
+  fc.integer({ min: -60, max: 60 }),
+);
+
+test.each([
+  ['without corrections', fc.record(settingsFields)],
+  [
+    'with corrections',
+    fc.record({ ...settingsFields, correctionMinutes: corrections }),
+  ],
+])(
+  'times are valid, ordered and on their date everywhere, %s',
+  (_, settingsArbitrary) => {
+    fc.assert(
+      fc.property(
+        generateLocation(90),
+        dates,
+        settingsArbitrary,
+        (location, date, settings) => {
+          const times = calculateDayTimes(location, date, settings);
+          const instants = PRAYERS.map(prayer => times[prayer]);
+          const nextFajr = calculateDayTimes(
+            location,
+            addDays(date, 1),
+            settings,
+          ).fajr;
+          return (
+            getDateInZone(times.dhuhr, location.timezone) === date &&
+            instants.every(
+              (instant, index) =>
+                instant % MINUTE_MS === 0 &&
+                instant < (instants[index + 1] ?? nextFajr) &&
+                Math.abs(instant - times.dhuhr) < 15 * HOUR_MS,
+            )
+          );
+        },
+      ),
+      RUN_OPTIONS,
+    );
+  },
+);
+
+test('methods without fitted parameters stay within a minute of adhan at ordinary latitudes', () => {
+  const adhanMethods = {
+    MWL: CalculationMethod.MuslimWorldLeague,
+    ISNA: CalculationMethod.NorthAmerica,
+    Tehran: CalculationMethod.Tehran,
+    MoonsightingCommittee: CalculationMethod.MoonsightingCommittee,
+  };
+  const adhanRules = {
+    middleOfNight: 'middleofthenight',
+    seventh: 'seventhofthenight',
+    angle: 'twilightangle',
+  };
+  const settingsArbitrary = fc.record({
+    ...settingsFields,
+    method: fc.constantFrom(...Object.keys(adhanMethods)),
+  });
+  fc.assert(
+    fc.property(
+      generateDegrees(47),
+      generateDegrees(170),
+      dates,
+      settingsArbitrary,
+      (lat, lng, date, settings) => {
+        const parameters = Object.assign(adhanMethods[settings.method](), {
+          madhab: settings.asrSchool === 'hanafi' ? 'hanafi' : 'shafi',
+          highLatitudeRule: adhanRules[settings.highLatRule],
+        });
+        const expected = new PrayerTimes(
+          new Coordinates(lat, lng),
+          new Date(`${date}T12:00`),
+          parameters,
+        );
+        const times = calculateDayTimes(
+          { lat, lng, timezone: 'UTC' },
+          date,
+          settings,
+        );
+        return PRAYERS.every(
+          prayer =>
+            Math.abs(times[prayer] - expected[prayer].setMilliseconds(0)) <=
+            MINUTE_MS,
+        );
+      },
+    ),
+    RUN_OPTIONS,
+  );
+});
