@@ -1,8 +1,18 @@
-module.exports = {
+module.exports = api => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     // zod 4 ships `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-define',
+      {
+        'process.env.WIRD_SERVER_URL':
+          process.env.WIRD_SERVER_URL?.replace(/\/$/, '') ||
+          'http://localhost:3000',
+        // Expo modules expect the bundler to inline this.
+        'process.env.EXPO_OS': api.caller(caller => caller?.platform ?? 'ios'),
+      },
+    ],
     'react-native-worklets/plugin',
   ],
-};
+});
