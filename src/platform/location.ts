@@ -13,7 +13,8 @@ export interface PositionOptions {
 
 /** Coarse position, while the app is in use. */
 export interface Geolocation {
-  hasPermission: () => Promise<boolean>;
+  /** Android reports `blocked` only from a request. */
+  checkPermission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
   /** Never asks for permission. */
   getPosition: (

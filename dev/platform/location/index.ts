@@ -60,6 +60,14 @@ export function createLocationStandIns(device: DevDevice): {
     return isOffOnIos ? 'blocked' : controls.locationPermission.get();
   }
 
+  function checkPermission(): LocationPermission {
+    const permission = getPermission();
+    if (permission === 'granted') return permission;
+    return device.os === 'ios' && permission === 'blocked'
+      ? 'blocked'
+      : 'denied';
+  }
+
   /** iOS asks once and Android twice. */
   function answerPrompt(): LocationPermission {
     const permission = getPermission();
@@ -75,7 +83,7 @@ export function createLocationStandIns(device: DevDevice): {
   }
 
   const geolocation: Geolocation = {
-    hasPermission: () => Promise.resolve(getPermission() === 'granted'),
+    checkPermission: () => Promise.resolve(checkPermission()),
     requestPermission: () => Promise.resolve(answerPrompt()),
     getPosition: async ({ timeoutMs }) => {
       if (getPermission() !== 'granted') return 'denied';

@@ -1,9 +1,11 @@
 import type { Language } from '../language';
 import {
+  findMatchRanges,
   findPrefixRange,
   listBlockIndices,
   matchesAllTokens,
   tokenizeQuery,
+  type TextRange,
 } from '../search';
 import {
   getLanguageBit,
@@ -28,6 +30,7 @@ const SCORE_BONUS = {
 export interface CityQueryReading {
   /** Without spaces, since people disagree on where a name has them. */
   nameKey: string;
+  nameTokens: string[];
   qualifiers: string[];
 }
 
@@ -35,6 +38,7 @@ export interface CityResult {
   cityIndex: number;
   /** The spelling that matched. */
   name: string;
+  nameRanges: TextRange[];
   /** The usual name if it differs, the region and the country. */
   details: string[];
 }
@@ -57,6 +61,7 @@ export function parseCityQuery(query: string): CityQueryReading[] {
   );
   return Array.from({ length: maxNameLength }, (_, offset) => ({
     nameKey: tokens.slice(0, maxNameLength - offset).join(''),
+    nameTokens: tokens.slice(0, maxNameLength - offset),
     qualifiers: tokens.slice(maxNameLength - offset),
   }));
 }
@@ -104,7 +109,11 @@ function matchesRegion(
   );
 }
 
-function createResult(directory: CityDirectory, row: NameRow): CityResult {
+function createResult(
+  directory: CityDirectory,
+  row: NameRow,
+  nameTokens: string[],
+): CityResult {
   const { 0: name, 1: cityIndex, 2: regionIndex, 6: usualName = name } = row;
   const [regionName = '', , countryCode = ''] =
     directory.regions[regionIndex] ?? [];
@@ -113,6 +122,7 @@ function createResult(directory: CityDirectory, row: NameRow): CityResult {
   return {
     cityIndex,
     name,
+    nameRanges: findMatchRanges(name, nameTokens),
     details: [...otherNames, countryName].filter(Boolean),
   };
 }
@@ -161,7 +171,9 @@ export function searchCities(
   for (const reading of readings) {
     const rows = rankRows(reading, options);
     if (rows.length > 0)
-      return rows.map(row => createResult(options.directory, row));
+      return rows.map(row =>
+        createResult(options.directory, row, reading.nameTokens),
+      );
   }
   return [];
 }

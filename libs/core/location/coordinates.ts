@@ -1,7 +1,7 @@
 import { normalizeDigits, parseDecimal, trimInput } from '../input';
 import type { Position } from './position';
 
-export const MAX_DEGREES: Position = { lat: 90, lng: 180 };
+const MAX_DEGREES: Position = { lat: 90, lng: 180 };
 
 /** The positive and the negative hemisphere, in English, Turkish, Russian, Arabic and Urdu. */
 const HEMISPHERE_PATTERNS = {
@@ -13,7 +13,7 @@ const UNIT_SEPARATOR_PATTERN = /[\s°º'′’]+/;
 const MAX_TEXT_LENGTH = 100;
 
 /** Parses decimal degrees, or degrees, minutes and seconds, with a sign or a hemisphere. */
-export function parseCoordinate(
+function parseCoordinate(
   text: string,
   axis: keyof Position,
 ): number | undefined {
@@ -45,24 +45,36 @@ export function parseCoordinate(
   return isPositive && !hasMinusSign ? absoluteValue : undefined;
 }
 
-/** Splits a latitude and longitude that were copied from a map as one text. */
-export function splitCoordinatePair(
-  text: string,
-): Record<keyof Position, string> | undefined {
+function parseFields(latText: string, lngText: string): Partial<Position> {
+  return {
+    lat: parseCoordinate(latText, 'lat'),
+    lng: parseCoordinate(lngText, 'lng'),
+  };
+}
+
+export function isPosition(position: Partial<Position>): position is Position {
+  return position.lat !== undefined && position.lng !== undefined;
+}
+
+/** Omits an invalid coordinate. `latText` may hold both, as they are copied from a map. */
+export function parsePosition(
+  latText: string,
+  lngText: string,
+): Partial<Position> {
+  const position = parseFields(latText, lngText);
   if (
-    text.length > MAX_TEXT_LENGTH ||
-    parseCoordinate(text, 'lat') !== undefined
+    position.lat !== undefined ||
+    trimInput(lngText) !== '' ||
+    latText.length > MAX_TEXT_LENGTH
   )
-    return undefined;
-  const pairText = trimInput(text).replace(/[()]/g, '');
-  return [...pairText.matchAll(/[,،;]\s*|\s+/g)]
-    .map(({ 0: separator, index }) => ({
-      lat: pairText.slice(0, index),
-      lng: pairText.slice(index + separator.length),
-    }))
-    .find(
-      pair =>
-        parseCoordinate(pair.lat, 'lat') !== undefined &&
-        parseCoordinate(pair.lng, 'lng') !== undefined,
-    );
+    return position;
+  const pairText = latText.replace(/[()]/g, '');
+  const splitPositions = [...pairText.matchAll(/[,،;]\s*|\s+/g)].map(
+    ({ 0: separator, index }) =>
+      parseFields(
+        pairText.slice(0, index),
+        pairText.slice(index + separator.length),
+      ),
+  );
+  return splitPositions.find(isPosition) ?? position;
 }

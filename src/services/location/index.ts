@@ -9,15 +9,19 @@ import {
   selectActiveLocation,
   storeGpsLocation,
 } from '../../../libs/redux/location';
-import type { PositionFailure, PositionOptions } from '../../platform/location';
+import type {
+  LocationPermission,
+  PositionFailure,
+  PositionOptions,
+} from '../../platform/location';
 import type { Service, ServiceContext } from '../context';
 import { describeDevicePosition } from './describePosition';
 
-export type LocationFailure = PositionFailure | 'blocked';
+type LocationResult = LocationData | PositionFailure | 'blocked' | 'error';
 
 export interface LocationService extends Service {
   /** Asks for permission if needed, and returns where the device is. It stores nothing. */
-  requestDeviceLocation: () => Promise<LocationData | LocationFailure>;
+  requestDeviceLocation: () => Promise<LocationResult>;
   /** Moves the GPS entry with the device, if it is the active location. It never prompts. */
   refreshGpsLocation: () => Promise<void>;
 }
@@ -32,18 +36,19 @@ export function createLocationService(
 ): LocationService {
   const { platform, store } = context;
 
-  async function readDeviceLocation(): Promise<LocationData | PositionFailure> {
-    const result = await platform.geolocation.getPosition(POSITION_OPTIONS);
-    return typeof result === 'string'
-      ? result
-      : describeDevicePosition(context, result);
-  }
-
-  async function requestDeviceLocation(): Promise<
-    LocationData | LocationFailure
-  > {
-    const permission = await platform.geolocation.requestPermission();
-    return permission === 'granted' ? readDeviceLocation() : permission;
+  async function readDeviceLocation(
+    getPermission: () => Promise<LocationPermission>,
+  ): Promise<LocationResult> {
+    try {
+      const permission = await getPermission();
+      if (permission !== 'granted') return permission;
+      const result = await platform.geolocation.getPosition(POSITION_OPTIONS);
+      return typeof result === 'string'
+        ? result
+        : await describeDevicePosition(context, result);
+    } catch {
+      return 'error';
+    }
   }
 
   function getActiveGpsLocation(): SavedLocation | undefined {
@@ -53,12 +58,9 @@ export function createLocationService(
 
   async function refreshGpsLocation(): Promise<void> {
     if (!getActiveGpsLocation()) return;
-    const result = await platform.geolocation
-      .hasPermission()
-      .then<LocationData | PositionFailure>(isGranted =>
-        isGranted ? readDeviceLocation() : 'denied',
-      )
-      .catch(() => 'error' as const);
+    const result = await readDeviceLocation(
+      platform.geolocation.checkPermission,
+    );
     // The user may have chosen another location in the meantime.
     const location = getActiveGpsLocation();
     if (!location) return;
@@ -72,7 +74,8 @@ export function createLocationService(
   }
 
   return {
-    requestDeviceLocation,
+    requestDeviceLocation: () =>
+      readDeviceLocation(platform.geolocation.requestPermission),
     refreshGpsLocation,
     handleForeground: () => void refreshGpsLocation(),
   };

@@ -63,8 +63,8 @@ function getPosition({
 export function createLocationAdapters(): LocationCapabilities {
   return {
     geolocation: {
-      hasPermission: async () =>
-        PERMISSION_BY_STATUS[await check(getPermissionName())] === 'granted',
+      checkPermission: async () =>
+        PERMISSION_BY_STATUS[await check(getPermissionName())],
       requestPermission: async () =>
         PERMISSION_BY_STATUS[await request(getPermissionName())],
       getPosition,

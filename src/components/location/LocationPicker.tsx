@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button, useToast } from '../../../libs/components';
+import {
+  createCityEntry,
+  type LocationEntry,
+} from '../../../libs/core/location';
+import { useAppDispatch } from '../../../libs/redux/hooks';
+import { addLocation } from '../../../libs/redux/location';
+import { useFormatter, useServices } from '../../hooks';
+import { loadCity } from '../../services/location/loadCities';
+import { ContentFallback } from '../ContentFallback';
+import { NoResultsCard } from '../NoResultsCard';
+import { CityRows } from './CityRows';
+import { CoordinatesSheet } from './CoordinatesSheet';
+import { useCitySearch } from './useCitySearch';
+
+interface LocationPickerProps {
+  query: string;
+  /** Called once a city or typed coordinates are the active location. */
+  onDone: () => void;
+  /** Shown while `query` is empty. */
+  children: ReactNode;
+}
+
+/** The results of a city search, with typed coordinates as the alternative. */
+export function LocationPicker({
+  query,
+  onDone,
+  children,
+}: LocationPickerProps): ReactElement {
+  const { t } = useFormatter();
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const search = useCitySearch(query.trim());
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { mutate: readCity } = useMutation({
+    mutationFn: (cityIndex: number) =>
+      loadCity(services, cityIndex).then(createCityEntry),
+    onError: () =>
+      showToast({ message: t('common.contentErrorMessage'), isError: true }),
+  });
+
+  const saveEntry = (entry: LocationEntry): void => {
+    setIsSheetOpen(false);
+    dispatch(addLocation(entry));
+    onDone();
+  };
+  const coordinatesAction = {
+    label: t('location.enterCoordinates'),
+    onPress: () => setIsSheetOpen(true),
+  };
+
+  function renderResults(): ReactElement {
+    if (search.isError || !search.data?.query)
+      return <ContentFallback query={search} rowHeight={56} />;
+    return search.data.results.length > 0 ? (
+      <CityRows
+        results={search.data.results}
+        onSelect={cityIndex => readCity(cityIndex, { onSuccess: saveEntry })}
+      />
+    ) : (
+      <NoResultsCard
+        query={query}
+        icon="map-search-outline"
+        title={t('location.noCityTitle')}
+        message={t('location.noCityMessage')}
+        action={coordinatesAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      {query.trim() === '' ? (
+        <>
+          {children}
+          <Button
+            variant="plain"
+            icon="map-marker-plus-outline"
+            {...coordinatesAction}
+          />
+        </>
+      ) : (
+        renderResults()
+      )}
+      {isSheetOpen && (
+        <CoordinatesSheet
+          onSave={saveEntry}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
