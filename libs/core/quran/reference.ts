@@ -7,6 +7,9 @@ export interface AyahReference {
   ayah: number;
 }
 
+/** The reader's parameters. `ayah` is `surah:ayah`, and is highlighted. */
+export type ReaderPosition = { page: number; ayah?: string };
+
 const REFERENCE_PATTERN = /^(\d{1,3})(?:\s*[:：.,;/،؛٫۔]\s*|\s+)(\d{1,3})$/;
 const ARABIC_INDIC_ZERO = 0x0660;
 
@@ -50,10 +53,7 @@ export function getAyahReference(ayahIndex: number): AyahReference {
 }
 
 /** Returns the parameters with which the reader opens at an ayah. */
-export function getAyahPosition(ayahIndex: number): {
-  page: number;
-  ayah: string;
-} {
+export function getAyahPosition(ayahIndex: number): Required<ReaderPosition> {
   return {
     page: getPageOfAyah(ayahIndex),
     ayah: formatAyahReference(getAyahReference(ayahIndex)),

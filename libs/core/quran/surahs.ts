@@ -1,5 +1,6 @@
 import type { Language } from '../language';
 import { SURAH_COUNT } from './counts';
+import { formatAyahReference, type AyahReference } from './reference';
 import SURAH_NAMES from './surahNames.json';
 
 const MEDINAN_SURAHS = [
@@ -20,4 +21,22 @@ export function getSurahName(surah: number, language: Language): string {
 
 export function getRevelationPeriod(surah: number): 'meccan' | 'medinan' {
   return MEDINAN_SURAHS.includes(surah) ? 'medinan' : 'meccan';
+}
+
+/** Returns a title such as `Al-Baqarah 2:255`. */
+export function formatAyahTitle(
+  reference: AyahReference,
+  language: Language,
+): string {
+  return `${getSurahName(reference.surah, language)} ${formatAyahReference(reference)}`;
+}
+
+/** Returns the heading of a surah for the KFGQPC font, which has no precomposed alef with madda. */
+export function formatSurahTitle(surah: number): string {
+  return `سورة ${getSurahName(surah, 'ar').replace('\u0622', '\u0627\u0653')}`;
+}
+
+/** The basmala is the first ayah of al-Fatihah, and at-Tawbah has none. */
+export function hasBasmalaHeading(surah: number): boolean {
+  return surah !== 1 && surah !== 9;
 }

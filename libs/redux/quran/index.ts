@@ -54,6 +54,10 @@ export function deleteBookmark(id: string): AppThunk {
   return deleteRecord('bookmark', id);
 }
 
+export function selectReadingPage(state: RootState): number {
+  return selectSettings(state, 'readingPosition').page ?? 1;
+}
+
 export function saveReadingPosition(page: number): AppThunk {
   return (dispatch, getState) => {
     if (selectSettings(getState(), 'readingPosition').page === page) return;

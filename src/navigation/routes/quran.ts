@@ -1,6 +1,8 @@
 import { QuranScreen } from '../../screens/Quran/QuranScreen';
 import { MushafScreen } from '../../screens/Mushaf/MushafScreen';
 import { QuranSearchScreen } from '../../screens/QuranSearch/QuranSearchScreen';
+import { BookmarksScreen } from '../../screens/Bookmarks/BookmarksScreen';
+import { TafsirScreen } from '../../screens/Tafsir/TafsirScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export const quranRoutes = {
@@ -11,6 +13,17 @@ export const quranRoutes = {
     parse: { page: Number },
     isFullScreen: true,
     getComponent: () => MushafScreen,
+  },
+  Tafsir: {
+    tab: 'quran',
+    path: 'quran/tafsir/:ayah',
+    isFullScreen: true,
+    getComponent: () => TafsirScreen,
+  },
+  Bookmarks: {
+    tab: 'quran',
+    path: 'quran/bookmarks',
+    getComponent: () => BookmarksScreen,
   },
   QuranSearch: {
     tab: 'quran',

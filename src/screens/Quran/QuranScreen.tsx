@@ -1,6 +1,115 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  SegmentedControl,
+} from '../../../libs/components';
+import { JUZ_COUNT, SURAH_COUNT } from '../../../libs/core/quran';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../libs/styles';
+import { Screen, SCREEN_CONTENT_STYLE } from '../../components';
+import { ReadingPlanCard } from '../../components/plan/ReadingPlanCard';
+import { GoToSheet } from '../../components/quran/GoToSheet';
+import { useFormatter } from '../../hooks';
+import { ContinueReadingCard } from './ContinueReadingCard';
+import { JuzRow, SurahRow } from './IndexRows';
+
+const INDEXES = {
+  surahs: { rowCount: SURAH_COUNT, IndexRow: SurahRow },
+  juzList: { rowCount: JUZ_COUNT, IndexRow: JuzRow },
+};
+const INDEX_NAMES = ['surahs', 'juzList'] as const;
 
 export function QuranScreen(): ReactElement {
-  return <Screen title="Quran" />;
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const [indexName, setIndexName] = useState<keyof typeof INDEXES>('surahs');
+  const [isGoToOpen, setIsGoToOpen] = useState(false);
+  const { rowCount, IndexRow } = INDEXES[indexName];
+  const numbers = useMemo(
+    () => Array.from({ length: rowCount }, (_, index) => index + 1),
+    [rowCount],
+  );
+  return (
+    <Screen
+      title={t('tabs.quran')}
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton
+            variant="plain"
+            icon="magnify"
+            label={t('quran.search')}
+            onPress={() => navigation.navigate('QuranSearch')}
+          />
+          <IconButton
+            variant="plain"
+            icon="bookmark-multiple-outline"
+            label={t('bookmarks.title')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+        </>
+      }
+    >
+      <FlashList
+        data={numbers}
+        renderItem={({ item }) => <IndexRow number={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        ListHeaderComponent={
+          <Column style={styles.header}>
+            <ContinueReadingCard />
+            <ReadingPlanCard isAlwaysShown />
+            <Card style={styles.controls}>
+              <Column style={styles.indexChoice}>
+                <SegmentedControl
+                  label={t('quran.index')}
+                  options={INDEX_NAMES.map(value => ({
+                    value,
+                    label: t(`quran.${value}`),
+                  }))}
+                  value={indexName}
+                  onChange={setIndexName}
+                />
+              </Column>
+              <Button
+                variant="tinted"
+                icon="dialpad"
+                label={t('goTo.shortTitle')}
+                onPress={() => setIsGoToOpen(true)}
+                style={styles.goToButton}
+              />
+            </Card>
+          </Column>
+        }
+      />
+      {isGoToOpen && (
+        <GoToSheet
+          onSelect={position => navigation.navigate('Mushaf', position)}
+          onClose={() => setIsGoToOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.gap },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.small,
+    padding: SPACING.small,
+    borderRadius: RADIUS.hero,
+  },
+  indexChoice: { flexGrow: 4, flexBasis: 170 },
+  goToButton: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.pill,
+  },
+});

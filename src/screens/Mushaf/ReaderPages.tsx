@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react';
+import { Row } from '../../../libs/components';
+import {
+  getSpreadCount,
+  listSpreadPages,
+  type Size,
+} from '../../../libs/core/mushaf';
+import { getPageOfAyah } from '../../../libs/core/quran';
+import { useSettings } from '../../../libs/redux/hooks';
+import { AyahListPage } from './AyahListPage';
+import { MushafPage } from './MushafPage';
+import type { AyahHandlers } from './pageProps';
+import { Pager } from './Pager';
+import { usePagePrefetch } from './usePagePrefetch';
+
+/** The mounted spreads and one more on each side, the current one first. */
+const PREFETCH_OFFSETS = [0, 1, -1, 2, -2];
+
+interface ReaderPagesProps {
+  area: Size;
+  spreadIndex: number;
+  pagesPerSpread: number;
+  highlightedAyahIndex: number | undefined;
+  handlers: AyahHandlers;
+  onSpreadChange: (spreadIndex: number) => void;
+}
+
+export function ReaderPages({
+  area,
+  spreadIndex,
+  pagesPerSpread,
+  highlightedAyahIndex,
+  handlers,
+  onSpreadChange,
+}: ReaderPagesProps): ReactElement {
+  const isMushaf = useSettings('readerSettings').view === 'mushaf';
+  usePagePrefetch(
+    isMushaf
+      ? PREFETCH_OFFSETS.flatMap(offset =>
+          listSpreadPages(spreadIndex + offset, pagesPerSpread),
+        )
+      : [],
+  );
+
+  const size = useMemo(
+    () => ({ width: area.width / pagesPerSpread, height: area.height }),
+    [area.width, area.height, pagesPerSpread],
+  );
+
+  const renderPage = (page: number, isCurrent: boolean): ReactElement => {
+    const isHighlighted =
+      highlightedAyahIndex !== undefined &&
+      getPageOfAyah(highlightedAyahIndex) === page;
+    const props = {
+      page,
+      size,
+      handlers,
+      highlightedAyahIndex: isHighlighted ? highlightedAyahIndex : undefined,
+    };
+    return isMushaf ? (
+      <MushafPage key={page} {...props} />
+    ) : (
+      <AyahListPage key={page} {...props} isCurrent={isCurrent} />
+    );
+  };
+
+  return (
+    <Pager
+      key={pagesPerSpread}
+      index={spreadIndex}
+      count={getSpreadCount(pagesPerSpread)}
+      width={area.width}
+      onIndexChange={onSpreadChange}
+      renderSlide={(index, isCurrent) => (
+        <Row gap="none" align="stretch" isFlexible style={{ direction: 'rtl' }}>
+          {listSpreadPages(index, pagesPerSpread).map(page =>
+            renderPage(page, isCurrent),
+          )}
+        </Row>
+      )}
+    />
+  );
+}

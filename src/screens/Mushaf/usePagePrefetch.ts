@@ -1,0 +1,20 @@
+import { useQueries } from '@tanstack/react-query';
+import { isPageNumber } from '../../../libs/core/quran';
+import { getMushafPageFile } from '../../../libs/core/quran/mushafPage';
+import { useServices } from '../../hooks';
+import { getContentQuery } from '../../services/loadContent';
+
+/** A page leaves memory as soon as the reader has moved away from it. */
+export const PAGE_QUERY_OPTIONS = { gcTime: 0 };
+
+/** Holds `pages` in memory, so that each has its lines in the frame in which it mounts. */
+export function usePagePrefetch(pages: readonly number[]): void {
+  const services = useServices();
+  useQueries({
+    queries: pages.filter(isPageNumber).map(page => ({
+      ...getContentQuery(services, getMushafPageFile(page)),
+      ...PAGE_QUERY_OPTIONS,
+      notifyOnChangeProps: [],
+    })),
+  });
+}

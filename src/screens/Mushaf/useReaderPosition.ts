@@ -1,0 +1,39 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { resolvePosition } from '../../../libs/core/mushaf';
+import type { ReaderPosition } from '../../../libs/core/quran';
+import {
+  saveReadingPosition,
+  selectReadingPage,
+} from '../../../libs/redux/quran';
+
+import { useServices } from '../../hooks';
+
+interface ReaderPositionState extends ReturnType<typeof resolvePosition> {
+  setPosition: (position: ReaderPosition) => void;
+  clearHighlight: () => void;
+}
+
+/** Keeps the position in the route's parameters, and stores each page that is shown. */
+export function useReaderPosition(
+  parameters: ReaderPosition,
+): ReaderPositionState {
+  const navigation =
+    useNavigation<NavigationProp<{ Mushaf: ReaderPosition }>>();
+  const { store } = useServices();
+  // A damaged link opens at the stored page, so that it cannot lose the reading position.
+  const [fallbackPage] = useState(() => selectReadingPage(store.getState()));
+  const { page, ayahIndex } = resolvePosition(parameters, fallbackPage);
+
+  useEffect(() => store.dispatch(saveReadingPosition(page)), [store, page]);
+
+  const setPosition = useCallback(
+    (position: ReaderPosition) => navigation.replaceParams(position),
+    [navigation],
+  );
+  const clearHighlight = useCallback(
+    () => setPosition({ page: selectReadingPage(store.getState()) }),
+    [setPosition, store],
+  );
+  return { page, ayahIndex, setPosition, clearHighlight };
+}
