@@ -28,6 +28,32 @@ export function normalizePeak({ samples, sampleRate }: Pcm): Pcm {
   return { samples: samples.map(sample => sample * gain), sampleRate };
 }
 
+/** Uses a triangular filter. wavefile's conversions repack the file at each step, which is slow. */
+function resampleAudio(
+  { samples, sampleRate }: Pcm,
+  outputRate: number,
+): Float32Array {
+  const step = sampleRate / outputRate;
+  const radius = Math.max(1, step);
+  return new Float32Array(Math.floor(samples.length / step)).map(
+    (_sample, outputIndex) => {
+      const center = outputIndex * step;
+      let weightedSum = 0;
+      let totalWeight = 0;
+      for (
+        let index = Math.max(0, Math.floor(center - radius) + 1);
+        index < center + radius;
+        index += 1
+      ) {
+        const weight = radius - Math.abs(index - center);
+        weightedSum += weight * (samples[index] ?? 0);
+        totalWeight += weight;
+      }
+      return weightedSum / totalWeight;
+    },
+  );
+}
+
 /** Encodes linear PCM, which both platforms play. Throws if it is too long for a notification. */
 export function encodeNotificationSound(
   pcm: Pcm,
@@ -39,13 +65,15 @@ export function encodeNotificationSound(
       `pcm must last under ${NOTIFICATION_SOUND_LIMIT_SECONDS} s, received ${durationSeconds} s`,
     );
   }
+  const { sampleRate, bitDepth } = format;
+  const samples = resampleAudio(pcm, sampleRate);
+  // 8-bit WAV samples are unsigned.
+  const integers =
+    bitDepth === 8
+      ? new Uint8ClampedArray(samples.map(sample => sample * 0x7f + 0x80))
+      : new Int16Array(samples.map(sample => sample * 0x7fff));
   const wav = new WaveFile();
-  // wavefile packs integers over ten times as fast as floats.
-  const integers = new Int16Array(pcm.samples.map(sample => sample * 0x7fff));
-  wav.fromScratch(1, pcm.sampleRate, '16', integers);
-  if (format.sampleRate !== pcm.sampleRate)
-    wav.toSampleRate(format.sampleRate, { method: 'linear', LPFOrder: 4 });
-  if (format.bitDepth !== 16) wav.toBitDepth(String(format.bitDepth));
+  wav.fromScratch(1, sampleRate, String(bitDepth), integers);
   return wav.toBuffer();
 }
 

@@ -13,6 +13,7 @@ export const HADITH_AUDIO_KEYS = [
   'suhoor',
   'fridayHour',
   'morningEveningAdhkar',
+  'afterPrayerAdhkar',
   'quranReading',
   'mondayThursday',
   'whiteDays',
