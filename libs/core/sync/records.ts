@@ -1,3 +1,56 @@
+import { z } from 'zod';
 import type { RecordDefinitions } from '../records/definition';
+import { SYNC_ERROR_CODES } from './errors';
 
-export const syncRecordDefinitions = {} satisfies RecordDefinitions;
+/** The providers that need a credential. */
+export const LOGIN_PROVIDERS = ['account', 'drive'] as const;
+export const SYNC_PROVIDERS = [...LOGIN_PROVIDERS, 'deviceCloud'] as const;
+
+export type SyncProvider = (typeof SYNC_PROVIDERS)[number];
+export type LoginProvider = (typeof LOGIN_PROVIDERS)[number];
+
+/** An account's email address, or a drive's user name and URL. It holds no secret. */
+const loginSchema = z.object({
+  username: z.string(),
+  url: z.string().optional(),
+});
+
+const checkpointSchema = z.object({
+  cursor: z.string(),
+  savedAt: z.number(),
+  /** The `updatedAt` of each record that the remote is known to hold, by `serializeRecordKey`. */
+  versions: z.record(z.string(), z.string()),
+});
+
+export type Login = z.output<typeof loginSchema>;
+export type SyncCheckpoint = z.output<typeof checkpointSchema>;
+
+export const syncRecordDefinitions = {
+  syncState: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      provider: z.enum(['none', ...SYNC_PROVIDERS]).default('deviceCloud'),
+      status: z
+        .enum(['idle', 'syncing', 'needsReauth', 'error'])
+        .default('idle'),
+      lastSyncAt: z.iso.datetime().optional(),
+      /** The key of the last failure's message. It stays set while a retry runs. */
+      errorMessage: z.enum(SYNC_ERROR_CODES).optional(),
+      skippedRecordCount: z.int().default(0),
+    }),
+  },
+  /** Keyed by provider. */
+  syncConnection: {
+    isDeviceOnly: true,
+    schema: z.looseObject({
+      /** Present while the secure storage holds its credential. */
+      login: loginSchema.optional(),
+      /** The remote copy that this device last synced with. It outlives a sign-out. */
+      remote: z
+        .object({ login: loginSchema.optional(), generationId: z.string() })
+        .optional(),
+    }),
+  },
+  /** An optimisation only: without it, a sync pulls from the start. */
+  syncCheckpoint: { isDeviceOnly: true, schema: checkpointSchema.loose() },
+} satisfies RecordDefinitions;

@@ -1,0 +1,27 @@
+import { normalizeDigits, trimInput } from '../input';
+import type { Login } from './records';
+
+const DRIVE_URL_PATTERN =
+  /^(?:https:\/\/)?((?:[^\s/\\:@?#[\]]+|\[[\da-f:]+\])(?::\d{1,5})?)(\/[^?#]*)?$/i;
+
+export function isSameLogin(first?: Login, second?: Login): boolean {
+  return first?.username === second?.username && first?.url === second?.url;
+}
+
+/** Returns an account's email address, or a drive's user name and host. */
+export function formatLogin({ username, url }: Login): string {
+  return url === undefined ? username : `${username} · ${url.split('/')[2]}`;
+}
+
+/**
+ * Returns a typed WebDAV address as an HTTPS URL without a trailing slash, or undefined.
+ * Another scheme is refused, because Basic authentication sends the password with each request.
+ */
+export function parseDriveUrl(text: string): string | undefined {
+  const [, host, path = ''] = DRIVE_URL_PATTERN.exec(trimInput(text)) ?? [];
+  if (host === undefined) return undefined;
+  return [
+    `https://${normalizeDigits(host).toLowerCase()}`,
+    ...path.split('/').filter(Boolean),
+  ].join('/');
+}

@@ -1,0 +1,121 @@
+import { isExpiredRecord } from '../../core/adhkar/retention';
+import {
+  planRestore,
+  type RecordFormat,
+  type RestorePlan,
+} from '../../core/backup';
+import {
+  isDeviceOnlyRecord,
+  SINGLETON_ID,
+  type RecordData,
+  type StoredRecord,
+} from '../../core/records';
+import {
+  indexRecords,
+  SYNC_PROVIDERS,
+  type RecordIndex,
+  type SyncProvider,
+} from '../../core/sync';
+import { RECORD_FORMAT_VERSION } from '../persistence/migrations';
+import { parseVersionedRecord } from '../persistence/storageValue';
+import {
+  recordsRemoved,
+  recordsStored,
+  selectSettings,
+  updateSettings,
+} from '../records';
+import type { AppThunk, RootState } from '../types';
+
+export type SyncState = RecordData<'syncState'>;
+export type SyncConnection = RecordData<'syncConnection'>;
+
+export const RECORD_FORMAT: RecordFormat = {
+  version: RECORD_FORMAT_VERSION,
+  parseRecord: parseVersionedRecord,
+};
+
+export function selectSyncState(state: RootState): SyncState {
+  return selectSettings(state, 'syncState');
+}
+
+export function selectConnection(
+  state: RootState,
+  provider: SyncProvider,
+): SyncConnection {
+  return selectSettings(state, 'syncConnection', provider);
+}
+
+/** Returns the providers that may hold a copy of this device's records. It is not memoised. */
+export function selectUsedProviders(state: RootState): SyncProvider[] {
+  return SYNC_PROVIDERS.filter(provider => {
+    const { login, remote } = selectConnection(state, provider);
+    return login ?? remote ?? provider === selectSyncState(state).provider;
+  });
+}
+
+/** Returns every record that may leave the device, tombstones included. It is not memoised. */
+export function selectSyncedRecords(
+  state: RootState,
+  now: number,
+): RecordIndex {
+  return indexRecords(
+    Object.values(state.records.tables)
+      .flatMap(table => Object.values(table))
+      .filter(
+        record => !isDeviceOnlyRecord(record) && !isExpiredRecord(record, now),
+      ),
+  );
+}
+
+function removeCheckpoint(): ReturnType<typeof recordsRemoved> {
+  return recordsRemoved([{ type: 'syncCheckpoint', id: SINGLETON_ID }]);
+}
+
+/** The next sync pulls from the start and uploads whatever the remote lacks. */
+export function updateConnection(
+  provider: SyncProvider,
+  changedFields: Partial<SyncConnection>,
+): AppThunk {
+  return dispatch => {
+    dispatch(removeCheckpoint());
+    dispatch(updateSettings('syncConnection', changedFields, provider));
+  };
+}
+
+/** The next sync pulls from the start and uploads whatever the remote lacks. */
+export function setSyncProvider(provider: SyncState['provider']): AppThunk {
+  return dispatch => {
+    dispatch(removeCheckpoint());
+    dispatch(
+      updateSettings('syncState', {
+        provider,
+        status: 'idle',
+        lastSyncAt: undefined,
+        errorMessage: undefined,
+        skippedRecordCount: 0,
+      }),
+    );
+  };
+}
+
+/** Returns what restoring `records` would do, and changes nothing. */
+export function previewRestore(
+  records: readonly StoredRecord[],
+): AppThunk<RestorePlan> {
+  return (_dispatch, getState, { clock }) => {
+    const now = clock.getTime();
+    return planRestore(selectSyncedRecords(getState(), now), records, now);
+  };
+}
+
+/** Plans again, so that an edit synced since the preview is not overwritten unasked. */
+export function restoreBackup(
+  records: readonly StoredRecord[],
+  optionalGroups: readonly ('deletedSince' | 'changedSince')[],
+): AppThunk {
+  return dispatch => {
+    const plan = dispatch(previewRestore(records));
+    const groups = ['newer', 'removed', ...optionalGroups] as const;
+    dispatch(recordsStored(groups.flatMap(group => plan[group])));
+  };
+}

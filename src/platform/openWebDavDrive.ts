@@ -1,0 +1,119 @@
+import { createClient, type WebDAVClientError } from 'webdav';
+import { SyncError, type SyncErrorCode } from '../../libs/core/sync';
+import { SECOND_MS } from '../../libs/core/time';
+import type { DriveCredential, SnapshotStore } from './sync';
+
+const DIRECTORY = '/Wird';
+/** Longer than the server's limit, because one request carries a whole snapshot. */
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+/** The client's messages for a reply that is not WebDAV, such as a sign-in page. */
+const PARSE_FAILURE_PATTERN = /^(Invalid response|Failed parsing)/;
+
+const CODE_BY_STATUS: Partial<Record<number, SyncErrorCode>> = {
+  401: 'unauthorized',
+  404: 'invalidDriveUrl',
+  405: 'invalidDriveUrl',
+  409: 'invalidDriveUrl',
+  413: 'quotaExceeded',
+  429: 'rateLimited',
+  501: 'invalidDriveUrl',
+  507: 'quotaExceeded',
+};
+
+type Request<Result> = (options: { signal: AbortSignal }) => Promise<Result>;
+
+function getErrorCode({ message, status }: WebDAVClientError): SyncErrorCode {
+  if (status !== undefined) return CODE_BY_STATUS[status] ?? 'refused';
+  return PARSE_FAILURE_PATTERN.test(message)
+    ? 'invalidDriveUrl'
+    : 'unreachable';
+}
+
+/** Resolves to undefined for a status in `ignoredStatuses`. */
+async function sendRequest<Result>(
+  request: Request<Result>,
+  ignoredStatuses: readonly (number | undefined)[] = [],
+): Promise<Result | undefined> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await request({ signal: controller.signal });
+  } catch (cause) {
+    const error = cause as WebDAVClientError;
+    if (ignoredStatuses.includes(error.status)) return undefined;
+    throw new SyncError(
+      controller.signal.aborted ? 'timeout' : getErrorCode(error),
+      cause,
+    );
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** The client's base64 encoder takes one byte per character, and servers expect UTF-8. */
+function encodeAsByteString(text: string): string {
+  return String.fromCharCode(...new TextEncoder().encode(text));
+}
+
+/** Opens the `Wird` directory of a WebDAV server, which is created on first use. */
+export function openWebDavDrive({
+  url,
+  username,
+  password,
+}: DriveCredential): SnapshotStore {
+  const client = createClient(url, {
+    username: encodeAsByteString(username),
+    password: encodeAsByteString(password),
+  });
+
+  async function sendInDirectory<Result>(
+    request: Request<Result>,
+  ): Promise<Result | undefined> {
+    // Servers report a missing directory as 404 or 409, and a repeated MKCOL as 201 or 405.
+    const result = await sendRequest(request, [404, 409]);
+    if (result !== undefined) return result;
+    await sendRequest(
+      options => client.createDirectory(DIRECTORY, options),
+      [405],
+    );
+    return sendRequest(request);
+  }
+
+  return {
+    listFiles: async () => {
+      const entries = await sendInDirectory(options =>
+        client.getDirectoryContents(DIRECTORY, options),
+      );
+      return (entries ?? [])
+        .filter(entry => entry.type === 'file')
+        .map(entry => ({
+          name: entry.basename,
+          etag: entry.etag || undefined,
+        }));
+    },
+    readFile: name =>
+      sendRequest(
+        options =>
+          client.getFileContents(`${DIRECTORY}/${name}`, {
+            ...options,
+            format: 'text',
+            // The phone's HTTP cache would otherwise judge freshness from `Last-Modified`.
+            headers: { 'Cache-Control': 'no-cache, no-store' },
+          }) as Promise<string>,
+        [404],
+      ),
+    writeFile: async (name, text) => {
+      await sendInDirectory(options =>
+        client.putFileContents(`${DIRECTORY}/${name}`, text, {
+          ...options,
+          contentLength: false,
+        }),
+      );
+    },
+    deleteFile: name =>
+      sendRequest(
+        options => client.deleteFile(`${DIRECTORY}/${name}`, options),
+        [404],
+      ),
+  };
+}

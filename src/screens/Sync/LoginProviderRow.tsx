@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { ListRow } from '../../../libs/components';
+import { isolateText } from '../../../libs/core/language';
+import { formatLogin, type LoginProvider } from '../../../libs/core/sync';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { selectConnection } from '../../../libs/redux/sync';
+import { SignInSheet } from '../../components/sync/SignInSheet';
+import { useFormatter } from '../../hooks';
+import { ConnectionSheet } from './ConnectionSheet';
+
+const ICON_BY_PROVIDER = {
+  account: 'account-circle-outline',
+  drive: 'folder-network-outline',
+} as const;
+
+interface LoginProviderRowProps {
+  provider: LoginProvider;
+  isActive: boolean;
+}
+
+export function LoginProviderRow({
+  provider,
+  isActive,
+}: LoginProviderRowProps): ReactElement {
+  const { t } = useFormatter();
+  const { login } = useAppSelector(state => selectConnection(state, provider));
+  const [openSheet, setOpenSheet] = useState<'signIn' | 'connection'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const loginText = login && isolateText(formatLogin(login));
+  return (
+    <>
+      <ListRow
+        icon={ICON_BY_PROVIDER[provider]}
+        title={t(`sync.providers.${provider}`)}
+        subtitle={loginText ?? t(`sync.descriptions.${provider}`)}
+        value={login && t(isActive ? 'sync.active' : 'sync.inactive')}
+        onPress={() => setOpenSheet(login ? 'connection' : 'signIn')}
+      />
+      {openSheet === 'signIn' && (
+        <SignInSheet provider={provider} onClose={closeSheet} />
+      )}
+      {openSheet === 'connection' && (
+        <ConnectionSheet
+          provider={provider}
+          isActive={isActive}
+          loginText={loginText}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

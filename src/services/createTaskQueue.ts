@@ -1,0 +1,11 @@
+/** Returns a function that runs each task once the earlier ones have settled. */
+export function createTaskQueue(): <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result> {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}

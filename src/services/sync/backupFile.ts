@@ -1,0 +1,39 @@
+import {
+  MAX_BACKUP_MEGABYTES,
+  parseBackup,
+  serializeBackup,
+  type BackupFault,
+  type ParsedBackup,
+} from '../../../libs/core/backup';
+import { getDateInZone } from '../../../libs/core/time';
+import { RECORD_FORMAT, selectSyncedRecords } from '../../../libs/redux/sync';
+import type { ServiceContext } from '../context';
+import { resolveTimezone } from '../resolveLocale';
+
+/** Opens the share sheet with a file of every record that may leave the device. */
+export function shareBackupFile({
+  store,
+  platform,
+}: ServiceContext): Promise<void> {
+  const state = store.getState();
+  const now = platform.clock.getTime();
+  const backup = {
+    createdAt: new Date(now).toISOString(),
+    records: [...selectSyncedRecords(state, now).values()],
+  };
+  const date = getDateInZone(now, resolveTimezone(state, platform.locale));
+  return platform.documents.shareJsonFile(
+    `wird-backup-${date}.json`,
+    serializeBackup(backup, RECORD_FORMAT),
+  );
+}
+
+/** Reads the file that the user picks, and changes nothing. Undefined means cancelled. */
+export async function pickBackupFile({
+  platform,
+}: ServiceContext): Promise<ParsedBackup | BackupFault | undefined> {
+  const file = await platform.documents.pickFile();
+  if (!file) return undefined;
+  if (file.byteCount > MAX_BACKUP_MEGABYTES * 1_000_000) return 'oversized';
+  return parseBackup(await file.readText(), RECORD_FORMAT);
+}

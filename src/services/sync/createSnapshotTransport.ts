@@ -1,0 +1,122 @@
+import { isFutureRecord } from '../../../libs/core/api';
+import type { Backup } from '../../../libs/core/backup';
+import type { StoredRecord } from '../../../libs/core/records';
+import {
+  getSyncErrorCode,
+  hasSameRecords,
+  SyncError,
+} from '../../../libs/core/sync';
+import { DAY_MS, type Clock } from '../../../libs/core/time';
+import type { SnapshotStore } from '../../platform/sync';
+import { SnapshotDirectory, type SnapshotEntry } from './SnapshotDirectory';
+import type { PullResult, SyncTransport } from './transport';
+
+const MAX_IDLE_MS = 30 * DAY_MS;
+
+/** Syncs through one snapshot per device, so that no file has two writers. */
+export function createSnapshotTransport(
+  store: SnapshotStore,
+  deviceId: string,
+  clock: Clock,
+): SyncTransport {
+  const directory = new SnapshotDirectory(store, deviceId);
+
+  function isSnapshotRecord({ type, id }: StoredRecord): boolean {
+    return type !== 'countSession' || id.endsWith(`/${deviceId}`);
+  }
+
+  function isIdleEntry({ name, snapshot }: SnapshotEntry): boolean {
+    return (
+      name !== directory.ownName &&
+      snapshot?.skippedRecordCount === 0 &&
+      Date.parse(snapshot.createdAt) < clock.getTime() - MAX_IDLE_MS
+    );
+  }
+
+  /** Writes the device's snapshot, which supersedes `idleEntries`. */
+  async function writeSnapshot(
+    snapshot: Backup,
+    idleEntries: readonly SnapshotEntry[],
+  ): Promise<void> {
+    try {
+      await directory.writeOwnSnapshot(snapshot);
+    } catch (error) {
+      if (
+        getSyncErrorCode(error) !== 'quotaExceeded' ||
+        idleEntries.length === 0
+      )
+        throw error;
+      await directory.deleteSnapshots(idleEntries);
+      return writeSnapshot(snapshot, []);
+    }
+    // Another device may have erased the directory during the write.
+    if ((await directory.readGenerationId()) !== snapshot.generationId) {
+      await directory.deleteSnapshots([{ name: directory.ownName }]);
+      throw new SyncError('remoteErased');
+    }
+    await directory.deleteSnapshots(idleEntries);
+  }
+
+  async function readGenerationEntries(
+    generationId: string,
+  ): Promise<SnapshotEntry[]> {
+    const entries = await directory.readSnapshots();
+    const erasedEntries = entries.filter(
+      ({ snapshot }) => snapshot && snapshot.generationId !== generationId,
+    );
+    await directory.deleteSnapshots(erasedEntries);
+    return entries.filter(entry => !erasedEntries.includes(entry));
+  }
+
+  async function pullRecords(): Promise<PullResult> {
+    const generationId = await directory.readGenerationId();
+    const entries = await readGenerationEntries(generationId);
+    const ownSnapshot = entries.find(
+      entry => entry.name === directory.ownName,
+    )?.snapshot;
+    const otherEntries = entries.filter(
+      entry => entry.name !== directory.ownName,
+    );
+    const ownRecords = ownSnapshot?.records ?? [];
+    const now = clock.getTime();
+    return {
+      generationId,
+      records: [
+        // A date that this device wrote is no evidence against its present clock.
+        ...ownRecords.filter(record => !isFutureRecord(record, now)),
+        ...otherEntries.flatMap(entry => entry.snapshot?.records ?? []),
+      ],
+      skippedRecordCount: otherEntries.reduce(
+        (sum, entry) => sum + (entry.snapshot?.skippedRecordCount ?? 1),
+        0,
+      ),
+      pushRecords: async ({ allRecords, hasFutureRecords }) => {
+        const records = allRecords.filter(isSnapshotRecord);
+        const idleEntries = hasFutureRecords
+          ? []
+          : otherEntries.filter(isIdleEntry);
+        if (idleEntries.length > 0 || !hasSameRecords(records, ownRecords)) {
+          const createdAt = new Date(now).toISOString();
+          await writeSnapshot(
+            { createdAt, generationId, records },
+            idleEntries,
+          );
+        }
+        return 0;
+      },
+    };
+  }
+
+  return {
+    pullRecords,
+    eraseRecords: async () => {
+      // A full store has room for the generation only after the snapshots are gone.
+      await directory.startGeneration().catch(async (error: unknown) => {
+        if (getSyncErrorCode(error) !== 'quotaExceeded') throw error;
+        await directory.deleteSnapshots();
+        await directory.startGeneration();
+      });
+      await directory.deleteSnapshots();
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { findRecordDefinition } from '../../../libs/core/records';
+import { SECOND_MS } from '../../../libs/core/time';
+import { selectIsOnboarded } from '../../../libs/redux/installation';
+import { observeStore } from '../../../libs/redux/observeStore';
+import type { RecordTables } from '../../../libs/redux/records';
+import type { ServiceContext } from '../context';
+
+/** Lets the first screen render before a sync takes the JavaScript thread. */
+const OPEN_DELAY_MS = SECOND_MS;
+const EDIT_DELAY_MS = 2 * SECOND_MS;
+const FREQUENT_EDIT_DELAY_MS = 15 * SECOND_MS;
+/** Written on every tap or page turn. */
+const FREQUENT_TYPES = ['countSession', 'readingPosition'];
+
+export type SyncTrigger = 'open' | 'change';
+
+export interface SyncScheduler {
+  /** Schedules a sync. The first call also starts to watch for changes. */
+  handleForeground: () => void;
+  cancelSync: () => void;
+}
+
+/** Returns Infinity if only device-only types have changed. */
+function getChangeDelayMs(
+  tables: RecordTables,
+  previousTables: RecordTables,
+): number {
+  let delayMs = Infinity;
+  for (const type in tables) {
+    if (tables[type] === previousTables[type]) continue;
+    if (findRecordDefinition(type)?.isDeviceOnly === true) continue;
+    if (!FREQUENT_TYPES.includes(type)) return EDIT_DELAY_MS;
+    delayMs = FREQUENT_EDIT_DELAY_MS;
+  }
+  return delayMs;
+}
+
+export function createSyncScheduler(
+  { store, platform }: ServiceContext,
+  startSync: (trigger: SyncTrigger) => void,
+): SyncScheduler {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let scheduledDelayMs = Infinity;
+  let isWatching = false;
+
+  function cancelSync(): void {
+    clearTimeout(timer);
+    scheduledDelayMs = Infinity;
+  }
+
+  function runScheduledSync(trigger: SyncTrigger): void {
+    cancelSync();
+    startSync(trigger);
+  }
+
+  /** A further change does not restart the timer, so a run of taps sets it once. */
+  function scheduleSync(delayMs: number, trigger: SyncTrigger): void {
+    if (delayMs >= scheduledDelayMs) return;
+    clearTimeout(timer);
+    scheduledDelayMs = delayMs;
+    timer = setTimeout(() => runScheduledSync(trigger), delayMs);
+  }
+
+  function watchChanges(): void {
+    let previousTables = store.getState().records.tables;
+    observeStore(
+      store,
+      state => state.records.tables,
+      tables => {
+        scheduleSync(getChangeDelayMs(tables, previousTables), 'change');
+        previousTables = tables;
+      },
+    );
+    observeStore(store, selectIsOnboarded, () =>
+      scheduleSync(OPEN_DELAY_MS, 'open'),
+    );
+    platform.deviceCloud.subscribe(() => scheduleSync(EDIT_DELAY_MS, 'change'));
+    platform.lifecycle.subscribe(isForeground => {
+      // Timers stop in the background.
+      if (!isForeground && scheduledDelayMs < Infinity)
+        runScheduledSync('change');
+    });
+  }
+
+  return {
+    cancelSync,
+    handleForeground: () => {
+      if (!isWatching) watchChanges();
+      isWatching = true;
+      scheduleSync(OPEN_DELAY_MS, 'open');
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import {
+  getSyncErrorCode,
+  LOGIN_PROVIDERS,
+  type SyncErrorCode,
+  type SyncProvider,
+} from '../../../libs/core/sync';
+import { selectUsedProviders, setSyncProvider } from '../../../libs/redux/sync';
+import type { AlertService } from '../alerts';
+import type { ServiceContext } from '../context';
+import type { Connections } from './createConnections';
+
+export interface ErasureFailure {
+  provider: SyncProvider;
+  code: SyncErrorCode;
+}
+
+/** Tries every provider that the device has used, and returns those that still hold a copy. */
+export async function eraseRemoteCopies(
+  { store }: ServiceContext,
+  connections: Connections,
+): Promise<ErasureFailure[]> {
+  const failures: ErasureFailure[] = [];
+  for (const provider of selectUsedProviders(store.getState())) {
+    try {
+      await (await connections.openTransport(provider)).eraseRecords();
+    } catch (error) {
+      const code = getSyncErrorCode(error);
+      // The copy is with the earlier login, whose credential is gone.
+      failures.push({
+        provider,
+        code: code === 'differentLogin' ? 'unauthorized' : code,
+      });
+    }
+  }
+  return failures;
+}
+
+/** Wipes the records, credentials, downloads and pending alerts, and leaves sync off. */
+export async function eraseDevice(
+  { store, persistence, platform, queryClient }: ServiceContext,
+  connections: Connections,
+  alerts: Pick<AlertService, 'eraseDeviceData'>,
+): Promise<void> {
+  store.dispatch(setSyncProvider('none'));
+  // Full storage must not prevent the erasure that frees it.
+  await persistence.flushWrites().catch(() => undefined);
+  for (const provider of LOGIN_PROVIDERS)
+    await connections.disconnectProvider(provider);
+  await platform.documents.deleteCachedFiles();
+  queryClient.getMutationCache().clear();
+
+  const erasure = persistence.eraseRecords();
+  // In the same tick, so that storage never holds the default provider, which would pull.
+  store.dispatch(setSyncProvider('none'));
+  await Promise.all([erasure, alerts.eraseDeviceData()]);
+}

@@ -1,0 +1,43 @@
+import { getSyncErrorCode } from '../../../libs/core/sync';
+import { selectIsOnboarded } from '../../../libs/redux/installation';
+import { updateSettings } from '../../../libs/redux/records';
+import { selectSyncState, type SyncState } from '../../../libs/redux/sync';
+import type { ServiceContext } from '../context';
+import type { Connections } from './createConnections';
+import { synchronizeRecords } from './synchronizeRecords';
+
+/** Syncs with the active provider and reports the outcome in `SyncState`. It never rejects. */
+export async function runSync(
+  context: ServiceContext,
+  connections: Connections,
+  onMerge: () => void,
+): Promise<void> {
+  const { store, platform } = context;
+  const { provider } = selectSyncState(store.getState());
+  // A pull before the end of onboarding would let its answers overwrite earlier choices.
+  if (provider === 'none' || !selectIsOnboarded(store.getState())) return;
+  const updateState = (changedFields: Partial<SyncState>): void =>
+    store.dispatch(updateSettings('syncState', changedFields));
+
+  updateState({ status: 'syncing' });
+  try {
+    const transport = await connections.openTransport(provider);
+    const skippedRecordCount = await synchronizeRecords(context, {
+      provider,
+      transport,
+      onMerge,
+    });
+    updateState({
+      status: 'idle',
+      lastSyncAt: new Date(platform.clock.getTime()).toISOString(),
+      errorMessage: undefined,
+      skippedRecordCount,
+    });
+  } catch (error) {
+    const code = getSyncErrorCode(error);
+    updateState({
+      status: code === 'unauthorized' ? 'needsReauth' : 'error',
+      errorMessage: code,
+    });
+  }
+}
