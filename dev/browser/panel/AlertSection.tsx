@@ -1,7 +1,110 @@
-import type { ReactNode } from 'react';
-import type { PanelSectionProps } from './fields';
+import { useEffect, useReducer, type ReactElement } from 'react';
+import { ALERT_MODES } from '../../../libs/core/alerts';
+import { NOTIFICATION_PERMISSIONS } from '../../platform/alerts/permissions';
+import {
+  CheckboxField,
+  SelectField,
+  useSetting,
+  type PanelSectionProps,
+} from './fields';
 
-export function AlertSection({ controls }: PanelSectionProps): ReactNode {
-  void controls;
-  return null;
+const REFRESH_INTERVAL_MS = 500;
+
+function DisplayedNotifications({ controls }: PanelSectionProps): ReactElement {
+  const { respondToNotification } = controls;
+  return (
+    <>
+      {useSetting(controls.displayedNotifications).map(
+        ({ id, title, body, playback }) => (
+          <div key={id}>
+            <pre dir="auto">{`${title}\n${body}`}</pre>
+            <button onClick={() => respondToNotification(id, 'pressed')}>
+              Tap
+            </button>
+            <button onClick={() => respondToNotification(id, 'dismissed')}>
+              Dismiss
+            </button>
+            {playback && (
+              <button onClick={() => respondToNotification(id, 'stopPressed')}>
+                Stop
+              </button>
+            )}
+          </div>
+        ),
+      )}
+    </>
+  );
+}
+
+export function AlertSection({ controls }: PanelSectionProps): ReactElement {
+  const [, refreshSection] = useReducer(
+    (renderCount: number) => renderCount + 1,
+    0,
+  );
+  const settingsPage = useSetting(controls.lastAlertSettingsPage);
+  const pending = controls.getPendingNotifications();
+  const playback = controls.playbacks.find(
+    ({ endTime }) => endTime === undefined,
+  );
+
+  useEffect(() => {
+    const timer = setInterval(refreshSection, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const forceStopAndReopen = (): void => {
+    controls.forceStopApp();
+    window.location.reload();
+  };
+
+  return (
+    <fieldset
+      onChange={() => controls.isForeground.set(controls.isForeground.get())}
+    >
+      <legend>Notifications</legend>
+      <SelectField
+        label="Notification permission"
+        setting={controls.notificationPermission}
+        options={NOTIFICATION_PERMISSIONS}
+      />
+      {controls.os === 'android' && (
+        <>
+          <SelectField
+            label="Blocked channel"
+            setting={controls.blockedAlertChannel}
+            options={['none', ...ALERT_MODES]}
+          />
+          <CheckboxField
+            label="Exact alarms"
+            setting={controls.areExactAlarmsAllowed}
+          />
+        </>
+      )}
+      <CheckboxField
+        label="Background restricted"
+        setting={controls.isBackgroundRestricted}
+      />
+      <CheckboxField label="Ringer silent" setting={controls.isRingerSilent} />
+      <CheckboxField label="Powered on" setting={controls.isPoweredOn} />
+      <CheckboxField
+        label="Truncate downloads"
+        setting={controls.isDownloadTruncated}
+      />
+      <button onClick={forceStopAndReopen}>Force stop and reopen</button>
+      {settingsPage && <pre>Opened settings: {settingsPage}</pre>}
+      {playback && <pre>Playing: {playback.sound.name}</pre>}
+      <DisplayedNotifications controls={controls} />
+      <details>
+        <summary>{pending.length} pending (UTC)</summary>
+        <pre>
+          {pending
+            .map(
+              ({ id, mode, timestamp }) =>
+                `${new Date(timestamp).toISOString().slice(11, 16)} ${id} ${mode}`,
+            )
+            .join('\n')}
+        </pre>
+      </details>
+    </fieldset>
+  );
 }

@@ -1,2 +1,6 @@
+export * from './planAlerts';
 export * from './records';
+export * from './scheduleLog';
 export * from './settings';
+export * from './sounds';
+export * from './types';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { voiceSchema } from '../api/voices';
 import type { RecordDefinitions } from '../records/definition';
 import { clockTimeSchema } from '../time';
 
@@ -31,20 +32,8 @@ const voiceSettingsSchema = z.object({
   isTakbeerOnly: z.boolean().default(false),
 });
 
-const downloadedVoiceSchema = z.object({
-  label: z.string(),
-  kind: z.enum(['full', 'fajr', 'takbeer']),
-  sizeBytes: z.int(),
-  fileName: z.string(),
-  /** The opening Takbeer, which is short enough for an iOS notification. */
-  clipFileName: z.string(),
-});
-
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 export type VoiceSettings = z.infer<typeof voiceSettingsSchema>;
-export type DownloadedVoice = z.infer<typeof downloadedVoiceSchema> & {
-  id: string;
-};
 
 export const alertRecordDefinitions = {
   /** Keyed by `AlertId`. An absent field has the default for that id. */
@@ -68,7 +57,7 @@ export const alertRecordDefinitions = {
   /** Keyed by voice id, and written only after its files are verified. */
   downloadedVoice: {
     isDeviceOnly: true,
-    schema: downloadedVoiceSchema.loose(),
+    schema: voiceSchema.loose(),
   },
   deviceAlerts: {
     isDeviceOnly: true,

@@ -2,10 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import {
   REMINDER_IDS,
   resolveAlertSettings,
-  type DownloadedVoice,
+  type AlertRules,
+  type VoiceChoices,
 } from '../../core/alerts';
+import type { Voice } from '../../core/api';
+import { calculatePlanDay } from '../../core/plan';
 import { OBLIGATORY_PRAYERS } from '../../core/prayer';
-import { selectLiveRecords, selectTable } from '../records';
+import { selectActiveLocation } from '../location/selectors';
+import { selectPauses } from '../pause';
+import { selectActivePlan } from '../plan';
+import { selectLiveRecords, selectSettings, selectTable } from '../records';
 import type { RootState } from '../types';
 
 export const selectAlertSettings = createSelector(
@@ -15,8 +21,65 @@ export const selectAlertSettings = createSelector(
 
 export const selectDownloadedVoices = createSelector(
   [(state: RootState) => selectLiveRecords(state, 'downloadedVoice')],
-  (records): DownloadedVoice[] =>
-    records.map(({ id, data }) => ({ ...data, id })),
+  (records): Voice[] => records.map(record => record.data),
+);
+
+export const selectVoiceChoices = createSelector(
+  [
+    selectAlertSettings,
+    (state: RootState) => selectSettings(state, 'voiceSettings'),
+    selectDownloadedVoices,
+  ],
+  (alerts, voiceSettings, downloadedVoices): VoiceChoices => ({
+    alerts,
+    voiceSettings,
+    downloadedVoices,
+  }),
+);
+
+const selectPlanReminder = createSelector(
+  [selectActivePlan],
+  (plan): AlertRules['readingPlan'] => {
+    if (plan?.status !== 'active' || !plan.isReminderOn) return undefined;
+    const { reminderTime, startDate, lastReadDate } = plan;
+    const isPortionRead =
+      lastReadDate && calculatePlanDay(plan, lastReadDate).isPortionRead;
+    return {
+      reminderTime,
+      startDate,
+      portionReadDate: isPortionRead ? lastReadDate : undefined,
+    };
+  },
+);
+
+export const selectAlertRules = createSelector(
+  [
+    selectActiveLocation,
+    selectAlertSettings,
+    selectPlanReminder,
+    selectPauses,
+    (state: RootState) => selectSettings(state, 'reminderSettings'),
+    (state: RootState) =>
+      selectSettings(state, 'calendarSettings').adjustmentDays,
+    (state: RootState) => selectSettings(state, 'fastEve'),
+  ],
+  (
+    location,
+    alerts,
+    readingPlan,
+    pauses,
+    reminders,
+    hijriAdjustmentDays,
+    fastEve,
+  ): Omit<AlertRules, 'timezone' | 'isListComplete'> => ({
+    location,
+    alerts,
+    readingPlan,
+    pauses,
+    reminders,
+    hijriAdjustmentDays,
+    fastEveTime: fastEve.fastEveReminder ? fastEve.fastEveTime : undefined,
+  }),
 );
 
 /** Derived from the reminders' modes, so that the switch cannot contradict them. */

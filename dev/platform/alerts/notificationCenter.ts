@@ -1,0 +1,151 @@
+import type { LocalNotification } from '../../../libs/core/alerts';
+import type {
+  NotificationEvent,
+  Notifications,
+} from '../../../src/platform/alerts';
+import {
+  createMemorySetting,
+  type DevDevice,
+  type DevSetting,
+} from '../device';
+import type { PermissionControls } from './permissions';
+
+const MAX_DISPLAYED_COUNT = 24;
+
+export interface Delivery {
+  notification: LocalNotification;
+  time: number;
+  /** The file that iOS itself played. */
+  systemSoundName: string | undefined;
+}
+
+export interface NotificationCenterControls {
+  /** Every notification that appeared during this process. */
+  deliveries: Delivery[];
+  displayedNotifications: DevSetting<readonly LocalNotification[]>;
+  /** The notification whose tap starts the next process. */
+  launchNotification: DevSetting<LocalNotification | undefined>;
+  respondToNotification: (
+    id: string,
+    type: 'pressed' | 'dismissed' | 'stopPressed',
+  ) => void;
+}
+
+interface NotificationCenter extends Pick<
+  Notifications,
+  'setEventHandler' | 'getLaunchNotification'
+> {
+  controls: NotificationCenterControls;
+  presentNotification: (
+    notification: LocalNotification,
+    canPlaySound: boolean,
+  ) => void;
+  removeDisplayed: (id: string) => void;
+}
+
+/** Shows notifications and sends their events to the app, as each system does. */
+export function createNotificationCenter(
+  { os, clock, isForeground, createSetting }: DevDevice,
+  permissions: PermissionControls,
+): NotificationCenter {
+  const deliveries: Delivery[] = [];
+  const displayed = createMemorySetting<readonly LocalNotification[]>([]);
+  const launchNotification = createSetting<LocalNotification | undefined>(
+    'launchNotification',
+    undefined,
+  );
+  let handleEvent: (event: NotificationEvent) => Promise<void> = () =>
+    Promise.resolve();
+  let isServiceRunning = false;
+
+  function removeDisplayed(id: string): void {
+    displayed.set(
+      displayed.get().filter(notification => notification.id !== id),
+    );
+  }
+
+  /** iOS runs no JavaScript for a background delivery. */
+  function sendEventIfPermitted(event: NotificationEvent): void {
+    if (
+      isForeground.get() ||
+      (os === 'android' && !permissions.isBackgroundRestricted.get())
+    )
+      void handleEvent(event);
+  }
+
+  function showNotification(
+    notification: LocalNotification,
+    canPlaySound: boolean,
+  ): void {
+    const isBlocked =
+      os === 'android' &&
+      permissions.blockedAlertChannel.get() === notification.mode;
+    if (isBlocked || permissions.notificationPermission.get() !== 'granted')
+      return;
+    const isPlayedBySystem =
+      canPlaySound && !(isForeground.get() && notification.playback);
+    deliveries.push({
+      notification,
+      time: clock.getTime(),
+      systemSoundName: isPlayedBySystem
+        ? notification.systemSoundName
+        : undefined,
+    });
+    removeDisplayed(notification.id);
+    displayed.set(
+      [...displayed.get(), notification].slice(-MAX_DISPLAYED_COUNT),
+    );
+  }
+
+  async function runService(notification: LocalNotification): Promise<void> {
+    if (notification.alarmType === 'inexact')
+      throw new Error('ForegroundServiceStartNotAllowedException');
+    if (isServiceRunning)
+      return handleEvent({ type: 'serviceBusy', notification });
+    isServiceRunning = true;
+    showNotification(notification, false);
+    await handleEvent({ type: 'serviceStarted', notification });
+    isServiceRunning = false;
+    removeDisplayed(notification.id);
+  }
+
+  for (const setting of [
+    permissions.notificationPermission,
+    permissions.blockedAlertChannel,
+  ])
+    setting.subscribe(() =>
+      sendEventIfPermitted({ type: 'permissionChanged' }),
+    );
+
+  return {
+    removeDisplayed,
+    setEventHandler: handler => {
+      handleEvent = handler;
+    },
+    getLaunchNotification: () => {
+      const notification = launchNotification.get();
+      launchNotification.set(undefined);
+      return Promise.resolve(notification);
+    },
+    presentNotification: (notification, canPlaySound) => {
+      if (notification.playback?.usesForegroundService)
+        void runService(notification);
+      else showNotification(notification, canPlaySound);
+      sendEventIfPermitted({ type: 'delivered', notification });
+    },
+    controls: {
+      deliveries,
+      launchNotification,
+      displayedNotifications: displayed,
+      respondToNotification: (id, type) => {
+        const notification = displayed
+          .get()
+          .find(candidate => candidate.id === id);
+        if (!notification)
+          throw new Error(`Notification ${id} is not displayed`);
+        if (type !== 'stopPressed') removeDisplayed(id);
+        void handleEvent({ type, notification });
+      },
+    },
+  };
+}

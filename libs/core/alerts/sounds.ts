@@ -1,0 +1,135 @@
+import type { Voice } from '../api';
+import type { FastReason } from '../calendar';
+import type { HadithAudioKey } from '../hadith';
+import type { Prayer } from '../prayer';
+import { MINUTE_MS, SECOND_MS } from '../time';
+import type { VoiceSettings } from './records';
+import type { AlertSettings } from './settings';
+import type { AlertSubject, PlannedAlert, Sound } from './types';
+
+/** The server's voice ids have no capitals, so this one cannot collide with them. */
+export const BUNDLED_VOICE_ID = 'bundledTakbeer';
+export const BUNDLED_TAKBEER: Sound = { source: 'bundle', name: 'takbeer.wav' };
+
+const MAX_ATHAN_DURATION_MS = 6 * MINUTE_MS;
+const MAX_SPEECH_DURATION_MS = 30 * SECOND_MS;
+const MAX_AUDIO_DELAY_MS = 5 * MINUTE_MS;
+
+const FAST_HADITH_KEYS: Partial<Record<FastReason, HadithAudioKey>> = {
+  arafah: 'arafah',
+  ashura: 'ashura',
+  tasua: 'ashura',
+  shawwal: 'shawwal',
+  whiteDays: 'whiteDays',
+};
+
+export interface VoiceChoices {
+  alerts: AlertSettings;
+  voiceSettings: VoiceSettings;
+  downloadedVoices: readonly Voice[];
+}
+
+/** Missed alarms all fire after a reboot; an Athan hours late would announce a wrong time. */
+export function isAudioStale(timestamp: number, now: number): boolean {
+  return now - timestamp > MAX_AUDIO_DELAY_MS;
+}
+
+/** The Fajr Athan has a line of its own. An undefined `prayer` stands for all prayers. */
+export function isVoiceOffered(
+  voice: Voice,
+  prayer: Prayer | undefined,
+): boolean {
+  return voice.kind !== 'fajr' || prayer === 'fajr';
+}
+
+export function getChosenVoiceId(
+  { alerts, voiceSettings }: VoiceChoices,
+  prayer: Prayer | undefined,
+): string {
+  return (
+    (prayer && alerts[prayer].voiceId) ??
+    voiceSettings.voiceId ??
+    BUNDLED_VOICE_ID
+  );
+}
+
+/** Returns undefined where the bundled Takbeer plays. */
+export function findPlayableVoice(
+  choices: VoiceChoices,
+  prayer: Prayer | undefined,
+): Voice | undefined {
+  const voiceId = getChosenVoiceId(choices, prayer);
+  return choices.downloadedVoices.find(
+    voice => voice.id === voiceId && isVoiceOffered(voice, prayer),
+  );
+}
+
+export function getAthanSound(
+  choices: VoiceChoices,
+  prayer: Prayer | undefined,
+  length: 'full' | 'clip',
+): Sound {
+  const voice = findPlayableVoice(choices, prayer);
+  if (!voice) return BUNDLED_TAKBEER;
+  const file =
+    length === 'clip' || choices.voiceSettings.isTakbeerOnly
+      ? voice.clip
+      : voice;
+  return { source: 'download', name: file.remoteKey };
+}
+
+/** Returns the prayer whose Athan the alert plays in `athan` mode; other alerts speak a hadith. */
+export function findAthanPrayer(alert: AlertSubject): Prayer | undefined {
+  return 'prayer' in alert &&
+    (alert.kind === alert.prayer || alert.kind === 'test')
+    ? alert.prayer
+    : undefined;
+}
+
+export function findHadithAudioKey(
+  alert: AlertSubject,
+): HadithAudioKey | undefined {
+  switch (alert.kind) {
+    case 'test':
+      return undefined;
+    case 'tahajjud':
+    case 'suhoor':
+    case 'fridayHour':
+      return alert.kind;
+    case 'adhkar':
+      return 'morningEveningAdhkar';
+    case 'readingPlan':
+    case 'kahf':
+      return 'quranReading';
+    case 'fastEve':
+      return FAST_HADITH_KEYS[alert.reasons[0] ?? 'monday'] ?? 'mondayThursday';
+    default:
+      return alert.prayer === 'sunrise' ? undefined : alert.prayer;
+  }
+}
+
+/**
+ * Makes a spoken reminder vibrate where it would overlap an Athan or earlier speech; it is not
+ * postponed, because suhoor must not arrive late. `alerts` is in chronological order.
+ */
+export function preventSpeechOverlap(
+  alerts: readonly PlannedAlert[],
+): PlannedAlert[] {
+  const athanStarts = alerts
+    .filter(alert => alert.mode === 'athan' && findAthanPrayer(alert))
+    .map(alert => alert.timestamp);
+  let speechEnd = -Infinity;
+  return alerts.map(alert => {
+    if (alert.mode !== 'athan' || findAthanPrayer(alert)) return alert;
+    const start = alert.timestamp;
+    const end = start + MAX_SPEECH_DURATION_MS;
+    const overlapsAthan = athanStarts.some(
+      athanStart =>
+        athanStart < end && start < athanStart + MAX_ATHAN_DURATION_MS,
+    );
+    if (overlapsAthan || start < speechEnd)
+      return { ...alert, mode: 'vibrate' };
+    speechEnd = end;
+    return alert;
+  });
+}

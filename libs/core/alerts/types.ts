@@ -1,0 +1,86 @@
+import type { FastReason } from '../calendar';
+import type { Pause } from '../pause';
+import type { ConfiguredLocation, Prayer } from '../prayer';
+import type { IsoDate } from '../time';
+import type { AlertMode, ReminderSettings } from './records';
+import type { AlertSettings } from './settings';
+
+export const REMINDED_LIST_IDS = ['morning', 'evening', 'afterPrayer'] as const;
+
+export type RemindedListId = (typeof REMINDED_LIST_IDS)[number];
+
+export type AlertSubject =
+  | {
+      kind: Prayer | 'advance' | 'tahajjud' | 'suhoor' | 'fridayHour';
+      /** The prayer whose time the text names. */
+      prayer: Prayer;
+      prayerInstant: number;
+    }
+  | { kind: 'adhkar'; prayer: Prayer; listId: RemindedListId }
+  | { kind: 'fastEve'; reasons: readonly FastReason[] }
+  | { kind: 'readingPlan' | 'kahf' }
+  | { kind: 'test'; prayer: Prayer };
+
+export type AlertKind = AlertSubject['kind'];
+
+export type PlannedAlert = AlertSubject & {
+  /** `kind:date`, and `kind:date:prayer` for a kind that recurs within a day. */
+  id: string;
+  /** The date of the timetable row. Tahajjud belongs to the Fajr that ends its night. */
+  date: IsoDate;
+  timestamp: number;
+  mode: AlertMode;
+  /** Whether the alert after this one is not scheduled, so that the user must open the app. */
+  isLast?: boolean;
+};
+
+/** Everything that decides which alerts a date has. */
+export interface AlertRules {
+  location: ConfiguredLocation | undefined;
+  /** The zone of dates and of wall-clock reminder times. */
+  timezone: string;
+  alerts: AlertSettings;
+  reminders: ReminderSettings;
+  hijriAdjustmentDays: number;
+  /** Undefined while the reminder is off. */
+  fastEveTime: string | undefined;
+  /** Undefined without an active plan whose reminder is on. */
+  readingPlan:
+    | { reminderTime: string; startDate: IsoDate; portionReadDate?: IsoDate }
+    | undefined;
+  pauses: readonly Pause[];
+  isListComplete: (listId: RemindedListId, instant: number) => boolean;
+}
+
+/** The instant for which each notification id was last scheduled. */
+export type ScheduleLog = Readonly<Record<string, number>>;
+
+export interface Sound {
+  /** `name` is a file name with its extension, or a URL for `network`. */
+  source: 'bundle' | 'download' | 'network';
+  name: string;
+}
+
+/** Carries all that its delivery needs, so that it can play without reading storage. */
+export interface LocalNotification {
+  id: string;
+  kind: AlertKind;
+  mode: AlertMode;
+  timestamp: number;
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  path: string;
+  isLast: boolean;
+  isTimeSensitive: boolean;
+  alarmType: 'alarmClock' | 'exact' | 'inexact';
+  /** The file that iOS plays while the app is not open. */
+  systemSoundName?: string;
+  /** What the app itself plays on delivery. */
+  playback?: {
+    sound: Sound;
+    isAthan: boolean;
+    stopLabel: string;
+    usesForegroundService: boolean;
+  };
+}

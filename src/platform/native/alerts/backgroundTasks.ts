@@ -1,0 +1,26 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import { MINUTE_MS } from '../../../../libs/core/time';
+
+export function registerPeriodicTask(
+  intervalMs: number,
+  runTask: () => Promise<void>,
+): void {
+  const finishTask = (taskId: string): void => BackgroundFetch.finish(taskId);
+  const runAndFinishTask = (taskId: string): Promise<void> =>
+    runTask().finally(() => finishTask(taskId));
+
+  BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+    timeout ? finishTask(taskId) : runAndFinishTask(taskId),
+  );
+  BackgroundFetch.configure(
+    {
+      minimumFetchInterval: intervalMs / MINUTE_MS,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    },
+    taskId => void runAndFinishTask(taskId),
+    finishTask,
+    // It rejects while Background App Refresh is off; opening the app still refills.
+  ).catch(() => undefined);
+}

@@ -1,0 +1,135 @@
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import { ALERT_MODES } from '../../../../libs/core/alerts';
+import type {
+  AlertPermissions,
+  NotificationEvent,
+  Notifications,
+} from '../../alerts';
+import {
+  convertFromNotifee,
+  convertToNotifee,
+  createTrigger,
+  getChannelBehavior,
+  getChannelId,
+  PLAYBACK_CATEGORY_ID,
+  STOP_ACTION_ID,
+} from './convertNotification';
+
+const MAX_PENDING_COUNTS = { android: 50, ios: 64 };
+
+const EVENT_TYPES: Partial<Record<EventType, NotificationEvent['type']>> = {
+  [EventType.DELIVERED]: 'delivered',
+  [EventType.PRESS]: 'pressed',
+  [EventType.DISMISSED]: 'dismissed',
+  // Stop is the only action.
+  [EventType.ACTION_PRESS]: 'stopPressed',
+  [EventType.FG_ALREADY_EXIST]: 'serviceBusy',
+  [EventType.APP_BLOCKED]: 'permissionChanged',
+  [EventType.CHANNEL_BLOCKED]: 'permissionChanged',
+};
+
+function setEventHandler(
+  handleEvent: (event: NotificationEvent) => Promise<void>,
+): void {
+  async function forwardEvent(event: Event): Promise<void> {
+    const type = EVENT_TYPES[event.type];
+    if (!type) return;
+    if (type === 'permissionChanged') return handleEvent({ type });
+    const notification = convertFromNotifee(event.detail.notification);
+    if (notification) await handleEvent({ type, notification });
+  }
+
+  notifee.onBackgroundEvent(forwardEvent);
+  notifee.onForegroundEvent(event => void forwardEvent(event));
+  notifee.registerForegroundService(async serviceNotification => {
+    const notification = convertFromNotifee(serviceNotification);
+    // React Native never finishes a headless task that rejects.
+    if (notification)
+      await handleEvent({ type: 'serviceStarted', notification }).catch(
+        () => undefined,
+      );
+    await notifee.stopForegroundService();
+  });
+}
+
+async function getPermissions(): Promise<AlertPermissions> {
+  const [settings, channels, isBatteryRestricted] = await Promise.all([
+    notifee.getNotificationSettings(),
+    notifee.getChannels(),
+    notifee.isBatteryOptimizationEnabled(),
+  ]);
+  return {
+    areNotificationsAllowed:
+      settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED,
+    blockedModes: ALERT_MODES.filter(mode =>
+      channels.some(({ id, blocked }) => blocked && id === getChannelId(mode)),
+    ),
+    areExactAlarmsAllowed:
+      settings.android.alarm !== AndroidNotificationSetting.DISABLED,
+    isBatteryRestricted,
+  };
+}
+
+export function createNotifications(): Notifications {
+  const isAndroid = Platform.OS === 'android';
+  return {
+    maxPendingCount: MAX_PENDING_COUNTS[isAndroid ? 'android' : 'ios'],
+    setEventHandler,
+    getPermissions,
+    getLaunchNotification: async () =>
+      convertFromNotifee(
+        (await notifee.getInitialNotification())?.notification,
+      ),
+    requestPermission: async () => {
+      await notifee.requestPermission({
+        alert: true,
+        sound: true,
+        badge: false,
+      });
+    },
+    openSettings: page => {
+      if (!isAndroid) return Linking.openSettings();
+      if (page === 'exactAlarms') return notifee.openAlarmPermissionSettings();
+      if (page === 'battery') return notifee.openBatteryOptimizationSettings();
+      return notifee.openNotificationSettings();
+    },
+    configure: async ({ channelNames, stopAction }) => {
+      await notifee.createChannels(
+        ALERT_MODES.map(mode => ({
+          ...getChannelBehavior(mode),
+          id: getChannelId(mode),
+          name: channelNames[mode],
+          vibration: mode !== 'silent',
+          badge: false,
+        })),
+      );
+      await notifee.setNotificationCategories([
+        {
+          id: PLAYBACK_CATEGORY_ID,
+          actions: [{ id: STOP_ACTION_ID, title: stopAction }],
+        },
+      ]);
+    },
+    listPending: async () =>
+      (await notifee.getTriggerNotifications()).flatMap(
+        ({ notification }) => convertFromNotifee(notification) ?? [],
+      ),
+    schedule: async notification => {
+      await notifee.createTriggerNotification(
+        convertToNotifee(notification),
+        createTrigger(notification),
+      );
+    },
+    display: async notification => {
+      await notifee.displayNotification(convertToNotifee(notification));
+    },
+    cancel: id => notifee.cancelNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  findAthanPrayer,
+  findHadithAudioKey,
+  getAthanSound,
+  type LocalNotification,
+  type PlannedAlert,
+  type Sound,
+  type VoiceChoices,
+} from '../../../libs/core/alerts';
+import {
+  getHadithSoundName,
+  type HadithAudioKey,
+  type HadithByKey,
+} from '../../../libs/core/hadith';
+import type { Language } from '../../../libs/core/language';
+import type { Formatter } from '../../../libs/localization';
+import type { Platform } from '../../platform';
+import { describeAlert } from './describeAlert';
+
+/** iOS vibrates only for a notification that has a sound. */
+const SILENCE_FILE_NAME = 'silence.wav';
+
+export interface NotificationEnvironment {
+  os: Platform['os'];
+  areExactAlarmsAllowed: boolean;
+  formatter: Formatter;
+  timezone: string;
+  voiceChoices: VoiceChoices;
+  /** Undefined if the content file could not be read. */
+  hadithByKey: HadithByKey | undefined;
+}
+
+export function getHadithSound(key: HadithAudioKey, language: Language): Sound {
+  return { source: 'bundle', name: `${getHadithSoundName(key, language)}.wav` };
+}
+
+function findSound(
+  alert: PlannedAlert,
+  { voiceChoices, formatter }: NotificationEnvironment,
+  length: 'full' | 'clip',
+): Sound | undefined {
+  if (alert.mode !== 'athan') return undefined;
+  const prayer = findAthanPrayer(alert);
+  if (prayer) return getAthanSound(voiceChoices, prayer, length);
+  const hadithKey = findHadithAudioKey(alert);
+  return hadithKey && getHadithSound(hadithKey, formatter.language);
+}
+
+export function buildNotification(
+  alert: PlannedAlert,
+  environment: NotificationEnvironment,
+): LocalNotification {
+  const { os, areExactAlarmsAllowed, formatter, timezone, hadithByKey } =
+    environment;
+  const { id, kind, mode, timestamp, isLast = false } = alert;
+  const { title, message, path } = describeAlert(alert, formatter, timezone);
+  const hadithKey = findHadithAudioKey(alert);
+  const hadith = hadithKey && hadithByKey?.[hadithKey];
+  const isTimeSensitive =
+    kind === 'test' || ('prayerInstant' in alert && kind !== 'fridayHour');
+  // An inexact alarm may not start a foreground service, and the delivery handler ends after 60 s.
+  const sound = findSound(
+    alert,
+    environment,
+    areExactAlarmsAllowed ? 'full' : 'clip',
+  );
+  const exactAlarmType = isTimeSensitive ? 'alarmClock' : 'exact';
+  return {
+    id,
+    kind,
+    mode,
+    timestamp,
+    title,
+    body: [
+      message,
+      isLast && formatter.t('notifications.openApp'),
+      hadith && `${hadith.text} (${hadith.source})`,
+    ]
+      .filter(Boolean)
+      .join('\n'),
+    path,
+    isLast,
+    isTimeSensitive,
+    alarmType: areExactAlarmsAllowed ? exactAlarmType : 'inexact',
+    systemSoundName:
+      os === 'ios' && mode !== 'silent'
+        ? (findSound(alert, environment, 'clip')?.name ?? SILENCE_FILE_NAME)
+        : undefined,
+    playback: sound && {
+      sound,
+      isAthan: findAthanPrayer(alert) !== undefined,
+      stopLabel: formatter.t('alerts.stop'),
+      usesForegroundService: os === 'android' && areExactAlarmsAllowed,
+    },
+  };
+}

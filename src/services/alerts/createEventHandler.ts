@@ -1,0 +1,71 @@
+import type { LocalNotification } from '../../../libs/core/alerts';
+import type { NotificationEvent } from '../../platform/alerts';
+import type { ServiceContext } from '../context';
+import type { AlertPlayback } from './createPlayback';
+
+/** Android removes a foreground service's notification, by id, when the service ends. */
+function createSilentCopy(notification: LocalNotification): LocalNotification {
+  return {
+    ...notification,
+    id: `${notification.id}:played`,
+    mode: 'silent',
+    playback: undefined,
+  };
+}
+
+function createOrdinaryCopy(
+  notification: LocalNotification,
+): LocalNotification {
+  const { playback } = notification;
+  return {
+    ...notification,
+    playback: playback && { ...playback, usesForegroundService: false },
+  };
+}
+
+/** Playback reads nothing from the store, so it starts without waiting for storage. */
+export function createEventHandler(
+  { platform: { notifications }, links }: ServiceContext,
+  playback: AlertPlayback,
+  refillNotifications: () => Promise<void>,
+): (event: NotificationEvent) => Promise<void> {
+  let acknowledgedId: string | undefined;
+
+  function acknowledgeNotification({ id }: LocalNotification): void {
+    acknowledgedId = id;
+    if (playback.activePlayback.getValue()?.notification?.id === id)
+      playback.stopPlayback();
+  }
+
+  return async event => {
+    if (event.type === 'permissionChanged') return refillNotifications();
+    const { notification } = event;
+    switch (event.type) {
+      case 'delivered':
+        await Promise.all([
+          notification.playback?.usesForegroundService
+            ? undefined
+            : playback.playAlert(notification),
+          refillNotifications(),
+        ]);
+        return;
+      case 'serviceStarted':
+        await playback.playAlert(notification);
+        if (acknowledgedId !== notification.id)
+          await notifications.display(createSilentCopy(notification));
+        return;
+      case 'serviceBusy':
+        // The copy's own `delivered` event plays it, and the running service waits for it.
+        return notifications.display(createOrdinaryCopy(notification));
+      case 'pressed':
+        acknowledgeNotification(notification);
+        return links.openPath(notification.path);
+      case 'dismissed':
+        return acknowledgeNotification(notification);
+      case 'stopPressed':
+        acknowledgedId = notification.id;
+        playback.stopPlayback();
+        return notifications.cancel(notification.id);
+    }
+  };
+}

@@ -1,0 +1,97 @@
+import {
+  BUNDLED_TAKBEER,
+  isAudioStale,
+  type LocalNotification,
+  type Sound,
+} from '../../../libs/core/alerts';
+import type { Platform } from '../../platform';
+import { createObservable, type Observable } from './createObservable';
+
+export interface ActivePlayback {
+  sound: Sound;
+  /** Undefined for a preview. */
+  notification?: LocalNotification;
+}
+
+export interface Playback {
+  activePlayback: Observable<ActivePlayback | undefined>;
+  /** Rejects if the sound cannot be loaded. */
+  playPreview: (sound: Sound) => Promise<void>;
+  stopPlayback: () => void;
+}
+
+export interface AlertPlayback extends Playback {
+  /** Resolves once this sound, and any alert's sound that replaced it, has ended. */
+  playAlert: (notification: LocalNotification) => Promise<void>;
+}
+
+/** Plays one sound at a time. A new sound replaces the current one, but speech never cuts an Athan. */
+export function createPlayback({
+  audio,
+  clock,
+  notifications,
+}: Platform): AlertPlayback {
+  const activePlayback = createObservable<ActivePlayback | undefined>(
+    undefined,
+  );
+  let activeController: AbortController | undefined;
+  let lastAlertEnd = Promise.resolve();
+
+  function stopPlayback(): void {
+    activeController?.abort();
+    activePlayback.setValue(undefined);
+  }
+
+  async function playExclusively(
+    playback: ActivePlayback,
+    playSounds: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    activeController?.abort();
+    activeController = new AbortController();
+    const { signal } = activeController;
+    activePlayback.setValue(playback);
+    try {
+      await playSounds(signal);
+    } finally {
+      if (!signal.aborted) activePlayback.setValue(undefined);
+    }
+  }
+
+  async function playAlert(notification: LocalNotification): Promise<void> {
+    if (
+      !notification.playback ||
+      isAudioStale(notification.timestamp, clock.getTime())
+    )
+      return;
+    const { sound, isAthan } = notification.playback;
+    if (!isAthan && activePlayback.getValue()?.notification?.playback?.isAthan)
+      return;
+    lastAlertEnd = playExclusively({ sound, notification }, async signal => {
+      // Android starts the service even when it hides the notification and its Stop action.
+      const { areNotificationsAllowed, blockedModes } =
+        await notifications.getPermissions();
+      if (!areNotificationsAllowed || blockedModes.includes('athan')) return;
+      const options = { signal, playsInSilentMode: false };
+      await audio
+        .playSound(sound, options)
+        .catch(() =>
+          isAthan ? audio.playSound(BUNDLED_TAKBEER, options) : undefined,
+        );
+      // The notification has vibrated, and a background task has nowhere to report a failure.
+    }).catch(() => undefined);
+    for (let awaitedEnd; awaitedEnd !== lastAlertEnd;) {
+      awaitedEnd = lastAlertEnd;
+      await awaitedEnd;
+    }
+  }
+
+  return {
+    activePlayback,
+    playAlert,
+    stopPlayback,
+    playPreview: sound =>
+      playExclusively({ sound }, signal =>
+        audio.playSound(sound, { signal, playsInSilentMode: true }),
+      ),
+  };
+}

@@ -1,0 +1,151 @@
+import { shallowEqual } from 'react-redux';
+import {
+  updateScheduleLog,
+  type LocalNotification,
+} from '../../../libs/core/alerts';
+import { getHadithFile, type HadithByKey } from '../../../libs/core/hadith';
+import type { Language } from '../../../libs/core/language';
+import { SECOND_MS } from '../../../libs/core/time';
+import { getTranslator } from '../../../libs/localization';
+import { selectSettings, updateSettings } from '../../../libs/redux/records';
+import type { AlertPermissions } from '../../platform/alerts';
+import type { ServiceContext } from '../context';
+import { resolveLanguage } from '../resolveLocale';
+import { createObservable, type Observable } from './createObservable';
+import { planNotifications } from './planNotifications';
+import { reconcileNotifications } from './reconcileNotifications';
+import { removeMissingVoices } from './voiceFiles';
+
+/** Leaves time to lock the screen. */
+export const TEST_ALERT_DELAY_SECONDS = 5;
+
+export interface ScheduleStatus {
+  /** Undefined until the first refill has read them. */
+  permissions?: AlertPermissions;
+  /** In chronological order; undefined until the first refill has ended. */
+  pending?: readonly LocalNotification[];
+  hasFailure: boolean;
+}
+
+export interface Scheduler {
+  scheduleStatus: Observable<ScheduleStatus>;
+  /** Resolves after a run that began later than the call. A failure shows in `scheduleStatus`. */
+  refillNotifications: () => Promise<void>;
+  scheduleTestAlert: () => Promise<void>;
+}
+
+export function createScheduler(context: ServiceContext): Scheduler {
+  const { store, persistence, platform } = context;
+  const { notifications, clock } = platform;
+  const scheduleStatus = createObservable<ScheduleStatus>({
+    hasFailure: false,
+  });
+  /** A force-stop cancels Android's alarms and leaves them listed, so only these are trusted. */
+  let idsScheduledByProcess = new Set<string>();
+  let preparedLanguage:
+    { language: Language; hadithByKey: HadithByKey | undefined } | undefined;
+  let testTimestamp = 0;
+  let lastRun = persistence.whenReady;
+  let isRunQueued = false;
+
+  function updateStatus(changedFields: Partial<ScheduleStatus>): void {
+    scheduleStatus.setValue({ ...scheduleStatus.getValue(), ...changedFields });
+  }
+
+  async function prepareLanguage(): Promise<
+    NonNullable<typeof preparedLanguage>
+  > {
+    const language = resolveLanguage(store.getState(), platform.locale);
+    if (preparedLanguage?.language === language && preparedLanguage.hadithByKey)
+      return preparedLanguage;
+    const t = getTranslator(language);
+    const file = getHadithFile(language);
+    const [hadithByKey] = await Promise.all([
+      // An alert without its hadith is better than no alert.
+      platform.content
+        .readText(file.path)
+        .then(file.parse)
+        .catch(() => undefined),
+      notifications.configure({
+        channelNames: t('notifications.channels', { returnObjects: true }),
+        stopAction: t('alerts.stop'),
+      }),
+    ]);
+    preparedLanguage = { language, hadithByKey };
+    return preparedLanguage;
+  }
+
+  async function runRefill(): Promise<void> {
+    const [permissions, localization] = await Promise.all([
+      notifications.getPermissions(),
+      prepareLanguage(),
+      removeMissingVoices(context),
+    ]);
+    updateStatus({ permissions });
+    const pending = await notifications.listPending();
+    const now = clock.getTime();
+    const storedLog = selectSettings(
+      store.getState(),
+      'scheduleLog',
+    ).timestampById;
+    const scheduleLog = updateScheduleLog(storedLog, pending, now);
+    const { areExactAlarmsAllowed } = permissions;
+    const result = await reconcileNotifications(notifications, {
+      pending,
+      now,
+      expected: permissions.areNotificationsAllowed
+        ? planNotifications(context, {
+            ...localization,
+            now,
+            pending,
+            scheduleLog,
+            areExactAlarmsAllowed,
+            testTimestamp,
+          })
+        : [],
+      hasAlarm: id => platform.os === 'ios' || idsScheduledByProcess.has(id),
+    });
+    idsScheduledByProcess = new Set([
+      ...result.scheduledIds,
+      ...result.pending
+        .map(({ id }) => id)
+        .filter(id => idsScheduledByProcess.has(id)),
+    ]);
+    updateStatus({
+      pending: result.pending,
+      hasFailure: result.failureCount > 0,
+    });
+
+    const timestampById = updateScheduleLog(
+      scheduleLog,
+      result.pending,
+      now,
+      result.cancelledIds,
+    );
+    if (shallowEqual(timestampById, storedLog)) return;
+    store.dispatch(updateSettings('scheduleLog', { timestampById }));
+    // A background process may end with the task. A failed write shows through `storageStatus`.
+    await persistence.flushWrites().catch(() => undefined);
+  }
+
+  function refillNotifications(): Promise<void> {
+    if (isRunQueued) return lastRun;
+    isRunQueued = true;
+    lastRun = lastRun
+      .then(() => {
+        isRunQueued = false;
+        return runRefill();
+      })
+      .catch(() => updateStatus({ hasFailure: true }));
+    return lastRun;
+  }
+
+  return {
+    scheduleStatus,
+    refillNotifications,
+    scheduleTestAlert: () => {
+      testTimestamp = clock.getTime() + TEST_ALERT_DELAY_SECONDS * SECOND_MS;
+      return refillNotifications();
+    },
+  };
+}
