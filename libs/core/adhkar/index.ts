@@ -1,3 +1,5 @@
+export * from './dhikrItems';
+export * from './forms';
 export * from './history';
 export * from './limits';
 export * from './lists';

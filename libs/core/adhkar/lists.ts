@@ -3,7 +3,8 @@ import {
   BUILTIN_LISTS,
   type BuiltinListId,
   type BuiltinListItem,
-} from '../catalog/builtinLists';
+  type CatalogItem,
+} from '../catalog';
 import type { ObligatoryPrayer } from '../prayer';
 import type { LinkedPrayer, ListItemData } from './records';
 
@@ -38,6 +39,13 @@ function getDefaultItems(listId: string): readonly ListItem[] {
 
 export function isDefaultItem(listId: string, itemId: string): boolean {
   return getDefaultItems(listId).some(item => item.itemId === itemId);
+}
+
+export function convertToListItem({
+  id,
+  defaultTarget,
+}: CatalogItem): ListItem {
+  return { itemId: id, target: defaultTarget };
 }
 
 export function formatListItemId(listId: string, itemId: string): string {

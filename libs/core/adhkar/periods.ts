@@ -13,12 +13,6 @@ export interface AdhkarPeriod {
   prayer: ObligatoryPrayer;
 }
 
-export interface ListWindow {
-  start: ObligatoryPrayer;
-  /** Exclusive. `fajr` is the next day's. */
-  end: ObligatoryPrayer;
-}
-
 /** Stand in for prayer times when there is no location, latest first. They are never displayed. */
 const APPROXIMATE_START_TIMES = [
   ['isha', '20:30'],
@@ -28,10 +22,10 @@ const APPROXIMATE_START_TIMES = [
   ['fajr', '04:00'],
 ] as const;
 
-const LINKED_WINDOWS = {
+/** `end` is exclusive. */
+export const LINKED_WINDOWS = {
   fajr: { start: 'fajr', end: 'asr' },
   asr: { start: 'asr', end: 'isha' },
-  none: undefined,
 } as const;
 
 /** With no location, the date changes at midnight in `deviceTimezone`. */
@@ -58,25 +52,17 @@ export function findAdhkarPeriod(
   };
 }
 
-/** Returns undefined for an own list that is not linked to a prayer. */
-export function getListWindow(
-  list: DhikrList,
-  currentPrayer: ObligatoryPrayer,
-): ListWindow | undefined {
-  if (list.kind === 'sleep') return { start: 'isha', end: 'fajr' };
-  if (list.kind !== 'afterPrayer') return LINKED_WINDOWS[list.linkedPrayer];
-  const nextIndex = OBLIGATORY_PRAYERS.indexOf(currentPrayer) + 1;
-  return { start: currentPrayer, end: OBLIGATORY_PRAYERS[nextIndex] ?? 'fajr' };
-}
-
+/** An own list that is not linked to a prayer has no window. */
 export function isListWindowOpen(
-  list: DhikrList,
+  { kind, linkedPrayer }: DhikrList,
   currentPrayer: ObligatoryPrayer,
 ): boolean {
-  const window = getListWindow(list, currentPrayer);
-  if (!window) return false;
+  if (kind === 'afterPrayer') return true;
+  if (kind === 'sleep') return currentPrayer === 'isha';
+  if (linkedPrayer === 'none') return false;
+  const { start, end } = LINKED_WINDOWS[linkedPrayer];
   return OBLIGATORY_PRAYERS.slice(
-    OBLIGATORY_PRAYERS.indexOf(window.start),
-    window.end === 'fajr' ? undefined : OBLIGATORY_PRAYERS.indexOf(window.end),
+    OBLIGATORY_PRAYERS.indexOf(start),
+    OBLIGATORY_PRAYERS.indexOf(end),
   ).includes(currentPrayer);
 }

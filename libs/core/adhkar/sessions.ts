@@ -36,7 +36,7 @@ export function createCountScope(
     : { sessionIdPrefix: `${date}/${listId}/`, listId, date, items };
 }
 
-function getResetGeneration(sessions: readonly CountSession[]): number {
+export function getResetGeneration(sessions: readonly CountSession[]): number {
   return Math.max(0, ...sessions.map(session => session.resetGeneration));
 }
 

@@ -7,7 +7,6 @@ export const RAPID_TAP_INTERVAL_MS = 700;
 
 interface TapResult {
   item: ListItem;
-  isCounted: boolean;
   /** The tap completes `item` before it could be read, so `item` must stay expanded. */
   isPremature: boolean;
 }
@@ -44,7 +43,6 @@ export function resolveTap(
   const count = getItemCount(sessions, item);
   return {
     item,
-    isCounted: count !== item.target,
     isPremature: isRapid && count + 1 === item.target,
   };
 }

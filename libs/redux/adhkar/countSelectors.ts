@@ -14,7 +14,7 @@ import {
   type ListProgress,
 } from '../../core/adhkar';
 import type { ObligatoryPrayer } from '../../core/prayer';
-import type { IsoDate } from '../../core/time';
+import { MINUTE_MS, type IsoDate } from '../../core/time';
 import { selectDeviceId } from '../installation';
 import { selectActiveLocation } from '../location/selectors';
 import {
@@ -25,6 +25,8 @@ import {
 } from '../records';
 import type { RootState } from '../types';
 import { selectListItems } from './listSelectors';
+
+const COUNT_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const getScope = weakMapMemoize(
   (
@@ -136,5 +138,21 @@ export function selectHistory(
     selectListItems(state, listId),
     listId,
     currentDate,
+  );
+}
+
+/** Returns whether this device counted in the unfinished `scope` within the last few minutes. */
+export function selectIsCountInProgress(
+  state: RootState,
+  scope: CountScope,
+  now: number,
+): boolean {
+  const record = selectTable(state, 'countSession')[
+    selectOwnSessionId(state, scope)
+  ];
+  return (
+    record !== undefined &&
+    Math.abs(now - Date.parse(record.updatedAt)) < COUNT_IDLE_TIMEOUT_MS &&
+    !selectProgress(state, scope).isComplete
   );
 }

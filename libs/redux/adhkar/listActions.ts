@@ -1,7 +1,7 @@
 import {
   assertCapacity,
   getNextSortIndex,
-  type CustomList,
+  type ListFields,
 } from '../../core/adhkar';
 import type { BuiltinListId } from '../../core/catalog';
 import { selectRecordData, updateSettings } from '../records';
@@ -12,8 +12,6 @@ import {
   writeWithinCapacity,
   writeWithUndo,
 } from './recordChanges';
-
-type ListFields = Pick<CustomList, 'name' | 'linkedPrayer'>;
 
 /** Returns the new list's id. Throws `CapacityError`. */
 export function createList(fields: ListFields): AppThunk<string> {

@@ -1,6 +1,9 @@
-import { ListsScreen } from '../../screens/Lists/ListsScreen';
 import { CounterScreen } from '../../screens/Counter/CounterScreen';
+import { EntryCounterScreen } from '../../screens/Counter/EntryCounterScreen';
 import { LibraryScreen } from '../../screens/Library/LibraryScreen';
+import { LibraryChapterScreen } from '../../screens/LibraryChapter/LibraryChapterScreen';
+import { ListEditorScreen } from '../../screens/ListEditor/ListEditorScreen';
+import { ListsScreen } from '../../screens/Lists/ListsScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export const adhkarRoutes = {
@@ -10,5 +13,22 @@ export const adhkarRoutes = {
     path: 'lists/:listId',
     getComponent: () => CounterScreen,
   },
+  ListEditor: {
+    tab: 'lists',
+    path: 'lists/:listId/edit',
+    getComponent: () => ListEditorScreen,
+  },
   Library: { tab: 'lists', path: 'library', getComponent: () => LibraryScreen },
+  LibraryChapter: {
+    tab: 'lists',
+    path: 'library/chapters/:chapterNumber',
+    parse: { chapterNumber: Number, entryNumber: Number },
+    getComponent: () => LibraryChapterScreen,
+  },
+  EntryCounter: {
+    tab: 'lists',
+    path: 'library/entries/:entryNumber',
+    parse: { entryNumber: Number },
+    getComponent: () => EntryCounterScreen,
+  },
 } satisfies RouteDefinitions;

@@ -1,6 +1,116 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import {
+  Column,
+  IconButton,
+  ListRow,
+  Section,
+  SectionTitle,
+  StateCard,
+  Text,
+} from '../../../libs/components';
+import { DEFAULT_LISTS, type CustomList } from '../../../libs/core/adhkar';
+import {
+  createList,
+  reorderLists,
+  selectCustomLists,
+  updateList,
+} from '../../../libs/redux/adhkar';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { Screen } from '../../components';
+import { ListFormSheet } from '../../components/adhkar/ListFormSheet';
+import { SortableList } from '../../components/adhkar/SortableList';
+import { useAdhkarPeriod } from '../../components/adhkar/useAdhkarPeriod';
+import { useFormatter } from '../../hooks';
+import { BuiltinListCard, CustomListCard } from './ListCard';
 
 export function ListsScreen(): ReactElement {
-  return <Screen title="Lists" />;
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const period = useAdhkarPeriod();
+  const customLists = useAppSelector(selectCustomLists);
+  const [isCreating, setIsCreating] = useState(false);
+  const [renamedList, setRenamedList] = useState<CustomList>();
+  const startCreating = (): void => setIsCreating(true);
+
+  return (
+    <Screen
+      title={t('tabs.lists')}
+      isScrollable={false}
+      actions={
+        <IconButton
+          variant="plain"
+          icon="plus"
+          label={t('lists.newList')}
+          onPress={startCreating}
+        />
+      }
+    >
+      <SortableList
+        rows={customLists}
+        getId={list => list.id}
+        onReorder={listIds => dispatch(reorderLists(listIds))}
+        renderRow={(list, sortControls) => (
+          <CustomListCard
+            list={list}
+            period={period}
+            sortControls={sortControls}
+            onRename={() => setRenamedList(list)}
+          />
+        )}
+        header={
+          <Column>
+            {Object.values(DEFAULT_LISTS).map(list => (
+              <BuiltinListCard key={list.id} list={list} period={period} />
+            ))}
+            <Section>
+              <ListRow
+                icon="book-open-variant"
+                title={t('library.title')}
+                subtitle={t('library.description')}
+                onPress={() => navigation.navigate('Library')}
+              />
+            </Section>
+            <SectionTitle>{t('lists.ownLists')}</SectionTitle>
+          </Column>
+        }
+        footer={
+          <Column>
+            {customLists.length === 0 && (
+              <StateCard
+                icon="playlist-plus"
+                title={t('lists.emptyTitle')}
+                message={t('lists.emptyMessage')}
+                action={{
+                  label: t('lists.createFirst'),
+                  onPress: startCreating,
+                }}
+              />
+            )}
+            <Text variant="secondary" isCentered>
+              {t('lists.historyLegend')}
+            </Text>
+          </Column>
+        }
+      />
+      {isCreating && (
+        <ListFormSheet
+          onSubmit={fields =>
+            navigation.navigate('ListEditor', {
+              listId: dispatch(createList(fields)),
+            })
+          }
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+      {renamedList && (
+        <ListFormSheet
+          list={renamedList}
+          onSubmit={fields => dispatch(updateList(renamedList.id, fields))}
+          onClose={() => setRenamedList(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

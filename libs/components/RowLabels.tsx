@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Column } from './Stack';
+import { Text, type TextProps } from './Text';
+
+const LABEL_STYLE = { maxWidth: '100%' } as const;
+
+interface RowLabelsProps extends Pick<TextProps, 'variant' | 'color'> {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+}
+
+/** A title in its own direction, kept at the start of the row whatever that direction is. */
+export function RowLabels({
+  title,
+  subtitle,
+  variant = 'label',
+  color,
+  children,
+}: RowLabelsProps): ReactElement {
+  return (
+    <Column gap="none" align="flex-start" isFlexible>
+      <Text
+        variant={variant}
+        color={color}
+        direction="auto"
+        numberOfLines={2}
+        style={LABEL_STYLE}
+      >
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="secondary" style={LABEL_STYLE}>
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}

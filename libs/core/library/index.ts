@@ -1,0 +1,3 @@
+export * from './catalogIndex';
+export * from './search';
+export * from './sharing';

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ProgressRing, Text } from '../../../libs/components';
+import { useTheme } from '../../../libs/styles';
+import { formatCount } from './labels';
+
+/** The width of a bold tabular digit, and a line's height, in ems. */
+const DIGIT_WIDTH = 0.62;
+const LINE_HEIGHT = 1.2;
+/** As fractions of the ring's diameter. */
+const MAX_LABEL_WIDTH = 0.76;
+const MAX_FONT_SIZE = 0.28;
+const MAX_LINE_LENGTH = 8;
+
+interface CountRingProps {
+  count: number;
+  target: number | null;
+  /** The diameter at the default text size. */
+  size: number;
+  testID?: string;
+}
+
+/** A ring around `count/target`, whose type shrinks and then wraps so that any count fits. */
+export function CountRing({
+  count,
+  target,
+  size,
+  testID,
+}: CountRingProps): ReactElement {
+  const diameter = Math.round(size * useTheme().textScale);
+  const label = formatCount(count, target);
+  const lines =
+    label.length > MAX_LINE_LENGTH ? label.split(/(?=\/)/) : [label];
+  const lineLength = Math.max(...lines.map(line => line.length));
+  const fontSize =
+    diameter *
+    Math.min(MAX_FONT_SIZE, MAX_LABEL_WIDTH / (lineLength * DIGIT_WIDTH));
+  return (
+    <ProgressRing
+      size={diameter}
+      fraction={target === null ? 0 : count / target}
+    >
+      <Text
+        testID={testID}
+        variant="title"
+        direction="ltr"
+        isCentered
+        isTabular
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
+      >
+        {lines.join('\n')}
+      </Text>
+    </ProgressRing>
+  );
+}

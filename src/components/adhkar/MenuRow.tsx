@@ -1,0 +1,75 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  IconButton,
+  Touchable,
+  type TouchableProps,
+} from '../../../libs/components';
+import { createAccessibilityActions } from '../../../libs/components/accessibilityActions';
+import {
+  ActionSheet,
+  type MenuAction,
+} from '../../../libs/components/ActionSheet';
+import { SPACING } from '../../../libs/styles';
+import { useFormatter } from '../../hooks';
+
+export interface MenuRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'disabled' | 'testID'
+> {
+  title: string;
+  /** Offered in a sheet, and as screen-reader actions. */
+  actions: readonly MenuAction[];
+  /** Follows the menu button. */
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+export function MenuRow({
+  title,
+  actions,
+  accessory,
+  testID,
+  ...props
+}: MenuRowProps): ReactElement {
+  const { t } = useFormatter();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <Card size="small" testID={testID} style={styles.card}>
+      <Touchable
+        {...props}
+        {...createAccessibilityActions(actions)}
+        style={styles.control}
+      />
+      <IconButton
+        variant="plain"
+        icon="dots-vertical"
+        color="secondaryText"
+        label={t('lists.options', { name: title })}
+        disabled={props.disabled}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {accessory}
+      {isMenuOpen && (
+        <ActionSheet
+          title={title}
+          actions={actions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: 0, paddingEnd: SPACING.tiny },
+  control: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.gap,
+    paddingStart: SPACING.screen,
+  },
+});

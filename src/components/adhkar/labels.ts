@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import type { IconName } from '../../../libs/components';
+import type { DhikrList } from '../../../libs/core/adhkar';
+import type { ObligatoryPrayer } from '../../../libs/core/prayer';
+
+export const LIST_ICONS: Record<DhikrList['kind'], IconName> = {
+  morning: 'weather-sunset-up',
+  evening: 'weather-sunset-down',
+  afterPrayer: 'mosque',
+  sleep: 'weather-night',
+  custom: 'format-list-checks',
+};
+
+export function getListName(t: TFunction, list: DhikrList): string {
+  return list.kind === 'custom' ? list.name : t(`lists.names.${list.kind}`);
+}
+
+/** In Turkish, the Fajr prayer and its time have different names. */
+export function getObligatoryPrayerName(
+  t: TFunction,
+  prayer: ObligatoryPrayer,
+): string {
+  return t(prayer === 'fajr' ? 'lists.fajrPrayer' : `prayers.${prayer}`);
+}
+
+export function describeListWindow(
+  t: TFunction,
+  list: DhikrList,
+  currentPrayer: ObligatoryPrayer,
+): string {
+  if (list.kind === 'afterPrayer') return t(`lists.after.${currentPrayer}`);
+  return t(
+    list.kind === 'sleep'
+      ? 'lists.after.isha'
+      : `lists.windows.${list.linkedPrayer}`,
+  );
+}
+
+export function formatCount(count: number, target: number | null): string {
+  return target === null ? String(count) : `${count}/${target}`;
+}
+
+/** A screen reader would speak `formatCount`'s result as a fraction or a date. */
+export function describeCount(
+  t: TFunction,
+  count: number,
+  target: number | null,
+): string {
+  return target === null
+    ? String(count)
+    : t('lists.progress', { done: count, total: target });
+}

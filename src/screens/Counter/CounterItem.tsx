@@ -1,0 +1,42 @@
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Library } from '../../../libs/core/library';
+import { SPACING } from '../../../libs/styles';
+import { useDhikrItem } from '../../components/adhkar/useLibrary';
+import { CollapsedItem } from './CollapsedItem';
+import { ExpandedItem } from './ExpandedItem';
+
+interface CounterItemProps extends Omit<
+  ComponentProps<typeof ExpandedItem>,
+  'dhikr'
+> {
+  library: Library;
+  isExpanded: boolean;
+}
+
+export const CounterItem = memo(function CounterItem({
+  library,
+  isExpanded,
+  ringRef,
+  minHeight,
+  ...props
+}: CounterItemProps): ReactElement {
+  const dhikr = useDhikrItem(library, props.item.itemId);
+  return (
+    <View style={styles.row}>
+      {isExpanded ? (
+        <ExpandedItem
+          key={props.item.itemId}
+          {...props}
+          dhikr={dhikr}
+          ringRef={ringRef}
+          minHeight={minHeight}
+        />
+      ) : (
+        <CollapsedItem {...props} dhikr={dhikr} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.gap } });

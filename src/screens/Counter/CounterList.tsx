@@ -1,0 +1,170 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StateCard } from '../../../libs/components';
+import type { CountScope, ListItem } from '../../../libs/core/adhkar';
+import type { Library } from '../../../libs/core/library';
+import { SPACING } from '../../../libs/styles';
+import { SCREEN_CONTENT_STYLE } from '../../components';
+import { useFormatter, usePlatform } from '../../hooks';
+import { COLLAPSED_ITEM_HEIGHT } from './CollapsedItem';
+import { CounterItem } from './CounterItem';
+import { FloatingCount } from './FloatingCount';
+import { useCounter } from './useCounter';
+import { useRingVisibility } from './useRingVisibility';
+
+/** Leaves the previous item, with its undo button, in view above the expanded one. */
+const PREVIOUS_ITEM_SPACE = SPACING.small + COLLAPSED_ITEM_HEIGHT + SPACING.gap;
+const NEXT_ITEM_SPACE = 2 * SPACING.gap;
+const SCROLL_OPTIONS = { viewOffset: -PREVIOUS_ITEM_SPACE };
+const DRAW_DISTANCE = 800;
+
+type CounterRow = ListItem | 'finished';
+
+function isFreeCounter(row: CounterRow | undefined): boolean {
+  return typeof row === 'object' && row.target === null;
+}
+
+/** Returns the first of the free counters that directly precede `index`, so that none is passed over. */
+function findScrollIndex(rows: readonly CounterRow[], index: number): number {
+  return isFreeCounter(rows[index - 1])
+    ? findScrollIndex(rows, index - 1)
+    : Math.max(0, index);
+}
+
+function FinishedCard({ minHeight }: { minHeight: number }): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  return (
+    <View role="status" style={{ minHeight }}>
+      <StateCard
+        testID="list-finished"
+        icon="check"
+        title={t('counter.finishedTitle')}
+        message={t('counter.finishedMessage')}
+        action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+      />
+    </View>
+  );
+}
+
+interface CounterListProps {
+  library: Library;
+  scope: CountScope;
+  isComplete: boolean;
+}
+
+export function CounterList({
+  library,
+  scope,
+  isComplete,
+}: CounterListProps): ReactElement {
+  const { systemUi } = usePlatform();
+  const {
+    expandedItem,
+    activeItem,
+    isExpandedByUser,
+    prematureItemIds,
+    actions,
+  } = useCounter(scope);
+  const { viewportRef, ringRef, isRingVisible, measureRing } =
+    useRingVisibility();
+  const listRef = useRef<FlashListRef<CounterRow>>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const rows = useMemo(
+    (): readonly CounterRow[] =>
+      isComplete ? [...scope.items, 'finished'] : scope.items,
+    [scope, isComplete],
+  );
+  const expandedIndex = rows.indexOf(expandedItem ?? 'finished');
+  const scrollIndex = isExpandedByUser
+    ? expandedIndex
+    : findScrollIndex(rows, expandedIndex);
+  // Each expanded item fills the same area, so a thumb that keeps tapping is always on it.
+  const fillHeight = viewportHeight - PREVIOUS_ITEM_SPACE - NEXT_ITEM_SPACE;
+
+  // A scroll view takes a tap that arrives during its animation, so this scroll has none.
+  const revealExpandedItem = useEffectEvent(() => {
+    void listRef.current
+      ?.scrollToIndex({
+        ...SCROLL_OPTIONS,
+        index: scrollIndex,
+        animated: false,
+      })
+      .then(() => {
+        if (ringRef.current) systemUi.moveAccessibilityFocus(ringRef.current);
+      });
+  });
+  useLayoutEffect(() => revealExpandedItem(), [expandedItem?.itemId]);
+
+  function getMinHeight(row: ListItem, index: number): number | undefined {
+    const sharesViewport =
+      rows.length > 1 && (isFreeCounter(row) || isFreeCounter(rows[index + 1]));
+    if (sharesViewport) return undefined;
+    return index === 0
+      ? fillHeight + PREVIOUS_ITEM_SPACE - SPACING.small
+      : fillHeight;
+  }
+
+  function renderItem({
+    item: row,
+    index,
+  }: {
+    item: CounterRow;
+    index: number;
+  }): ReactElement {
+    if (row === 'finished') return <FinishedCard minHeight={fillHeight} />;
+    const isExpanded = row === expandedItem || isFreeCounter(row);
+    return (
+      <CounterItem
+        library={library}
+        scope={scope}
+        item={row}
+        actions={actions}
+        isExpanded={isExpanded}
+        isPremature={prematureItemIds.includes(row.itemId)}
+        ringRef={row === activeItem ? ringRef : undefined}
+        minHeight={isExpanded ? getMinHeight(row, index) : undefined}
+      />
+    );
+  }
+
+  return (
+    <View
+      ref={viewportRef}
+      style={styles.viewport}
+      onLayout={({ nativeEvent }) =>
+        setViewportHeight(height => nativeEvent.layout.height || height)
+      }
+    >
+      {viewportHeight > 0 && (
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={row => (row === 'finished' ? row : row.itemId)}
+          renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE}
+          initialScrollIndex={scrollIndex}
+          initialScrollIndexParams={SCROLL_OPTIONS}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+          onScroll={measureRing}
+          onCommitLayoutEffect={measureRing}
+        />
+      )}
+      {activeItem && !isRingVisible && (
+        <FloatingCount scope={scope} item={activeItem} actions={actions} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ viewport: { flex: 1 } });

@@ -1,0 +1,124 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ConfirmSheet, IconButton, StateCard } from '../../../libs/components';
+import { getResetGeneration, type CountScope } from '../../../libs/core/adhkar';
+import {
+  recordCompletion,
+  resetCounts,
+  selectProgress,
+  selectSessions,
+} from '../../../libs/redux/adhkar';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
+import { ContentFallback, Screen } from '../../components';
+import { useLibrary } from '../../components/adhkar/useLibrary';
+import { useFormatter, useKeepAwake } from '../../hooks';
+import { CounterList } from './CounterList';
+import { CounterOptionsSheet } from './CounterOptionsSheet';
+import { CounterProgress } from './CounterProgress';
+
+interface CounterViewProps {
+  title: string;
+  scope: CountScope;
+  /** Stays above the progress bar. */
+  toolbar?: ReactNode;
+  /** The first rows of the options sheet. */
+  options?: ReactNode;
+  onEditList?: () => void;
+}
+
+/** Counts a list or a Library entry. */
+export function CounterView({
+  title,
+  scope,
+  toolbar,
+  options,
+  onEditList,
+}: CounterViewProps): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { library, query } = useLibrary();
+  const isComplete = useAppSelector(
+    state => selectProgress(state, scope).isComplete,
+  );
+  const resetGeneration = useAppSelector(state =>
+    getResetGeneration(selectSessions(state, scope)),
+  );
+  const [openSheet, setOpenSheet] = useState<'reset' | 'options'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const isEmpty = scope.items.length === 0;
+  useKeepAwake();
+
+  useEffect(() => {
+    if (isComplete) dispatch(recordCompletion(scope));
+  }, [dispatch, isComplete, scope]);
+
+  function renderContent(): ReactElement {
+    if (isEmpty) {
+      return (
+        <StateCard
+          icon="playlist-plus"
+          title={t('listEditor.emptyTitle')}
+          message={t('listEditor.emptyMessage')}
+          action={
+            onEditList && { label: t('counter.addItems'), onPress: onEditList }
+          }
+        />
+      );
+    }
+    if (!library) return <ContentFallback query={query} />;
+    return (
+      <CounterList
+        key={scope.sessionIdPrefix + resetGeneration}
+        library={library}
+        scope={scope}
+        isComplete={isComplete}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={isEmpty || !library}
+      toolbar={
+        <>
+          {toolbar}
+          <CounterProgress scope={scope} />
+        </>
+      }
+      actions={
+        <>
+          <IconButton
+            variant="plain"
+            icon="restore"
+            label={t('counter.reset')}
+            disabled={isEmpty}
+            onPress={() => setOpenSheet('reset')}
+          />
+          <IconButton
+            variant="plain"
+            icon="dots-vertical"
+            label={t('counter.options')}
+            onPress={() => setOpenSheet('options')}
+          />
+        </>
+      }
+    >
+      {renderContent()}
+      {openSheet === 'reset' && (
+        <ConfirmSheet
+          title={t('counter.resetTitle')}
+          message={t('counter.resetMessage')}
+          confirmLabel={t('counter.resetConfirm')}
+          isDestructive
+          onConfirm={() => dispatch(resetCounts(scope))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'options' && (
+        <CounterOptionsSheet onEditList={onEditList} onClose={closeSheet}>
+          {options}
+        </CounterOptionsSheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement, Ref } from 'react';
+import { Pressable, type View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Banner, Row, Text } from '../../../libs/components';
+import { selectItemCount } from '../../../libs/redux/adhkar';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { createStyles, RADIUS, SPACING } from '../../../libs/styles';
+import { DhikrNotes, DhikrText } from '../../components/adhkar/DhikrText';
+import { useFormatter } from '../../hooks';
+import { CountButton, UndoButton } from './CountButton';
+import type { ItemProps } from './itemProps';
+
+/** Only the content moves: the card is in place at once, so that it misses no tap. */
+const ENTRY_ANIMATION = {
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: SPACING.section }] },
+  },
+  animationDuration: 180,
+};
+
+interface ExpandedItemProps extends ItemProps {
+  /** Given to the active item only. */
+  ringRef: Ref<View> | undefined;
+  minHeight: number | undefined;
+  isPremature: boolean;
+}
+
+export function ExpandedItem({
+  ringRef,
+  minHeight,
+  isPremature,
+  ...itemProps
+}: ExpandedItemProps): ReactElement {
+  const { scope, item, dhikr, actions } = itemProps;
+  const { t } = useFormatter();
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const isDone = useAppSelector(
+    state => selectItemCount(state, scope, item) === item.target,
+  );
+  const testID = ringRef ? 'active-dhikr' : 'open-dhikr';
+  return (
+    // Not an accessibility element, so that a screen reader reaches each text and button in it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      testID={testID}
+      onPress={() => actions.countItem(item)}
+      onLongPress={() => actions.undoCount(item)}
+      style={({ pressed }) => [
+        styles.card,
+        { minHeight },
+        ringRef && styles.activeCard,
+        pressed && styles.pressedCard,
+      ]}
+    >
+      {isPremature && (
+        <Banner
+          icon="gesture-double-tap"
+          message={t('counter.prematureNotice')}
+        />
+      )}
+      <Animated.View
+        style={[styles.content, !isMotionReduced && ENTRY_ANIMATION]}
+      >
+        {item.label && (
+          <Text variant="smallLabel" color="accent" isCentered>
+            {t(`counter.labels.${item.label}`)}
+          </Text>
+        )}
+        <DhikrText {...dhikr} />
+        <CountButton {...itemProps} ref={ringRef} testID={`${testID}-count`} />
+      </Animated.View>
+      <DhikrNotes virtue={dhikr.virtue} source={dhikr.source} />
+      <Row justify="space-between">
+        <Text variant="secondary">
+          {t(isDone ? 'counter.continueHint' : 'counter.hint')}
+        </Text>
+        <UndoButton {...itemProps} variant="neutral" />
+      </Row>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, cardShadow }) => ({
+  card: {
+    gap: SPACING.gap,
+    padding: SPACING.screen,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+    boxShadow: cardShadow,
+    userSelect: 'none',
+  },
+  activeCard: { borderColor: colors.brightAccent },
+  pressedCard: { backgroundColor: colors.accentTint },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.screen },
+}));

@@ -1,0 +1,104 @@
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  Icon,
+  ListRow,
+  Section,
+  type IconName,
+} from '../../../libs/components';
+import type { CatalogGroup, CatalogGroupId } from '../../../libs/core/catalog';
+import type { Library } from '../../../libs/core/library';
+import { SPACING } from '../../../libs/styles';
+import { SCREEN_CONTENT_STYLE } from '../../components';
+import { useFormatter } from '../../hooks';
+
+const GROUP_ICONS: Record<CatalogGroupId, IconName> = {
+  morningEvening: 'weather-sunset',
+  sleep: 'weather-night',
+  home: 'home-outline',
+  mosque: 'mosque',
+  prayer: 'rug',
+  praise: 'star-crescent',
+  hardship: 'heart-outline',
+  protection: 'shield-outline',
+  illness: 'hand-heart-outline',
+  food: 'silverware-fork-knife',
+  family: 'human-male-female-child',
+  manners: 'handshake-outline',
+  nature: 'weather-pouring',
+  travel: 'bag-suitcase-outline',
+  hajj: 'cube-outline',
+};
+
+interface ChapterGroupsProps {
+  library: Library;
+  onOpenChapter: (chapterNumber: number) => void;
+}
+
+function ChapterGroup({
+  library,
+  group,
+  onOpenChapter,
+}: ChapterGroupsProps & { group: CatalogGroup }): ReactElement {
+  const { t } = useFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const chapters = library.chapters.filter(
+    chapter => chapter.groupId === group.id,
+  );
+  const soleChapter = chapters.length === 1 ? chapters[0] : undefined;
+  return (
+    <Section>
+      <ListRow
+        icon={GROUP_ICONS[group.id]}
+        title={group.title}
+        subtitle={t('library.chapterCount', { count: chapters.length })}
+        aria-expanded={soleChapter ? undefined : isExpanded}
+        accessory={
+          soleChapter ? undefined : (
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              color="secondaryText"
+            />
+          )
+        }
+        onPress={() =>
+          soleChapter
+            ? onOpenChapter(soleChapter.number)
+            : setIsExpanded(!isExpanded)
+        }
+      />
+      {isExpanded &&
+        chapters.map(({ number, title }) => (
+          <ListRow
+            key={number}
+            title={title}
+            onPress={() => onOpenChapter(number)}
+          />
+        ))}
+    </Section>
+  );
+}
+
+/** Stays mounted while hidden, so that clearing a search returns to the same open groups. */
+export const ChapterGroups = memo(function ChapterGroups({
+  isHidden,
+  ...props
+}: ChapterGroupsProps & { isHidden: boolean }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={isHidden && styles.hidden}
+      contentContainerStyle={styles.content}
+    >
+      {props.library.groups.map(group => (
+        <ChapterGroup key={group.id} {...props} group={group} />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  content: { ...SCREEN_CONTENT_STYLE, gap: SPACING.gap },
+});

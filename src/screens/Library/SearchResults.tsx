@@ -1,0 +1,94 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { StateCard, Text } from '../../../libs/components';
+import {
+  createSearchDocuments,
+  searchLibrary,
+  type Library,
+  type SearchDocument,
+} from '../../../libs/core/library';
+import { isQueryTooLong, tokenizeQuery } from '../../../libs/core/search';
+import { SPACING } from '../../../libs/styles';
+import { SCREEN_CONTENT_STYLE } from '../../components';
+import { useFormatter } from '../../hooks';
+import { SearchResultCard } from './SearchResultCard';
+
+export const getSearchDocuments = weakMapMemoize(createSearchDocuments);
+
+interface SearchResultsProps {
+  library: Library;
+  query: string;
+  onOpenChapter: (chapterNumber: number, entryNumber?: number) => void;
+  onChangeQuery: (query: string) => void;
+}
+
+export const SearchResults = memo(function SearchResults({
+  library,
+  query,
+  onOpenChapter,
+  onChangeQuery,
+}: SearchResultsProps): ReactElement {
+  const { t } = useFormatter();
+  const listRef = useRef<FlashListRef<SearchDocument>>(null);
+  const tokens = useMemo(() => tokenizeQuery(query), [query]);
+  const results = useMemo(
+    () => searchLibrary(getSearchDocuments(library), tokens),
+    [library, tokens],
+  );
+  const isTooLong = isQueryTooLong(query);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={results}
+      renderItem={({ item }) => (
+        <SearchResultCard
+          result={item}
+          tokens={tokens}
+          onPress={() => onOpenChapter(item.chapter.number, item.entry?.number)}
+        />
+      )}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      ListHeaderComponent={
+        <Text
+          testID="search-result-count"
+          aria-live="polite"
+          variant="secondary"
+          style={styles.resultCount}
+        >
+          {t('library.resultCount', { count: results.length })}
+        </Text>
+      }
+      ListEmptyComponent={
+        <StateCard
+          icon="magnify"
+          title={t(
+            isTooLong ? 'search.queryTooLongTitle' : 'library.noResultsTitle',
+          )}
+          message={t(
+            isTooLong
+              ? 'search.queryTooLongMessage'
+              : 'library.noResultsMessage',
+          )}
+          action={{
+            label: t('library.browse'),
+            onPress: () => onChangeQuery(''),
+          }}
+        />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  resultCount: {
+    paddingHorizontal: SPACING.small,
+    paddingBottom: SPACING.small,
+  },
+});

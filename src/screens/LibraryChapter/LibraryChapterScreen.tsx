@@ -1,0 +1,90 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Text } from '../../../libs/components';
+import { selectList } from '../../../libs/redux/adhkar';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import { SPACING } from '../../../libs/styles';
+import {
+  ContentFallback,
+  Screen,
+  SCREEN_CONTENT_STYLE,
+} from '../../components';
+import { MissingScreen } from '../../components/adhkar/MissingScreen';
+import { TargetListBanner } from '../../components/adhkar/TargetListBanner';
+import { useLibrary } from '../../components/adhkar/useLibrary';
+import { useFormatter } from '../../hooks';
+import { EntryCard } from './EntryCard';
+
+/** With `entryNumber`, that entry is shown alone until the user asks for the rest. */
+export function LibraryChapterScreen({
+  route,
+}: StaticScreenProps<{
+  chapterNumber: number;
+  entryNumber?: number;
+  listId?: string;
+}>): ReactElement {
+  const { chapterNumber, entryNumber, listId = '' } = route.params;
+  const { t } = useFormatter();
+  const { library, query } = useLibrary();
+  const targetList = useAppSelector(state => selectList(state, listId));
+  const [showsWholeChapter, setShowsWholeChapter] = useState(false);
+  const chapter = library?.chapters.find(
+    ({ number }) => number === chapterNumber,
+  );
+  if (library && !chapter) return <MissingScreen />;
+
+  const entries = chapter?.entries ?? [];
+  const soleEntry =
+    showsWholeChapter || entries.length === 1
+      ? undefined
+      : entries.find(({ number }) => number === entryNumber);
+  return (
+    <Screen
+      title={
+        chapter
+          ? t('library.chapter', { number: chapter.number })
+          : t('library.title')
+      }
+      isScrollable={!chapter}
+      toolbar={targetList && <TargetListBanner list={targetList} />}
+    >
+      {chapter ? (
+        <FlashList
+          data={soleEntry ? [soleEntry] : entries}
+          key={soleEntry?.number}
+          keyExtractor={entry => String(entry.number)}
+          renderItem={({ item }) => (
+            <EntryCard
+              entry={item}
+              chapterTitle={chapter.title}
+              targetListId={targetList?.id}
+            />
+          )}
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+          ListHeaderComponent={
+            <Text role="heading" variant="header" style={styles.title}>
+              {chapter.title}
+            </Text>
+          }
+          ListFooterComponent={
+            soleEntry && (
+              <Button
+                variant="plain"
+                label={t('library.wholeChapter')}
+                onPress={() => setShowsWholeChapter(true)}
+              />
+            )
+          }
+        />
+      ) : (
+        <ContentFallback query={query} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACING.small, paddingBottom: SPACING.gap },
+});
