@@ -35,6 +35,7 @@ export const CONTENT_STEPS: ContentStep[] = [
       'content/adhkar',
       'content/sources',
       'libs/core/catalog',
+      'libs/core/quran',
       'libs/core/search',
     ],
     outputDirectories: ['assets/data/adhkar'],
@@ -60,7 +61,12 @@ export const CONTENT_STEPS: ContentStep[] = [
   },
   {
     name: 'tafsir',
-    inputDirectories: ['content/tafsir', 'content/sources', 'libs/core/quran'],
+    inputDirectories: [
+      'content/tafsir',
+      'content/quran',
+      'content/sources',
+      'libs/core/quran',
+    ],
     outputDirectories: ['assets/data/tafsir'],
     load: () => import('./tafsir/step'),
   },
@@ -68,6 +74,7 @@ export const CONTENT_STEPS: ContentStep[] = [
     name: 'quranSearch',
     inputDirectories: [
       'content/quranSearch',
+      'libs/core/quran',
       'content/sources',
       'libs/core/quranSearch',
       'libs/core/search',
@@ -77,13 +84,13 @@ export const CONTENT_STEPS: ContentStep[] = [
   },
   {
     name: 'voices',
-    inputDirectories: ['content/voices'],
+    inputDirectories: ['content/voices', 'content/audio', 'libs/core/api'],
     outputDirectories: ['voices', 'sounds/athan'],
     load: () => import('./voices/step'),
   },
   {
     name: 'hadith',
-    inputDirectories: ['content/hadith', 'libs/core/hadith'],
+    inputDirectories: ['content/hadith', 'content/audio', 'libs/core/hadith'],
     outputDirectories: ['assets/data/hadith', 'sounds/hadith'],
     load: () => import('./hadith/step'),
   },

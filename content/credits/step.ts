@@ -1,6 +1,6 @@
 import { CREDITS_FILE, type Credits } from '../../libs/core/credits';
+import { writeJsonFile } from '../jsonFile';
 import manifest from '../manifest.json';
-import { writeDataFile } from '../output';
 
 function listRecordingCredits(): Credits['audio'] {
   const recordings = Object.values(manifest).filter(
@@ -61,6 +61,16 @@ export function runStep(): void {
         license: 'CC BY 4.0',
         url: 'https://www.geonames.org',
       },
+      {
+        name: 'Unicode CLDR',
+        license: 'Unicode License v3',
+        url: 'https://cldr.unicode.org',
+      },
+      {
+        name: 'Timezone Boundary Builder, © OpenStreetMap contributors',
+        license: 'ODbL',
+        url: 'https://github.com/evansiroky/timezone-boundary-builder',
+      },
     ],
     audio: [
       ...listRecordingCredits(),
@@ -79,5 +89,5 @@ export function runStep(): void {
       },
     ],
   };
-  writeDataFile(CREDITS_FILE.path, JSON.stringify(credits));
+  writeJsonFile(CREDITS_FILE, credits);
 }

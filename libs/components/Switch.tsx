@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createStyles, RADIUS } from '../styles';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Touchable } from './Touchable';
 
 /** Drawn here because the native switch follows the system's direction, not the app's. */
 function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
@@ -16,9 +17,33 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   );
 }
 
-interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'accessory'> {
+interface SwitchProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  testID?: string;
+}
+
+type SwitchRowProps = SwitchProps & Omit<ListRowProps, 'onPress' | 'accessory'>;
+
+/** A switch beside another control; `label` is for screen readers. */
+export function Switch({
+  label,
+  isOn,
+  onChange,
+  testID,
+}: SwitchProps & { label: string }): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      testID={testID}
+      onPress={() => onChange(!isOn)}
+      style={useStyles().target}
+    >
+      <SwitchTrack isOn={isOn} />
+    </Touchable>
+  );
 }
 
 export function SwitchRow({
@@ -38,6 +63,7 @@ export function SwitchRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  target: { justifyContent: 'center' },
   track: {
     width: 48,
     height: 28,

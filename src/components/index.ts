@@ -1,3 +1,4 @@
+export * from './ArabicSizeRow';
 export * from './ContentFallback';
 export * from './Countdown';
 export * from './NoLocationCard';

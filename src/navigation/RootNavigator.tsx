@@ -31,7 +31,12 @@ function TabStack({ route }: { route: { name: Tab } }): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={TABS[route.name].rootRouteName}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        // A back swipe from anywhere would take the page turns and the row swipes.
+        fullScreenGestureEnabled: false,
+      }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       {Object.entries(ROUTES).map(([name, { getComponent }]) => (

@@ -45,7 +45,7 @@ export function ReadingPlanCard({
             </Text>
           </ProgressRing>
         ) : (
-          <IconBox name="calendar-check-outline" size={44} />
+          <IconBox name="calendar-check-outline" size={56} />
         )
       }
     />

@@ -5,19 +5,17 @@ import {
   ListRow,
   Section,
   SegmentedControl,
-  Stepper,
 } from '../../../libs/components';
 import { LANGUAGE_ENDONYMS } from '../../../libs/core/language';
 import {
-  ARABIC_SCALE_PERCENT_RANGE,
   TEXT_SCALES,
   THEME_MODES,
 } from '../../../libs/core/preferences/records';
 import type { RecordData } from '../../../libs/core/records';
 import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
-import { useFormatter } from '../../hooks';
-import { useLanguageChoice } from '../../hooks/useLanguageChoice';
+import { ArabicSizeRow } from '../../components';
+import { useFormatter, useLanguageChoice } from '../../hooks';
 import { AccentSwatches } from './AccentSwatches';
 
 export function AppearanceSection(): ReactElement {
@@ -57,25 +55,11 @@ export function AppearanceSection(): ReactElement {
           onChange={textScale => updateAppearance({ textScale })}
         />
       </ListRow>
-      <ListRow
-        icon="abjad-arabic"
-        title={t('settings.arabicSize')}
-        accessory={
-          <Stepper
-            {...ARABIC_SCALE_PERCENT_RANGE}
-            label={t('settings.arabicSize')}
-            value={appearance.arabicScalePercent}
-            valueText={formatPercent(appearance.arabicScalePercent)}
-            onChange={arabicScalePercent =>
-              updateAppearance({ arabicScalePercent })
-            }
-          />
-        }
-      >
+      <ArabicSizeRow>
         <ArabicText font="adhkar" isCentered>
           {LANGUAGE_ENDONYMS.ar}
         </ArabicText>
-      </ListRow>
+      </ArabicSizeRow>
     </Section>
   );
 }

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Card, IconButton, Row, Text } from '../../../libs/components';
 import { getDailyTextFile } from '../../../libs/core/daily';
-import { getAyahPosition } from '../../../libs/core/quran';
+import {
+  convertToStandardMarks,
+  getAyahPosition,
+} from '../../../libs/core/quran';
 import type { IsoDate } from '../../../libs/core/time';
 import { ContentFallback } from '../../components';
 import { useContent, useFormatter, usePlatform } from '../../hooks';
@@ -20,7 +23,13 @@ export function DailyTextCard({ today }: { today: IsoDate }): ReactElement {
   const { meaning, source } = localized[language];
   const shareText = (): void =>
     void systemUi.shareText(
-      [arabic, meaning, source].filter(Boolean).join('\n\n'),
+      [
+        kind === 'ayah' ? convertToStandardMarks(arabic) : arabic,
+        meaning,
+        source,
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
     );
   return (
     <Card testID="daily-text">

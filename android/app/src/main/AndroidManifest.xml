@@ -17,6 +17,7 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
 
   <uses-feature android:name="android.hardware.location" android:required="false"/>
+  <uses-feature android:name="android.hardware.location.network" android:required="false"/>
   <uses-feature android:name="android.hardware.sensor.compass" android:required="false"/>
 
   <application
@@ -50,6 +51,7 @@
     <!-- Notifee declares shortService, which the system ends before a long Athan does. -->
     <service
       android:name="app.notifee.core.ForegroundService"
+      android:exported="false"
       android:foregroundServiceType="mediaPlayback"
       tools:replace="android:foregroundServiceType"/>
   </application>

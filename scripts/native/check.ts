@@ -1,0 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../content/paths';
+import { checkAutolinking } from './checkAutolinking';
+import { checkBundle } from './checkBundle';
+import { runCommand } from './runCommand';
+
+const outputDirectory = path.join(PROJECT_DIRECTORY, '.cache/native');
+mkdirSync(outputDirectory, { recursive: true });
+
+for (const platform of ['android', 'ios']) {
+  console.log(
+    `${platform}: ${checkAutolinking(platform)} native dependencies are autolinked`,
+  );
+  runCommand('npx', [
+    'react-native',
+    'codegen',
+    `--platform=${platform}`,
+    `--outputPath=${outputDirectory}`,
+  ]);
+  console.log(`${platform}: codegen passed`);
+  console.log(
+    `${platform}: the release bundle compiles to ${checkBundle(platform, outputDirectory)} bytes`,
+  );
+}

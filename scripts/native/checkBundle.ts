@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { readFileSync, statSync } from 'node:fs';
+import { SourceMap, type SourceMapPayload } from 'node:module';
+import path from 'node:path';
+import { getPackageFilePath, PROJECT_DIRECTORY } from '../../content/paths';
+import { runCommand } from './runCommand';
+
+/** APIs of browsers or Node that neither Hermes nor React Native's runtime provides. */
+const MISSING_API_PATTERN = new RegExp(
+  [
+    /\bIntl\.(DisplayNames|DurationFormat|ListFormat|Locale|RelativeTimeFormat|Segmenter|supportedValuesOf)\b/,
+    /\.(toSorted|fromAsync|isWellFormed|toWellFormed|isSubsetOf|symmetricDifference)(?=\()/,
+    /(?<![.\w$])(structuredClone(?=\()|(Buffer|crypto|localStorage|WebAssembly)(?=\.\w))/,
+    /(?<=new )(TextDecoder|FinalizationRegistry|SharedArrayBuffer)\b/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
+
+/** Uses that the library guards with a feature test, or that lie in a feature Wird never calls. */
+const HARMLESS_USES: Record<string, string[]> = {
+  // In the text of an error message.
+  buffer: ['Buffer'],
+  // In the `relativetime` and `list` formats, and in a `try` block.
+  i18next: ['Intl.RelativeTimeFormat', 'Intl.ListFormat', 'Intl.Locale'],
+  // Behind a `typeof` test.
+  'react-hook-form': ['crypto'],
+  // In its browser-only layout animations.
+  'react-native-reanimated': ['structuredClone'],
+};
+
+function findMissingApiUses(code: string, sourceMap: SourceMap): string[] {
+  const uses = code.split('\n').flatMap((line, lineIndex) =>
+    [...line.matchAll(MISSING_API_PATTERN)].flatMap(({ 0: api, index }) => {
+      const entry = sourceMap.findEntry(lineIndex, index);
+      const source = 'originalSource' in entry ? entry.originalSource : '';
+      const owner =
+        /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? source;
+      return HARMLESS_USES[owner]?.includes(api) ? [] : `${owner}: ${api}`;
+    }),
+  );
+  return [...new Set(uses)];
+}
+
+/** Builds the release bundle, inspects it, compiles it, and returns the bytecode's size in bytes. */
+export function checkBundle(platform: string, outputDirectory: string): number {
+  const bundlePath = path.join(outputDirectory, `${platform}.js`);
+  const mapPath = `${bundlePath}.map`;
+  const bytecodePath = `${bundlePath}.hbc`;
+  runCommand('npx', [
+    'react-native',
+    'bundle',
+    '--entry-file=index.js',
+    '--dev=false',
+    '--minify=true',
+    `--platform=${platform}`,
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${mapPath}`,
+  ]);
+  const payload = JSON.parse(readFileSync(mapPath, 'utf8')) as SourceMapPayload;
+
+  const foreignSources = payload.sources
+    .map(source => path.relative(PROJECT_DIRECTORY, source))
+    .filter(
+      source =>
+        source.includes('/') && !/^(node_modules|src|libs)\//.test(source),
+    );
+  assert.deepEqual(
+    foreignSources,
+    [],
+    `The ${platform} bundle contains ${foreignSources.join(', ')}`,
+  );
+
+  const missingApiUses = findMissingApiUses(
+    readFileSync(bundlePath, 'utf8'),
+    new SourceMap(payload),
+  );
+  assert.deepEqual(
+    missingApiUses,
+    [],
+    `Hermes lacks:\n${missingApiUses.join('\n')}`,
+  );
+
+  const compilerDirectory =
+    process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  const compilerPath = getPackageFilePath(
+    'hermes-compiler',
+    `hermesc/${compilerDirectory}/hermesc`,
+  );
+  runCommand(compilerPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+  return statSync(bytecodePath).size;
+}
