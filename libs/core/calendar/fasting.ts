@@ -62,3 +62,14 @@ export function getFastingStatus(
 ): FastingStatus {
   return getReasonStatus(getFastReasons(date, adjustmentDays)[0]);
 }
+
+/** Returns the dates of each reason, with the reasons in order of their first date. */
+export function groupDatesByFastReason(dates: readonly IsoDate[], adjustmentDays: number): Map<FastReason, IsoDate[]> {
+  const datesByReason = new Map<FastReason, IsoDate[]>();
+  for (const date of dates) {
+    for (const reason of getFastReasons(date, adjustmentDays)) {
+      datesByReason.set(reason, [...(datesByReason.get(reason) ?? []), date]);
+    }
+  }
+  return datesByReason;
+}

@@ -1,2 +1,3 @@
 export * from './fasting';
 export * from './hijri';
+export * from './months';

@@ -1,5 +1,54 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ChoiceRow, Divider, ListRow } from '../../../libs/components';
+import type { SavedLocation } from '../../../libs/core/location';
+import { getMethodParameters, HIGH_LATITUDE_RULES } from '../../../libs/core/prayer';
+import { useAppDispatch } from '../../../libs/redux/hooks';
+import { updatePrayerSettings } from '../../../libs/redux/prayer';
+import { useActiveLocation, useFormatter } from '../../hooks';
+import { CorrectionsRow } from './CorrectionsRow';
+import { MethodRows } from './MethodRows';
+import { useAsrSchoolChoice } from './useAsrSchoolChoice';
 
+function AsrSchoolRow({ location }: { location: SavedLocation }): ReactElement {
+  return <ChoiceRow testID="asr-school-row" icon="sun-angle-outline" {...useAsrSchoolChoice(location)} />;
+}
+
+function HighLatitudeRuleRow({ location }: { location: SavedLocation }): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const label = t('calculation.highLatRule');
+  const rowProps = { testID: 'high-latitude-row', icon: 'weather-night' } as const;
+  if (getMethodParameters(location.settings).twilightRule) {
+    return <ListRow {...rowProps} title={label} subtitle={t('calculation.methodRule')} />;
+  }
+  return (
+    <ChoiceRow
+      {...rowProps}
+      label={label}
+      options={HIGH_LATITUDE_RULES.map(value => ({
+        value,
+        label: t(`calculation.highLatRules.${value}.name`),
+        description: t(`calculation.highLatRules.${value}.description`),
+      }))}
+      value={location.settings.highLatRule}
+      onChange={highLatRule => dispatch(updatePrayerSettings(location.id, { highLatRule }))}
+    />
+  );
+}
+
+/** The calculation settings of the active location, for a `Section`. */
 export function PrayerSettingsRows(): ReactNode {
-  return null;
+  const location = useActiveLocation();
+  if (!location) return null;
+  return (
+    <>
+      <MethodRows location={location} />
+      <Divider />
+      <AsrSchoolRow location={location} />
+      <Divider />
+      <HighLatitudeRuleRow location={location} />
+      <Divider />
+      <CorrectionsRow settings={location.settings} />
+    </>
+  );
 }

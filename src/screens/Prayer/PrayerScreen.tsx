@@ -1,6 +1,55 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { useState, type ReactElement } from 'react';
+import { Section } from '../../../libs/components';
+import { convertToHijri } from '../../../libs/core/calendar';
+import { splitDate, type IsoDate } from '../../../libs/core/time';
+import { useSettings } from '../../../libs/redux/hooks';
+import { NoLocationCard, Screen } from '../../components';
+import { PeriodNavigator } from '../../components/calendar/PeriodNavigator';
+import { TodayButton } from '../../components/calendar/TodayButton';
+import { LocationChip } from '../../components/location/LocationChip';
+import { CorrectionsRow } from '../../components/prayer/CorrectionsRow';
+import { MethodRows } from '../../components/prayer/MethodRows';
+import { PrayerTimeGrid } from '../../components/prayer/PrayerTimeGrid';
+import { useActiveLocation, useFormatter, useToday } from '../../hooks';
+import { DislikedTimesSection, VoluntaryTimesSection } from './PeriodSections';
+import { ShortcutTiles } from './ShortcutTiles';
 
 export function PrayerScreen(): ReactElement {
-  return <Screen title="Prayer" />;
+  const { t, formatDate, formatHijriDate } = useFormatter();
+  const location = useActiveLocation();
+  const today = useToday();
+  const { adjustmentDays } = useSettings('calendarSettings');
+  // With no chosen date, the screen rolls over at midnight.
+  const [date = today, setChosenDate] = useState<IsoDate>();
+  const showDate = (newDate: IsoDate): void => setChosenDate(newDate === today ? undefined : newDate);
+  const isCurrentYear = splitDate(date).year === splitDate(today).year;
+  return (
+    <Screen title={t('tabs.prayer')} actions={date !== today && <TodayButton onPress={() => showDate(today)} />}>
+      {location ? (
+        <>
+          <LocationChip />
+          <PeriodNavigator
+            unit="day"
+            title={formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'full')}
+            subtitle={formatHijriDate(convertToHijri(date, adjustmentDays))}
+            range={{ firstDate: date, lastDate: date }}
+            onChange={showDate}
+          />
+          <PrayerTimeGrid location={location} date={date} />
+          <ShortcutTiles />
+          <Section>
+            <MethodRows location={location} />
+            <CorrectionsRow settings={location.settings} />
+          </Section>
+          <VoluntaryTimesSection location={location} date={date} />
+          <DislikedTimesSection location={location} date={date} />
+        </>
+      ) : (
+        <>
+          <NoLocationCard />
+          <ShortcutTiles />
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { convertToHijri, type CalendarSystem } from '../../../libs/core/calendar';
+import type { IsoDate } from '../../../libs/core/time';
+import { useFormatter } from '../../hooks';
+import { PeriodNavigator } from './PeriodNavigator';
+import type { MonthView } from './useMonthView';
+
+/** Names the month, and below it the months of the other calendar that it overlaps. */
+export function MonthNavigator({ view: { month, adjustmentDays, showMonth } }: { view: MonthView }): ReactElement {
+  const { formatDate, getHijriMonthName } = useFormatter();
+
+  function formatMonth(date: IsoDate, system: CalendarSystem): string {
+    if (system === 'gregorian') return formatDate(date, 'monthYear');
+    const hijriDate = convertToHijri(date, adjustmentDays);
+    return `${getHijriMonthName(hijriDate.month)} ${hijriDate.year}`;
+  }
+
+  const otherSystem = month.system === 'hijri' ? 'gregorian' : 'hijri';
+  const otherNames = [month.firstDate, month.lastDate].map(date => formatMonth(date, otherSystem));
+  return (
+    <PeriodNavigator
+      unit="month"
+      title={formatMonth(month.firstDate, month.system)}
+      subtitle={[...new Set(otherNames)].join(' – ')}
+      range={month}
+      onChange={showMonth}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { TFunction } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { ChoiceSheet, ListRow, Stepper } from '../../../libs/components';
+import type { SavedLocation } from '../../../libs/core/location';
+import { CUSTOM_ANGLE_RANGE, DEFAULT_CUSTOM_ANGLES, getMethodParameters, METHODS, suggestPrayerSettings, type Method } from '../../../libs/core/prayer';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
+import { selectIsMethodAutomatic, updatePrayerSettings } from '../../../libs/redux/prayer';
+import { useFormatter } from '../../hooks';
+
+function describeMethod(t: TFunction, method: Method): string {
+  if (method === 'Custom') return t('calculation.customHint');
+  const { fajrAngle, isha } = getMethodParameters({ method });
+  return 'angle' in isha
+    ? t('calculation.angles', { fajrAngle, ishaAngle: isha.angle })
+    : t('calculation.angleAndInterval', { fajrAngle, minutes: isha.minutes });
+}
+
+function CustomAngleRows({ location }: { location: SavedLocation }): ReactElement[] {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const { customAngles = DEFAULT_CUSTOM_ANGLES } = location.settings;
+  return (['fajr', 'isha'] as const).map(prayer => (
+    <ListRow
+      key={prayer}
+      icon="angle-acute"
+      title={t(`calculation.customAngles.${prayer}`)}
+      accessory={
+        <Stepper
+          {...CUSTOM_ANGLE_RANGE}
+          label={t(`calculation.customAngles.${prayer}`)}
+          value={customAngles[prayer]}
+          valueText={`${customAngles[prayer]}°`}
+          onChange={angle => dispatch(updatePrayerSettings(location.id, { customAngles: { ...customAngles, [prayer]: angle } }))}
+        />
+      }
+    />
+  ));
+}
+
+/** The location's calculation method, and its angles if they are the user's own. */
+export function MethodRows({ location }: { location: SavedLocation }): ReactElement {
+  const { t } = useFormatter();
+  const dispatch = useAppDispatch();
+  const [isOpen, setIsOpen] = useState(false);
+  const isAutomatic = useAppSelector(state => selectIsMethodAutomatic(state, location.id));
+  const { method } = location.settings;
+  const suggestedMethod = suggestPrayerSettings(location).method;
+  const name = t(`methods.${method}`);
+  return (
+    <>
+      <ListRow
+        testID="method-row"
+        icon="calculator-variant-outline"
+        title={t('calculation.method')}
+        subtitle={isAutomatic ? t('calculation.automaticMethod', { name }) : name}
+        onPress={() => setIsOpen(true)}
+      />
+      {method === 'Custom' && <CustomAngleRows location={location} />}
+      {isOpen && (
+        <ChoiceSheet<Method | 'automatic'>
+          label={t('calculation.method')}
+          options={[
+            { value: 'automatic', label: t('calculation.automatic'), description: t('calculation.automaticHint') },
+            ...[...new Set([suggestedMethod, ...METHODS])].map(value => ({
+              value,
+              label: t(`methods.${value}`),
+              description: describeMethod(t, value),
+            })),
+          ]}
+          value={isAutomatic ? 'automatic' : method}
+          onChange={value => dispatch(updatePrayerSettings(location.id, { method: value === 'automatic' ? undefined : value }))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

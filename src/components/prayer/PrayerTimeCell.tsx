@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { Card, Column, IconBox, Row, Text } from '../../../libs/components';
+import { createStyles, SPACING } from '../../../libs/styles';
+import { useFormatter } from '../../hooks';
+import { PRAYER_ICONS } from '../prayerIcons';
+import { useContentSize } from '../useContentSize';
+import type { PrayerTimeEntry } from './describeDayTimes';
+
+const ICON_SIZE = 32;
+const CELL_PADDING = 10;
+/** Generous mean character widths of the name and the time at the default text size. */
+const CHARACTER_WIDTHS = { name: 8, time: 9.6 };
+
+interface CellLayout {
+  columnCount: 1 | 2;
+  hasIcon: boolean;
+  /** Whether the time is beside the name instead of below it. */
+  isInline: boolean;
+}
+
+/** Returns the roomiest layout that all of `entries` fit, so that the cells look alike. */
+export function useCellLayout(entries: readonly PrayerTimeEntry[]): CellLayout {
+  const { contentWidth, textScale } = useContentSize();
+  const estimateWidth = (field: 'name' | 'time'): number =>
+    Math.max(...entries.map(entry => entry[field].length)) * CHARACTER_WIDTHS[field] * textScale;
+  const nameWidth = estimateWidth('name');
+  const timeWidth = estimateWidth('time');
+  const halfWidth = (contentWidth - SPACING.gap) / 2 - 2 * CELL_PADDING;
+  const columnCount = Math.max(nameWidth, timeWidth) <= halfWidth ? 2 : 1;
+  const cellWidth = columnCount === 2 ? halfWidth : contentWidth - 2 * CELL_PADDING;
+  const widthBesideIcon = cellWidth - ICON_SIZE - SPACING.small;
+  return {
+    columnCount,
+    hasIcon: Math.max(nameWidth, timeWidth) <= widthBesideIcon,
+    isInline: nameWidth + SPACING.tiny + timeWidth <= widthBesideIcon,
+  };
+}
+
+interface PrayerTimeCellProps {
+  entry: PrayerTimeEntry;
+  layout: CellLayout;
+  isNext: boolean;
+  isInSheet: boolean;
+}
+
+export function PrayerTimeCell({ entry, layout, isNext, isInSheet }: PrayerTimeCellProps): ReactElement {
+  const { t } = useFormatter();
+  const styles = useStyles();
+  const { prayer, name, time, marks } = entry;
+  const remarks = marks.map(mark => t(`times.marks.${mark}`));
+  const color = isNext ? 'onAccentSurface' : undefined;
+  const Labels = layout.isInline ? Row : Column;
+  return (
+    <Card
+      size="small"
+      role="listitem"
+      accessible
+      aria-label={[name, time, ...remarks, ...(isNext ? [t('times.next')] : [])].join(', ')}
+      style={[styles.cell, layout.columnCount === 1 && styles.wideCell, isInSheet && styles.flatCell, isNext && styles.nextCell]}
+    >
+      {layout.hasIcon && (
+        <IconBox name={PRAYER_ICONS[prayer]} size={ICON_SIZE} color={color} background={isNext ? 'surfaceOverlay' : undefined} />
+      )}
+      <Column gap="none" isFlexible>
+        <Labels gap="none" justify="space-between">
+          <Text variant="smallLabel" color={color}>{name}</Text>
+          <Text variant="title" color={color} isTabular testID={`prayer-time-${prayer}`}>{time}</Text>
+        </Labels>
+        {remarks.map(remark => (
+          <Text key={remark} variant="caption" color={color ?? 'secondaryText'}>{remark}</Text>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 60,
+    gap: SPACING.small,
+    padding: CELL_PADDING,
+  },
+  wideCell: { flexBasis: '100%' },
+  flatCell: { backgroundColor: colors.control, boxShadow: 'none' },
+  nextCell: { backgroundColor: colors.accentSurface },
+}));

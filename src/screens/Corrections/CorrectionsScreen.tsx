@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Button, ListRow, Section, Stepper } from '../../../libs/components';
+import type { SavedLocation } from '../../../libs/core/location';
+import { CORRECTION_MINUTES_RANGE, getDayTimes, PRAYERS } from '../../../libs/core/prayer';
+import { getPrayerName } from '../../../libs/localization';
+import { useAppDispatch } from '../../../libs/redux/hooks';
+import { correctPrayerTime, updatePrayerSettings } from '../../../libs/redux/prayer';
+import { NoLocationCard, PRAYER_ICONS, Screen } from '../../components';
+import { LocationChip } from '../../components/location/LocationChip';
+import { formatCorrection } from '../../components/prayer/CorrectionsRow';
+import { useActiveLocation, useFormatter, useToday } from '../../hooks';
+
+function CorrectionList({ location }: { location: SavedLocation }): ReactElement {
+  const { t, formatTime } = useFormatter();
+  const dispatch = useAppDispatch();
+  const times = getDayTimes(location, useToday());
+  const { correctionMinutes = {} } = location.settings;
+  return (
+    <>
+      <LocationChip />
+      <Section footer={t('corrections.note')}>
+        {PRAYERS.map(prayer => (
+          <ListRow
+            key={prayer}
+            testID={`correction-${prayer}`}
+            icon={PRAYER_ICONS[prayer]}
+            title={getPrayerName(t, prayer)}
+            subtitle={formatTime(times[prayer], location.timezone)}
+            accessory={
+              <Stepper
+                {...CORRECTION_MINUTES_RANGE}
+                label={getPrayerName(t, prayer)}
+                value={correctionMinutes[prayer] ?? 0}
+                valueText={formatCorrection(t, correctionMinutes[prayer])}
+                onChange={minutes => dispatch(correctPrayerTime(location.id, prayer, minutes))}
+              />
+            }
+          />
+        ))}
+      </Section>
+      {PRAYERS.some(prayer => correctionMinutes[prayer]) && (
+        <Button variant="tinted" label={t('corrections.reset')} onPress={() => dispatch(updatePrayerSettings(location.id, { correctionMinutes: undefined }))} />
+      )}
+    </>
+  );
+}
+
+export function CorrectionsScreen(): ReactElement {
+  const { t } = useFormatter();
+  const location = useActiveLocation();
+  return <Screen title={t('corrections.title')}>{location ? <CorrectionList location={location} /> : <NoLocationCard />}</Screen>;
+}

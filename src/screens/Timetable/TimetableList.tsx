@@ -1,0 +1,74 @@
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Column, Icon, Text } from '../../../libs/components';
+import { isolateText } from '../../../libs/core/language';
+import { getLocationName, type SavedLocation } from '../../../libs/core/location';
+import { PRAYERS } from '../../../libs/core/prayer';
+import { getPrayerName } from '../../../libs/localization';
+import { SPACING } from '../../../libs/styles';
+import { PRAYER_ICONS, SCREEN_CONTENT_STYLE } from '../../components';
+import type { MonthView } from '../../components/calendar/useMonthView';
+import { describeDayTimes } from '../../components/prayer/describeDayTimes';
+import { TimesNote, TimezoneNote } from '../../components/prayer/TimesNote';
+import { useFormatter } from '../../hooks';
+import { MARK_SYMBOLS, TimetableDay } from './TimetableDay';
+import { TimetableLine } from './TimetableLine';
+
+const ROW_COUNT_ABOVE_TODAY = 2;
+
+/** Hidden from screen readers, because each day names its own times. */
+function ColumnHeaders(): ReactElement {
+  const { t } = useFormatter();
+  return (
+    <View aria-hidden style={styles.header}>
+      <TimetableLine
+        cells={PRAYERS.map(prayer => (
+          <>
+            <Icon name={PRAYER_ICONS[prayer]} size={16} color="accent" />
+            <Text variant="caption" color="secondaryText" isCentered>{getPrayerName(t, prayer)}</Text>
+          </>
+        ))}
+      />
+    </View>
+  );
+}
+
+export function TimetableList({ location, view }: { location: SavedLocation; view: MonthView }): ReactElement {
+  const formatter = useFormatter();
+  const { t, language } = formatter;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const days = view.month.dates.map(date => ({ date, entries: describeDayTimes(formatter, location, date) }));
+  const marks = new Set(days.flatMap(day => day.entries.flatMap(entry => entry.marks)));
+
+  function scrollToDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const y = layout.y - ROW_COUNT_ABOVE_TODAY * (layout.height + SPACING.tiny);
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
+  }
+
+  return (
+    <>
+      <ColumnHeaders />
+      <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.content}>
+        <Column role="list" gap="tiny">
+          {days.map(day => (
+            <TimetableDay key={day.date} {...day} view={view} onLayout={day.date === view.today ? scrollToDay : undefined} />
+          ))}
+        </Column>
+        <TimesNote icon="map-marker-outline">
+          {`${isolateText(getLocationName(location, language))} · ${t(`methods.${location.settings.method}`)}`}
+        </TimesNote>
+        <TimezoneNote location={location} dates={view.month.dates} />
+        {marks.size > 0 && (
+          <TimesNote icon="information-outline">
+            {[...marks].map(mark => `${isolateText(MARK_SYMBOLS[mark])} ${t(`times.marks.${mark}`)}`).join(' · ')}
+          </TimesNote>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...SCREEN_CONTENT_STYLE, paddingTop: 0, paddingBottom: 0 },
+  content: { ...SCREEN_CONTENT_STYLE, paddingTop: 0, gap: SPACING.small },
+});
