@@ -8,7 +8,10 @@ export interface Compass {
    * Runs the sensor until the returned function is called, for one listener at a time.
    * A reading arrives only when the heading has changed by a degree.
    */
-  watchHeading: (listener: (reading: CompassReading) => void, onError: () => void) => Unsubscribe;
+  watchHeading: (
+    listener: (reading: CompassReading) => void,
+    onError: () => void,
+  ) => Unsubscribe;
 }
 
 export interface CompassCapabilities {

@@ -10,9 +10,21 @@ export function CompassSection({ controls }: PanelSectionProps): ReactElement {
       <legend>Compass ({isRunning ? 'running' : 'stopped'})</legend>
       <label>
         Magnetic heading {heading}°
-        <input type="range" min={0} max={359} value={heading} onChange={event => controls.magneticHeading.set(event.target.valueAsNumber)} />
+        <input
+          type="range"
+          min={0}
+          max={359}
+          value={heading}
+          onChange={event =>
+            controls.magneticHeading.set(event.target.valueAsNumber)
+          }
+        />
       </label>
-      <SelectField label="Sensor" setting={controls.compassState} options={COMPASS_STATES} />
+      <SelectField
+        label="Sensor"
+        setting={controls.compassState}
+        options={COMPASS_STATES}
+      />
     </fieldset>
   );
 }

@@ -1,5 +1,12 @@
-import type { Compass, CompassCapabilities } from '../../../src/platform/compass';
-import { createMemorySetting, type DevDevice, type DevSetting } from '../device';
+import type {
+  Compass,
+  CompassCapabilities,
+} from '../../../src/platform/compass';
+import {
+  createMemorySetting,
+  type DevDevice,
+  type DevSetting,
+} from '../device';
 
 export const COMPASS_STATES = ['calibrated', 'disturbed', 'missing'] as const;
 
@@ -14,10 +21,16 @@ export interface CompassControls {
 }
 
 /** A disturbed sensor reports a poor accuracy on iOS. On Android it reports none, and swings. */
-export function createCompassStandIns(device: DevDevice): { capabilities: CompassCapabilities; controls: CompassControls } {
+export function createCompassStandIns(device: DevDevice): {
+  capabilities: CompassCapabilities;
+  controls: CompassControls;
+} {
   const isAndroid = device.os === 'android';
   const magneticHeading = device.createSetting('magneticHeading', 0);
-  const compassState = device.createSetting<(typeof COMPASS_STATES)[number]>('compassState', 'calibrated');
+  const compassState = device.createSetting<(typeof COMPASS_STATES)[number]>(
+    'compassState',
+    'calibrated',
+  );
   const isCompassRunning = createMemorySetting(false);
 
   const watchHeading: Compass['watchHeading'] = listener => {
@@ -29,14 +42,19 @@ export function createCompassStandIns(device: DevDevice): { capabilities: Compas
       const state = compassState.get();
       const heading = magneticHeading.get();
       if (state === 'missing') return;
-      if (!isAndroid) return listener({ heading, accuracy: IOS_ACCURACY_DEGREES[state] });
-      if (state === 'calibrated') return listener({ heading: Math.trunc(heading) });
+      if (!isAndroid)
+        return listener({ heading, accuracy: IOS_ACCURACY_DEGREES[state] });
+      if (state === 'calibrated')
+        return listener({ heading: Math.trunc(heading) });
       jitterDegrees = -jitterDegrees;
       timer = setTimeout(emitReading, JITTER_INTERVAL_MS);
       listener({ heading: Math.trunc(heading) + jitterDegrees });
     }
 
-    const subscriptions = [magneticHeading.subscribe(emitReading), compassState.subscribe(emitReading)];
+    const subscriptions = [
+      magneticHeading.subscribe(emitReading),
+      compassState.subscribe(emitReading),
+    ];
     timer = setTimeout(emitReading);
     isCompassRunning.set(true);
     return () => {
@@ -48,7 +66,13 @@ export function createCompassStandIns(device: DevDevice): { capabilities: Compas
 
   return {
     capabilities: {
-      compass: { hasSensor: () => Promise.resolve(isAndroid ? compassState.get() !== 'missing' : undefined), watchHeading },
+      compass: {
+        hasSensor: () =>
+          Promise.resolve(
+            isAndroid ? compassState.get() !== 'missing' : undefined,
+          ),
+        watchHeading,
+      },
     },
     controls: { magneticHeading, compassState, isCompassRunning },
   };

@@ -64,7 +64,10 @@ export function getFastingStatus(
 }
 
 /** Returns the dates of each reason, with the reasons in order of their first date. */
-export function groupDatesByFastReason(dates: readonly IsoDate[], adjustmentDays: number): Map<FastReason, IsoDate[]> {
+export function groupDatesByFastReason(
+  dates: readonly IsoDate[],
+  adjustmentDays: number,
+): Map<FastReason, IsoDate[]> {
   const datesByReason = new Map<FastReason, IsoDate[]>();
   for (const date of dates) {
     for (const reason of getFastReasons(date, adjustmentDays)) {

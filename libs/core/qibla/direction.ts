@@ -14,15 +14,24 @@ export function calculateQiblaBearing({ lat, lng }: Position): number {
 }
 
 /** Returns the degrees by which magnetic north lies east of true north. */
-export function calculateDeclination({ lat, lng }: Position, date: IsoDate): number {
+export function calculateDeclination(
+  { lat, lng }: Position,
+  date: IsoDate,
+): number {
   return magvar(lat, lng, 0, new Date(date));
 }
 
 /** The haversine formula. */
 export function calculateKaabaDistanceKm({ lat, lng }: Position): number {
-  const calculateCosine = (degrees: number): number => Math.cos((degrees * Math.PI) / 180);
-  const calculateHaversine = (degrees: number): number => (1 - calculateCosine(degrees)) / 2;
-  const haversine = calculateHaversine(lat - KAABA.lat) + calculateCosine(lat) * calculateCosine(KAABA.lat) * calculateHaversine(lng - KAABA.lng);
+  const calculateCosine = (degrees: number): number =>
+    Math.cos((degrees * Math.PI) / 180);
+  const calculateHaversine = (degrees: number): number =>
+    (1 - calculateCosine(degrees)) / 2;
+  const haversine =
+    calculateHaversine(lat - KAABA.lat) +
+    calculateCosine(lat) *
+      calculateCosine(KAABA.lat) *
+      calculateHaversine(lng - KAABA.lng);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 

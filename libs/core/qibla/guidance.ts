@@ -24,10 +24,20 @@ export function calculateTurn(fromDegrees: number, toDegrees: number): number {
 
 /** Returns whether `headings`, oldest first, swing to and fro too much to trust. */
 function detectJitter(headings: readonly number[]): boolean {
-  const turns = headings.map((heading, index) => calculateTurn(headings[index - 1] ?? heading, heading)).filter(turn => turn !== 0);
-  const reversalCount = turns.filter((turn, index) => turn * (turns[index - 1] ?? 0) < 0).length;
-  const sumTurns = (sign: number): number => turns.reduce((sum, turn) => sum + Math.max(0, sign * turn), 0);
-  return reversalCount >= MIN_JITTER.reversalCount && Math.min(sumTurns(1), sumTurns(-1)) >= MIN_JITTER.backtrackDegrees;
+  const turns = headings
+    .map((heading, index) =>
+      calculateTurn(headings[index - 1] ?? heading, heading),
+    )
+    .filter(turn => turn !== 0);
+  const reversalCount = turns.filter(
+    (turn, index) => turn * (turns[index - 1] ?? 0) < 0,
+  ).length;
+  const sumTurns = (sign: number): number =>
+    turns.reduce((sum, turn) => sum + Math.max(0, sign * turn), 0);
+  return (
+    reversalCount >= MIN_JITTER.reversalCount &&
+    Math.min(sumTurns(1), sumTurns(-1)) >= MIN_JITTER.backtrackDegrees
+  );
 }
 
 interface GuidanceInput {
@@ -38,10 +48,19 @@ interface GuidanceInput {
   wasAligned: boolean;
 }
 
-export function getQiblaGuidance({ reading: { heading, accuracy }, recentHeadings, magneticBearing, wasAligned }: GuidanceInput): QiblaGuidance {
-  const isInaccurate = accuracy === undefined ? detectJitter(recentHeadings) : accuracy < 0 || accuracy > MAX_ACCURACY_DEGREES;
+export function getQiblaGuidance({
+  reading: { heading, accuracy },
+  recentHeadings,
+  magneticBearing,
+  wasAligned,
+}: GuidanceInput): QiblaGuidance {
+  const isInaccurate =
+    accuracy === undefined
+      ? detectJitter(recentHeadings)
+      : accuracy < 0 || accuracy > MAX_ACCURACY_DEGREES;
   if (isInaccurate) return 'calibrate';
   const turn = calculateTurn(heading, magneticBearing);
-  if (Math.abs(turn) <= ALIGNMENT_DEGREES[wasAligned ? 'lost' : 'gained']) return 'aligned';
+  if (Math.abs(turn) <= ALIGNMENT_DEGREES[wasAligned ? 'lost' : 'gained'])
+    return 'aligned';
   return turn > 0 ? 'right' : 'left';
 }

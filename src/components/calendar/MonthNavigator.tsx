@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
-import { convertToHijri, type CalendarSystem } from '../../../libs/core/calendar';
+import {
+  convertToHijri,
+  type CalendarSystem,
+} from '../../../libs/core/calendar';
 import type { IsoDate } from '../../../libs/core/time';
 import { useFormatter } from '../../hooks';
 import { PeriodNavigator } from './PeriodNavigator';
 import type { MonthView } from './useMonthView';
 
 /** Names the month, and below it the months of the other calendar that it overlaps. */
-export function MonthNavigator({ view: { month, adjustmentDays, showMonth } }: { view: MonthView }): ReactElement {
+export function MonthNavigator({
+  view: { month, adjustmentDays, showMonth },
+}: {
+  view: MonthView;
+}): ReactElement {
   const { formatDate, getHijriMonthName } = useFormatter();
 
   function formatMonth(date: IsoDate, system: CalendarSystem): string {
@@ -16,7 +23,9 @@ export function MonthNavigator({ view: { month, adjustmentDays, showMonth } }: {
   }
 
   const otherSystem = month.system === 'hijri' ? 'gregorian' : 'hijri';
-  const otherNames = [month.firstDate, month.lastDate].map(date => formatMonth(date, otherSystem));
+  const otherNames = [month.firstDate, month.lastDate].map(date =>
+    formatMonth(date, otherSystem),
+  );
   return (
     <PeriodNavigator
       unit="month"

@@ -16,7 +16,13 @@ interface PeriodNavigatorProps {
 }
 
 /** The name of a day or month between two arrows. Pressing the name opens the date picker. */
-export function PeriodNavigator({ unit, title, subtitle, range, onChange }: PeriodNavigatorProps): ReactElement {
+export function PeriodNavigator({
+  unit,
+  title,
+  subtitle,
+  range,
+  onChange,
+}: PeriodNavigatorProps): ReactElement {
   const { t } = useFormatter();
   const { DateTimePicker } = usePlatform();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -34,8 +40,12 @@ export function PeriodNavigator({ unit, title, subtitle, range, onChange }: Peri
         onPress={() => setIsPickerOpen(true)}
         style={styles.labels}
       >
-        <Text variant="title" aria-live="polite" isCentered>{title}</Text>
-        <Text variant="secondary" isCentered>{subtitle}</Text>
+        <Text variant="title" aria-live="polite" isCentered>
+          {title}
+        </Text>
+        <Text variant="secondary" isCentered>
+          {subtitle}
+        </Text>
       </Touchable>
       <IconButton
         icon="chevron-right"
@@ -58,6 +68,11 @@ export function PeriodNavigator({ unit, title, subtitle, range, onChange }: Peri
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny, padding: SPACING.small },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    padding: SPACING.small,
+  },
   labels: { flex: 1, justifyContent: 'center' },
 });

@@ -1,5 +1,9 @@
 import { useMemo, useState } from 'react';
-import { getCalendarMonth, type CalendarMonth, type CalendarSystem } from '../../../libs/core/calendar';
+import {
+  getCalendarMonth,
+  type CalendarMonth,
+  type CalendarSystem,
+} from '../../../libs/core/calendar';
 import type { IsoDate } from '../../../libs/core/time';
 import { useSettings } from '../../../libs/redux/hooks';
 import { useToday } from '../../hooks';
@@ -19,6 +23,12 @@ export function useMonthView(system: CalendarSystem): MonthView {
   const [anchorDate = today, showMonth] = useState<IsoDate>();
   return useMemo(() => {
     const month = getCalendarMonth(anchorDate, system, adjustmentDays);
-    return { month, today, adjustmentDays, isCurrentMonth: month.dates.includes(today), showMonth };
+    return {
+      month,
+      today,
+      adjustmentDays,
+      isCurrentMonth: month.dates.includes(today),
+      showMonth,
+    };
   }, [anchorDate, system, adjustmentDays, today]);
 }

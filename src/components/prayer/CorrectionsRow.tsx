@@ -9,15 +9,24 @@ import { useFormatter } from '../../hooks';
 
 export function formatCorrection(t: TFunction, minutes = 0): string {
   const sign = minutes > 0 ? '+' : '−';
-  return t('corrections.minutes', { minutes: minutes === 0 ? '0' : isolateText(`${sign}${Math.abs(minutes)}`) });
+  return t('corrections.minutes', {
+    minutes: minutes === 0 ? '0' : isolateText(`${sign}${Math.abs(minutes)}`),
+  });
 }
 
 /** Lists the active location's minute corrections and opens their screen. */
-export function CorrectionsRow({ settings: { correctionMinutes = {} } }: { settings: PrayerSettings }): ReactElement {
+export function CorrectionsRow({
+  settings: { correctionMinutes = {} },
+}: {
+  settings: PrayerSettings;
+}): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const summary = PRAYERS.filter(prayer => correctionMinutes[prayer])
-    .map(prayer => `${getPrayerName(t, prayer)} ${formatCorrection(t, correctionMinutes[prayer])}`)
+    .map(
+      prayer =>
+        `${getPrayerName(t, prayer)} ${formatCorrection(t, correctionMinutes[prayer])}`,
+    )
     .join(' · ');
   return (
     <ListRow

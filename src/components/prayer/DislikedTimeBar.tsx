@@ -1,20 +1,30 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../../libs/components';
-import { findDislikedPeriod, type ConfiguredLocation } from '../../../libs/core/prayer';
+import {
+  findDislikedPeriod,
+  type ConfiguredLocation,
+} from '../../../libs/core/prayer';
 import { useClockValue, useFormatter } from '../../hooks';
 
 /** Renders nothing outside the disliked times. */
-export function DislikedTimeBar({ location }: { location: ConfiguredLocation }): ReactNode {
+export function DislikedTimeBar({
+  location,
+}: {
+  location: ConfiguredLocation;
+}): ReactNode {
   const { t, formatTime } = useFormatter();
   const start = useClockValue(now => findDislikedPeriod(location, now)?.start);
-  const period = start === undefined ? undefined : findDislikedPeriod(location, start);
+  const period =
+    start === undefined ? undefined : findDislikedPeriod(location, start);
   if (!period) return null;
   return (
     <Banner
       testID="disliked-time-bar"
       tone="accent"
       icon="weather-sunny-alert"
-      message={t('times.disliked.now', { time: formatTime(period.end, location.timezone) })}
+      message={t('times.disliked.now', {
+        time: formatTime(period.end, location.timezone),
+      })}
     />
   );
 }

@@ -2,9 +2,19 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { ChoiceSheet, ListRow, Stepper } from '../../../libs/components';
 import type { SavedLocation } from '../../../libs/core/location';
-import { CUSTOM_ANGLE_RANGE, DEFAULT_CUSTOM_ANGLES, getMethodParameters, METHODS, suggestPrayerSettings, type Method } from '../../../libs/core/prayer';
+import {
+  CUSTOM_ANGLE_RANGE,
+  DEFAULT_CUSTOM_ANGLES,
+  getMethodParameters,
+  METHODS,
+  suggestPrayerSettings,
+  type Method,
+} from '../../../libs/core/prayer';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
-import { selectIsMethodAutomatic, updatePrayerSettings } from '../../../libs/redux/prayer';
+import {
+  selectIsMethodAutomatic,
+  updatePrayerSettings,
+} from '../../../libs/redux/prayer';
 import { useFormatter } from '../../hooks';
 
 function describeMethod(t: TFunction, method: Method): string {
@@ -15,7 +25,11 @@ function describeMethod(t: TFunction, method: Method): string {
     : t('calculation.angleAndInterval', { fajrAngle, minutes: isha.minutes });
 }
 
-function CustomAngleRows({ location }: { location: SavedLocation }): ReactElement[] {
+function CustomAngleRows({
+  location,
+}: {
+  location: SavedLocation;
+}): ReactElement[] {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const { customAngles = DEFAULT_CUSTOM_ANGLES } = location.settings;
@@ -30,7 +44,13 @@ function CustomAngleRows({ location }: { location: SavedLocation }): ReactElemen
           label={t(`calculation.customAngles.${prayer}`)}
           value={customAngles[prayer]}
           valueText={`${customAngles[prayer]}°`}
-          onChange={angle => dispatch(updatePrayerSettings(location.id, { customAngles: { ...customAngles, [prayer]: angle } }))}
+          onChange={angle =>
+            dispatch(
+              updatePrayerSettings(location.id, {
+                customAngles: { ...customAngles, [prayer]: angle },
+              }),
+            )
+          }
         />
       }
     />
@@ -38,11 +58,17 @@ function CustomAngleRows({ location }: { location: SavedLocation }): ReactElemen
 }
 
 /** The location's calculation method, and its angles if they are the user's own. */
-export function MethodRows({ location }: { location: SavedLocation }): ReactElement {
+export function MethodRows({
+  location,
+}: {
+  location: SavedLocation;
+}): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
-  const isAutomatic = useAppSelector(state => selectIsMethodAutomatic(state, location.id));
+  const isAutomatic = useAppSelector(state =>
+    selectIsMethodAutomatic(state, location.id),
+  );
   const { method } = location.settings;
   const suggestedMethod = suggestPrayerSettings(location).method;
   const name = t(`methods.${method}`);
@@ -52,7 +78,9 @@ export function MethodRows({ location }: { location: SavedLocation }): ReactElem
         testID="method-row"
         icon="calculator-variant-outline"
         title={t('calculation.method')}
-        subtitle={isAutomatic ? t('calculation.automaticMethod', { name }) : name}
+        subtitle={
+          isAutomatic ? t('calculation.automaticMethod', { name }) : name
+        }
         onPress={() => setIsOpen(true)}
       />
       {method === 'Custom' && <CustomAngleRows location={location} />}
@@ -60,7 +88,11 @@ export function MethodRows({ location }: { location: SavedLocation }): ReactElem
         <ChoiceSheet<Method | 'automatic'>
           label={t('calculation.method')}
           options={[
-            { value: 'automatic', label: t('calculation.automatic'), description: t('calculation.automaticHint') },
+            {
+              value: 'automatic',
+              label: t('calculation.automatic'),
+              description: t('calculation.automaticHint'),
+            },
             ...[...new Set([suggestedMethod, ...METHODS])].map(value => ({
               value,
               label: t(`methods.${value}`),
@@ -68,7 +100,13 @@ export function MethodRows({ location }: { location: SavedLocation }): ReactElem
             })),
           ]}
           value={isAutomatic ? 'automatic' : method}
-          onChange={value => dispatch(updatePrayerSettings(location.id, { method: value === 'automatic' ? undefined : value }))}
+          onChange={value =>
+            dispatch(
+              updatePrayerSettings(location.id, {
+                method: value === 'automatic' ? undefined : value,
+              }),
+            )
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ChoiceRow, Divider, ListRow } from '../../../libs/components';
 import type { SavedLocation } from '../../../libs/core/location';
-import { getMethodParameters, HIGH_LATITUDE_RULES } from '../../../libs/core/prayer';
+import {
+  getMethodParameters,
+  HIGH_LATITUDE_RULES,
+} from '../../../libs/core/prayer';
 import { useAppDispatch } from '../../../libs/redux/hooks';
 import { updatePrayerSettings } from '../../../libs/redux/prayer';
 import { useActiveLocation, useFormatter } from '../../hooks';
@@ -10,16 +13,35 @@ import { MethodRows } from './MethodRows';
 import { useAsrSchoolChoice } from './useAsrSchoolChoice';
 
 function AsrSchoolRow({ location }: { location: SavedLocation }): ReactElement {
-  return <ChoiceRow testID="asr-school-row" icon="sun-angle-outline" {...useAsrSchoolChoice(location)} />;
+  return (
+    <ChoiceRow
+      testID="asr-school-row"
+      icon="sun-angle-outline"
+      {...useAsrSchoolChoice(location)}
+    />
+  );
 }
 
-function HighLatitudeRuleRow({ location }: { location: SavedLocation }): ReactElement {
+function HighLatitudeRuleRow({
+  location,
+}: {
+  location: SavedLocation;
+}): ReactElement {
   const { t } = useFormatter();
   const dispatch = useAppDispatch();
   const label = t('calculation.highLatRule');
-  const rowProps = { testID: 'high-latitude-row', icon: 'weather-night' } as const;
+  const rowProps = {
+    testID: 'high-latitude-row',
+    icon: 'weather-night',
+  } as const;
   if (getMethodParameters(location.settings).twilightRule) {
-    return <ListRow {...rowProps} title={label} subtitle={t('calculation.methodRule')} />;
+    return (
+      <ListRow
+        {...rowProps}
+        title={label}
+        subtitle={t('calculation.methodRule')}
+      />
+    );
   }
   return (
     <ChoiceRow
@@ -31,7 +53,9 @@ function HighLatitudeRuleRow({ location }: { location: SavedLocation }): ReactEl
         description: t(`calculation.highLatRules.${value}.description`),
       }))}
       value={location.settings.highLatRule}
-      onChange={highLatRule => dispatch(updatePrayerSettings(location.id, { highLatRule }))}
+      onChange={highLatRule =>
+        dispatch(updatePrayerSettings(location.id, { highLatRule }))
+      }
     />
   );
 }

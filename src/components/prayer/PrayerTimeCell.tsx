@@ -22,12 +22,15 @@ interface CellLayout {
 export function useCellLayout(entries: readonly PrayerTimeEntry[]): CellLayout {
   const { contentWidth, textScale } = useContentSize();
   const estimateWidth = (field: 'name' | 'time'): number =>
-    Math.max(...entries.map(entry => entry[field].length)) * CHARACTER_WIDTHS[field] * textScale;
+    Math.max(...entries.map(entry => entry[field].length)) *
+    CHARACTER_WIDTHS[field] *
+    textScale;
   const nameWidth = estimateWidth('name');
   const timeWidth = estimateWidth('time');
   const halfWidth = (contentWidth - SPACING.gap) / 2 - 2 * CELL_PADDING;
   const columnCount = Math.max(nameWidth, timeWidth) <= halfWidth ? 2 : 1;
-  const cellWidth = columnCount === 2 ? halfWidth : contentWidth - 2 * CELL_PADDING;
+  const cellWidth =
+    columnCount === 2 ? halfWidth : contentWidth - 2 * CELL_PADDING;
   const widthBesideIcon = cellWidth - ICON_SIZE - SPACING.small;
   return {
     columnCount,
@@ -43,7 +46,12 @@ interface PrayerTimeCellProps {
   isInSheet: boolean;
 }
 
-export function PrayerTimeCell({ entry, layout, isNext, isInSheet }: PrayerTimeCellProps): ReactElement {
+export function PrayerTimeCell({
+  entry,
+  layout,
+  isNext,
+  isInSheet,
+}: PrayerTimeCellProps): ReactElement {
   const { t } = useFormatter();
   const styles = useStyles();
   const { prayer, name, time, marks } = entry;
@@ -55,19 +63,45 @@ export function PrayerTimeCell({ entry, layout, isNext, isInSheet }: PrayerTimeC
       size="small"
       role="listitem"
       accessible
-      aria-label={[name, time, ...remarks, ...(isNext ? [t('times.next')] : [])].join(', ')}
-      style={[styles.cell, layout.columnCount === 1 && styles.wideCell, isInSheet && styles.flatCell, isNext && styles.nextCell]}
+      aria-label={[
+        name,
+        time,
+        ...remarks,
+        ...(isNext ? [t('times.next')] : []),
+      ].join(', ')}
+      style={[
+        styles.cell,
+        layout.columnCount === 1 && styles.wideCell,
+        isInSheet && styles.flatCell,
+        isNext && styles.nextCell,
+      ]}
     >
       {layout.hasIcon && (
-        <IconBox name={PRAYER_ICONS[prayer]} size={ICON_SIZE} color={color} background={isNext ? 'surfaceOverlay' : undefined} />
+        <IconBox
+          name={PRAYER_ICONS[prayer]}
+          size={ICON_SIZE}
+          color={color}
+          background={isNext ? 'surfaceOverlay' : undefined}
+        />
       )}
       <Column gap="none" isFlexible>
         <Labels gap="none" justify="space-between">
-          <Text variant="smallLabel" color={color}>{name}</Text>
-          <Text variant="title" color={color} isTabular testID={`prayer-time-${prayer}`}>{time}</Text>
+          <Text variant="smallLabel" color={color}>
+            {name}
+          </Text>
+          <Text
+            variant="title"
+            color={color}
+            isTabular
+            testID={`prayer-time-${prayer}`}
+          >
+            {time}
+          </Text>
         </Labels>
         {remarks.map(remark => (
-          <Text key={remark} variant="caption" color={color ?? 'secondaryText'}>{remark}</Text>
+          <Text key={remark} variant="caption" color={color ?? 'secondaryText'}>
+            {remark}
+          </Text>
         ))}
       </Column>
     </Card>

@@ -14,7 +14,11 @@ interface PrayerTimeGridProps {
 }
 
 /** The six times of `date` in the location's zone, with the next one filled. */
-export function PrayerTimeGrid({ location, date, isInSheet = false }: PrayerTimeGridProps): ReactElement {
+export function PrayerTimeGrid({
+  location,
+  date,
+  isInSheet = false,
+}: PrayerTimeGridProps): ReactElement {
   const formatter = useFormatter();
   const next = useNextPrayer(location);
   const entries = describeDayTimes(formatter, location, date);
@@ -23,12 +27,20 @@ export function PrayerTimeGrid({ location, date, isInSheet = false }: PrayerTime
     <Column gap="small">
       <Row role="list" align="stretch" canWrap>
         {entries.map(entry => (
-          <PrayerTimeCell key={entry.prayer} entry={entry} layout={layout} isNext={next.date === date && next.prayer === entry.prayer} isInSheet={isInSheet} />
+          <PrayerTimeCell
+            key={entry.prayer}
+            entry={entry}
+            layout={layout}
+            isNext={next.date === date && next.prayer === entry.prayer}
+            isInSheet={isInSheet}
+          />
         ))}
       </Row>
       <TimezoneNote location={location} dates={[date]} />
       {entries.some(entry => entry.marks.includes('estimated')) && (
-        <TimesNote icon="information-outline">{formatter.t('times.estimatedNote')}</TimesNote>
+        <TimesNote icon="information-outline">
+          {formatter.t('times.estimatedNote')}
+        </TimesNote>
       )}
     </Column>
   );

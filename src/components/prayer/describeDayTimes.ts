@@ -1,4 +1,9 @@
-import { getDayTimes, PRAYERS, type ConfiguredLocation, type Prayer } from '../../../libs/core/prayer';
+import {
+  getDayTimes,
+  PRAYERS,
+  type ConfiguredLocation,
+  type Prayer,
+} from '../../../libs/core/prayer';
 import { getDateInZone, type IsoDate } from '../../../libs/core/time';
 import { getPrayerName, type Formatter } from '../../../libs/localization';
 
@@ -11,13 +16,23 @@ export interface PrayerTimeEntry {
   marks: TimeMark[];
 }
 
-export function describeDayTimes({ t, formatTime }: Formatter, location: ConfiguredLocation, date: IsoDate): PrayerTimeEntry[] {
+export function describeDayTimes(
+  { t, formatTime }: Formatter,
+  location: ConfiguredLocation,
+  date: IsoDate,
+): PrayerTimeEntry[] {
   const times = getDayTimes(location, date);
   return PRAYERS.map(prayer => {
     const marks: TimeMark[] = [];
     const actualDate = getDateInZone(times[prayer], location.timezone);
-    if (actualDate !== date) marks.push(actualDate > date ? 'nextDay' : 'previousDay');
+    if (actualDate !== date)
+      marks.push(actualDate > date ? 'nextDay' : 'previousDay');
     if (times.estimatedPrayers.includes(prayer)) marks.push('estimated');
-    return { prayer, name: getPrayerName(t, prayer, date), time: formatTime(times[prayer], location.timezone), marks };
+    return {
+      prayer,
+      name: getPrayerName(t, prayer, date),
+      time: formatTime(times[prayer], location.timezone),
+      marks,
+    };
   });
 }

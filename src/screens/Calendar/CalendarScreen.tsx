@@ -17,7 +17,12 @@ export function CalendarScreen(): ReactElement {
   const view = useMonthView('hijri');
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   return (
-    <Screen title={t('calendar.title')} actions={!view.isCurrentMonth && <TodayButton onPress={() => view.showMonth()} />}>
+    <Screen
+      title={t('calendar.title')}
+      actions={
+        !view.isCurrentMonth && <TodayButton onPress={() => view.showMonth()} />
+      }
+    >
       <MonthNavigator view={view} />
       <MonthGrid view={view} onSelectDate={setSelectedDate} />
       <MonthLegend view={view} />
@@ -26,7 +31,11 @@ export function CalendarScreen(): ReactElement {
         <HijriAdjustmentRow />
       </Section>
       {selectedDate !== undefined && (
-        <DaySheet date={selectedDate} adjustmentDays={view.adjustmentDays} onClose={() => setSelectedDate(undefined)} />
+        <DaySheet
+          date={selectedDate}
+          adjustmentDays={view.adjustmentDays}
+          onClose={() => setSelectedDate(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../libs/components';
-import { convertToHijri, getFastReasons, getReasonStatus } from '../../../libs/core/calendar';
+import {
+  convertToHijri,
+  getFastReasons,
+  getReasonStatus,
+} from '../../../libs/core/calendar';
 import { splitDate, type IsoDate } from '../../../libs/core/time';
 import { createStyles, RADIUS, useTheme } from '../../../libs/styles';
 import type { MonthView } from '../../components/calendar/useMonthView';
@@ -18,7 +22,11 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-export function DayCell({ date, view: { today, adjustmentDays }, onPress }: DayCellProps): ReactElement {
+export function DayCell({
+  date,
+  view: { today, adjustmentDays },
+  onPress,
+}: DayCellProps): ReactElement {
   const { t, formatDate, formatHijriDate } = useFormatter();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -38,20 +46,45 @@ export function DayCell({ date, view: { today, adjustmentDays }, onPress }: DayC
       testID={`calendar-day-${date}`}
       aria-label={description.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: colors[background] }, date === today && styles.todayCell]}
+      style={[
+        styles.cell,
+        { backgroundColor: colors[background] },
+        date === today && styles.todayCell,
+      ]}
     >
-      <Text variant="title" direction="ltr" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>{hijriDate.day}</Text>
-      <Text variant="caption" direction="ltr" color="secondaryText" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+      <Text
+        variant="title"
+        direction="ltr"
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
+        {hijriDate.day}
+      </Text>
+      <Text
+        variant="caption"
+        direction="ltr"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
         {splitDate(date).day}
       </Text>
-      <View style={styles.marker}>{reason && <Icon name={REASON_ICONS[reason]} size={MARKER_SIZE} color={color} />}</View>
+      <View style={styles.marker}>
+        {reason && (
+          <Icon name={REASON_ICONS[reason]} size={MARKER_SIZE} color={color} />
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   // The border separates neighbours without narrowing the touch target.
-  cell: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS.chip, borderWidth: 2, borderColor: colors.card },
+  cell: {
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderRadius: RADIUS.chip,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   todayCell: { borderColor: colors.accent },
   marker: { height: MARKER_SIZE },
 }));

@@ -12,12 +12,19 @@ interface DaySheetProps {
   onClose: () => void;
 }
 
-export function DaySheet({ date, adjustmentDays, onClose }: DaySheetProps): ReactElement {
+export function DaySheet({
+  date,
+  adjustmentDays,
+  onClose,
+}: DaySheetProps): ReactElement {
   const { t, formatDate, formatHijriDate } = useFormatter();
   const location = useActiveLocation();
   const reasons = getFastReasons(date, adjustmentDays);
   return (
-    <Sheet title={formatHijriDate(convertToHijri(date, adjustmentDays))} onClose={onClose}>
+    <Sheet
+      title={formatHijriDate(convertToHijri(date, adjustmentDays))}
+      onClose={onClose}
+    >
       <Text color="secondaryText">{formatDate(date, 'full')}</Text>
       {reasons.length === 0 && <Text>{t('fasts.statuses.none')}</Text>}
       {reasons.map(reason => (
@@ -27,7 +34,11 @@ export function DaySheet({ date, adjustmentDays, onClose }: DaySheetProps): Reac
           <Text variant="secondary">{t(`fasts.sources.${reason}`)}</Text>
         </Column>
       ))}
-      {location ? <PrayerTimeGrid location={location} date={date} isInSheet /> : <Text variant="secondary">{t('common.timesUnavailable')}</Text>}
+      {location ? (
+        <PrayerTimeGrid location={location} date={date} isInSheet />
+      ) : (
+        <Text variant="secondary">{t('common.timesUnavailable')}</Text>
+      )}
     </Sheet>
   );
 }

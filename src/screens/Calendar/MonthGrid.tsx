@@ -13,11 +13,18 @@ interface MonthGridProps {
   onSelectDate: (date: IsoDate) => void;
 }
 
-export function MonthGrid({ view, onSelectDate }: MonthGridProps): ReactElement {
+export function MonthGrid({
+  view,
+  onSelectDate,
+}: MonthGridProps): ReactElement {
   const { language, formatDate } = useFormatter();
-  const weeks = listWeeks(view.month, language === 'ar' ? WEEKDAY.saturday : WEEKDAY.monday);
+  const weeks = listWeeks(
+    view.month,
+    language === 'ar' ? WEEKDAY.saturday : WEEKDAY.monday,
+  );
   // On a narrow phone the card gives up its padding, then its margin, to keep thumb-sized cells.
-  const spareWidth = (useContentSize().contentWidth - DAYS_PER_WEEK * MIN_TOUCH_SIZE) / 2;
+  const spareWidth =
+    (useContentSize().contentWidth - DAYS_PER_WEEK * MIN_TOUCH_SIZE) / 2;
   const cardStyle = {
     gap: 0,
     marginHorizontal: Math.min(0, spareWidth),
@@ -28,7 +35,14 @@ export function MonthGrid({ view, onSelectDate }: MonthGridProps): ReactElement 
       <Row aria-hidden gap="none" style={{ paddingBottom: SPACING.tiny }}>
         {weeks[0]?.map(date => (
           <Column key={date} isFlexible>
-            <Text variant="caption" color="secondaryText" isCentered numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+            <Text
+              variant="caption"
+              color="secondaryText"
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            >
               {formatDate(date, 'shortWeekday')}
             </Text>
           </Column>
@@ -38,7 +52,13 @@ export function MonthGrid({ view, onSelectDate }: MonthGridProps): ReactElement 
         <Row key={week[0]} gap="none">
           {week.map(date => (
             <Column key={date} isFlexible>
-              {view.month.dates.includes(date) && <DayCell date={date} view={view} onPress={() => onSelectDate(date)} />}
+              {view.month.dates.includes(date) && (
+                <DayCell
+                  date={date}
+                  view={view}
+                  onPress={() => onSelectDate(date)}
+                />
+              )}
             </Column>
           ))}
         </Row>

@@ -9,7 +9,10 @@ import { ReasonRow } from './ReasonRow';
 /** Explains each marker that the month shows, with the Gregorian dates of those that are not weekly. */
 export function MonthLegend({ view }: { view: MonthView }): ReactElement {
   const { t, formatDate } = useFormatter();
-  const datesByReason = groupDatesByFastReason(view.month.dates, view.adjustmentDays);
+  const datesByReason = groupDatesByFastReason(
+    view.month.dates,
+    view.adjustmentDays,
+  );
   // Mondays and Thursdays share a marker, and so a row.
   datesByReason.delete('thursday');
   const formatRange = (dates: IsoDate[]): string =>

@@ -11,7 +11,11 @@ interface ReasonRowProps {
   detail?: string;
 }
 
-export function ReasonRow({ reason, title, detail }: ReasonRowProps): ReactElement {
+export function ReasonRow({
+  reason,
+  title,
+  detail,
+}: ReasonRowProps): ReactElement {
   const { t } = useFormatter();
   const status = getReasonStatus(reason);
   return (
@@ -19,7 +23,9 @@ export function ReasonRow({ reason, title, detail }: ReasonRowProps): ReactEleme
       <IconBox name={REASON_ICONS[reason]} {...STATUS_COLORS[status]} />
       <Column gap="none" isFlexible>
         <Text variant="label">{title ?? t(`fasts.names.${reason}`)}</Text>
-        <Text variant="secondary">{[t(`fasts.statuses.${status}`), detail].filter(Boolean).join(' · ')}</Text>
+        <Text variant="secondary">
+          {[t(`fasts.statuses.${status}`), detail].filter(Boolean).join(' · ')}
+        </Text>
       </Column>
     </Row>
   );

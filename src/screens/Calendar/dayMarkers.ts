@@ -17,7 +17,10 @@ export const REASON_ICONS: Record<FastReason, IconName> = {
   thursday: 'circle-medium',
 };
 
-export const STATUS_COLORS: Record<FastingStatus, { color: ColorName; background: ColorName }> = {
+export const STATUS_COLORS: Record<
+  FastingStatus,
+  { color: ColorName; background: ColorName }
+> = {
   forbidden: { color: 'danger', background: 'dangerTint' },
   obligatory: { color: 'warning', background: 'warningTint' },
   recommended: { color: 'accent', background: 'accentTint' },

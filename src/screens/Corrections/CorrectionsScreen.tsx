@@ -1,16 +1,27 @@
 import type { ReactElement } from 'react';
 import { Button, ListRow, Section, Stepper } from '../../../libs/components';
 import type { SavedLocation } from '../../../libs/core/location';
-import { CORRECTION_MINUTES_RANGE, getDayTimes, PRAYERS } from '../../../libs/core/prayer';
+import {
+  CORRECTION_MINUTES_RANGE,
+  getDayTimes,
+  PRAYERS,
+} from '../../../libs/core/prayer';
 import { getPrayerName } from '../../../libs/localization';
 import { useAppDispatch } from '../../../libs/redux/hooks';
-import { correctPrayerTime, updatePrayerSettings } from '../../../libs/redux/prayer';
+import {
+  correctPrayerTime,
+  updatePrayerSettings,
+} from '../../../libs/redux/prayer';
 import { NoLocationCard, PRAYER_ICONS, Screen } from '../../components';
 import { LocationChip } from '../../components/location/LocationChip';
 import { formatCorrection } from '../../components/prayer/CorrectionsRow';
 import { useActiveLocation, useFormatter, useToday } from '../../hooks';
 
-function CorrectionList({ location }: { location: SavedLocation }): ReactElement {
+function CorrectionList({
+  location,
+}: {
+  location: SavedLocation;
+}): ReactElement {
   const { t, formatTime } = useFormatter();
   const dispatch = useAppDispatch();
   const times = getDayTimes(location, useToday());
@@ -32,14 +43,26 @@ function CorrectionList({ location }: { location: SavedLocation }): ReactElement
                 label={getPrayerName(t, prayer)}
                 value={correctionMinutes[prayer] ?? 0}
                 valueText={formatCorrection(t, correctionMinutes[prayer])}
-                onChange={minutes => dispatch(correctPrayerTime(location.id, prayer, minutes))}
+                onChange={minutes =>
+                  dispatch(correctPrayerTime(location.id, prayer, minutes))
+                }
               />
             }
           />
         ))}
       </Section>
       {PRAYERS.some(prayer => correctionMinutes[prayer]) && (
-        <Button variant="tinted" label={t('corrections.reset')} onPress={() => dispatch(updatePrayerSettings(location.id, { correctionMinutes: undefined }))} />
+        <Button
+          variant="tinted"
+          label={t('corrections.reset')}
+          onPress={() =>
+            dispatch(
+              updatePrayerSettings(location.id, {
+                correctionMinutes: undefined,
+              }),
+            )
+          }
+        />
       )}
     </>
   );
@@ -48,5 +71,9 @@ function CorrectionList({ location }: { location: SavedLocation }): ReactElement
 export function CorrectionsScreen(): ReactElement {
   const { t } = useFormatter();
   const location = useActiveLocation();
-  return <Screen title={t('corrections.title')}>{location ? <CorrectionList location={location} /> : <NoLocationCard />}</Screen>;
+  return (
+    <Screen title={t('corrections.title')}>
+      {location ? <CorrectionList location={location} /> : <NoLocationCard />}
+    </Screen>
+  );
 }

@@ -6,7 +6,11 @@ import { PrayerTimeGrid } from '../../components/prayer/PrayerTimeGrid';
 import { useAsrSchoolChoice } from '../../components/prayer/useAsrSchoolChoice';
 import { useActiveLocation, useToday } from '../../hooks';
 
-function AsrSchoolSection({ location }: { location: SavedLocation }): ReactElement {
+function AsrSchoolSection({
+  location,
+}: {
+  location: SavedLocation;
+}): ReactElement {
   const choice = useAsrSchoolChoice(location);
   return (
     <Section title={choice.label}>

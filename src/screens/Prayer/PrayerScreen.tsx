@@ -21,10 +21,16 @@ export function PrayerScreen(): ReactElement {
   const { adjustmentDays } = useSettings('calendarSettings');
   // With no chosen date, the screen rolls over at midnight.
   const [date = today, setChosenDate] = useState<IsoDate>();
-  const showDate = (newDate: IsoDate): void => setChosenDate(newDate === today ? undefined : newDate);
+  const showDate = (newDate: IsoDate): void =>
+    setChosenDate(newDate === today ? undefined : newDate);
   const isCurrentYear = splitDate(date).year === splitDate(today).year;
   return (
-    <Screen title={t('tabs.prayer')} actions={date !== today && <TodayButton onPress={() => showDate(today)} />}>
+    <Screen
+      title={t('tabs.prayer')}
+      actions={
+        date !== today && <TodayButton onPress={() => showDate(today)} />
+      }
+    >
       {location ? (
         <>
           <LocationChip />

@@ -8,11 +8,23 @@ import { useFormatter } from '../../hooks';
 
 const MIN_TILE_WIDTH = 100;
 const SHORTCUTS = [
-  { routeName: 'Alerts', icon: 'bell-outline', labelKey: 'times.shortcuts.alerts' },
+  {
+    routeName: 'Alerts',
+    icon: 'bell-outline',
+    labelKey: 'times.shortcuts.alerts',
+  },
   { routeName: 'Qibla', icon: 'compass-outline', labelKey: 'qibla.title' },
-  { routeName: 'Calendar', icon: 'calendar-month-outline', labelKey: 'calendar.title' },
+  {
+    routeName: 'Calendar',
+    icon: 'calendar-month-outline',
+    labelKey: 'calendar.title',
+  },
   { routeName: 'Timetable', icon: 'table-large', labelKey: 'timetable.title' },
-  { routeName: 'MissedPrayers', icon: 'history', labelKey: 'times.shortcuts.missedPrayers' },
+  {
+    routeName: 'MissedPrayers',
+    icon: 'history',
+    labelKey: 'times.shortcuts.missedPrayers',
+  },
 ] as const;
 
 export function ShortcutTiles(): ReactElement {
@@ -29,7 +41,9 @@ export function ShortcutTiles(): ReactElement {
           style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}
         >
           <Icon name={icon} size={24} color="accent" />
-          <Text variant="smallLabel" isCentered>{t(labelKey)}</Text>
+          <Text variant="smallLabel" isCentered>
+            {t(labelKey)}
+          </Text>
         </Card>
       ))}
     </Row>
@@ -37,5 +51,10 @@ export function ShortcutTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, alignItems: 'center', gap: SPACING.tiny, paddingHorizontal: SPACING.tiny },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.tiny,
+  },
 });

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Column, Text } from '../../../libs/components';
 import { DISABLED_OPACITY, useTheme } from '../../../libs/styles';
@@ -16,7 +19,8 @@ const MAX_HEIGHT_SHARE = 0.35;
 function createTickPath(stepDegrees: number, length: number): string {
   return Array.from({ length: 360 / stepDegrees }, (_, index) => {
     const angle = (index * stepDegrees * Math.PI) / 180;
-    const formatPoint = (radius: number): string => `${(radius * Math.sin(angle)).toFixed(2)} ${(radius * Math.cos(angle)).toFixed(2)}`;
+    const formatPoint = (radius: number): string =>
+      `${(radius * Math.sin(angle)).toFixed(2)} ${(radius * Math.cos(angle)).toFixed(2)}`;
     return `M${formatPoint(92)}L${formatPoint(92 - length)}`;
   }).join('');
 }
@@ -25,9 +29,20 @@ function KaabaMark({ isAligned }: { isAligned: boolean }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={40} height={40} viewBox="0 0 40 40">
-      <Path d="M20 2 37 9V31L20 38 3 31V9Z" fill={isAligned ? colors.accent : colors.text} />
-      <Path d="M3 15 20 22 37 15V18.5L20 25.5 3 18.5Z" fill={colors.background} />
-      <Path d="M3 9 20 16 37 9M20 16V38" fill="none" stroke={colors.background} strokeWidth={1} />
+      <Path
+        d="M20 2 37 9V31L20 38 3 31V9Z"
+        fill={isAligned ? colors.accent : colors.text}
+      />
+      <Path
+        d="M3 15 20 22 37 15V18.5L20 25.5 3 18.5Z"
+        fill={colors.background}
+      />
+      <Path
+        d="M3 9 20 16 37 9M20 16V38"
+        fill="none"
+        stroke={colors.background}
+        strokeWidth={1}
+      />
     </Svg>
   );
 }
@@ -39,28 +54,73 @@ interface QiblaDialProps {
 }
 
 /** A compass rose whose needle points at the fixed Kaaba mark when the device faces the Qibla. */
-export function QiblaDial({ bearing, trueHeading, status }: QiblaDialProps): ReactElement {
+export function QiblaDial({
+  bearing,
+  trueHeading,
+  status,
+}: QiblaDialProps): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
-  const size = Math.min(useContentSize().contentWidth, useWindowDimensions().height * MAX_HEIGHT_SHARE);
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-trueHeading.get()}deg` }] }));
+  const size = Math.min(
+    useContentSize().contentWidth,
+    useWindowDimensions().height * MAX_HEIGHT_SHARE,
+  );
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-trueHeading.get()}deg` }],
+  }));
   const isAligned = status === 'aligned';
   const isUncertain = status === 'starting' || status === 'calibrate';
   return (
     <Column aria-hidden gap="small" align="center" style={styles.frame}>
       <KaabaMark isAligned={isAligned} />
-      <Animated.View testID="qibla-dial" style={[{ width: size, height: size }, rotationStyle]}>
+      <Animated.View
+        testID="qibla-dial"
+        style={[{ width: size, height: size }, rotationStyle]}
+      >
         <Svg width={size} height={size} viewBox="-100 -100 200 200">
-          <Circle r={98} fill={isAligned ? colors.accentTint : colors.card} stroke={isAligned ? colors.brightAccent : colors.border} strokeWidth={3} />
-          <Path d={createTickPath(5, 4)} stroke={colors.secondaryText} strokeWidth={0.5} />
-          <Path d={createTickPath(30, 8)} stroke={colors.secondaryText} strokeWidth={1.4} />
-          <G transform={`rotate(${bearing})`} opacity={isUncertain ? DISABLED_OPACITY : 1}>
-            <Path d="M0 -99 7 -84H-7ZM0 -54 24 30 0 16-24 30Z" fill={colors.accent} />
+          <Circle
+            r={98}
+            fill={isAligned ? colors.accentTint : colors.card}
+            stroke={isAligned ? colors.brightAccent : colors.border}
+            strokeWidth={3}
+          />
+          <Path
+            d={createTickPath(5, 4)}
+            stroke={colors.secondaryText}
+            strokeWidth={0.5}
+          />
+          <Path
+            d={createTickPath(30, 8)}
+            stroke={colors.secondaryText}
+            strokeWidth={1.4}
+          />
+          <G
+            transform={`rotate(${bearing})`}
+            opacity={isUncertain ? DISABLED_OPACITY : 1}
+          >
+            <Path
+              d="M0 -99 7 -84H-7ZM0 -54 24 30 0 16-24 30Z"
+              fill={colors.accent}
+            />
           </G>
         </Svg>
         {CARDINAL_POINTS.map((point, index) => (
-          <View key={point} style={[StyleSheet.absoluteFill, { paddingTop: size / 10, transform: [{ rotate: `${index * 90}deg` }] }]}>
-            <Text variant="label" color={point === 'north' ? 'danger' : 'secondaryText'} isCentered allowFontScaling={false}>
+          <View
+            key={point}
+            style={[
+              StyleSheet.absoluteFill,
+              {
+                paddingTop: size / 10,
+                transform: [{ rotate: `${index * 90}deg` }],
+              },
+            ]}
+          >
+            <Text
+              variant="label"
+              color={point === 'north' ? 'danger' : 'secondaryText'}
+              isCentered
+              allowFontScaling={false}
+            >
               {t(`qibla.points.${point}`)}
             </Text>
           </View>

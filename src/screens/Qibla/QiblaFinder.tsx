@@ -1,7 +1,19 @@
 import { useMemo, type ReactElement } from 'react';
-import { Banner, Card, Column, Icon, Row, Text, type IconName } from '../../../libs/components';
+import {
+  Banner,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Text,
+  type IconName,
+} from '../../../libs/components';
 import type { PrayerLocation } from '../../../libs/core/prayer';
-import { calculateDeclination, calculateKaabaDistanceKm, calculateQiblaBearing } from '../../../libs/core/qibla';
+import {
+  calculateDeclination,
+  calculateKaabaDistanceKm,
+  calculateQiblaBearing,
+} from '../../../libs/core/qibla';
 import { useFormatter, useToday } from '../../hooks';
 import type { CompassStatus } from '../../services/qibla/watchQibla';
 import { QiblaDial } from './QiblaDial';
@@ -16,29 +28,63 @@ const STATUS_ICONS: Record<CompassStatus, IconName> = {
   aligned: 'check-circle',
 };
 
-export function QiblaFinder({ location }: { location: PrayerLocation }): ReactElement {
+export function QiblaFinder({
+  location,
+}: {
+  location: PrayerLocation;
+}): ReactElement {
   const { t } = useFormatter();
   const today = useToday();
   const bearing = calculateQiblaBearing(location);
-  const declination = useMemo(() => calculateDeclination(location, today), [location, today]);
+  const declination = useMemo(
+    () => calculateDeclination(location, today),
+    [location, today],
+  );
   const { status, trueHeading } = useQiblaCompass(bearing, declination);
   const color = status === 'aligned' ? 'accent' : 'text';
   return (
     <>
-      {status !== 'unavailable' && <QiblaDial bearing={bearing} trueHeading={trueHeading} status={status} />}
+      {status !== 'unavailable' && (
+        <QiblaDial
+          bearing={bearing}
+          trueHeading={trueHeading}
+          status={status}
+        />
+      )}
       <Card>
         <Row gap="small" justify="center">
           <Icon name={STATUS_ICONS[status]} color={color} />
-          <Text testID="qibla-status" variant="header" color={color} aria-live="polite">{t(`qibla.statuses.${status}`)}</Text>
+          <Text
+            testID="qibla-status"
+            variant="header"
+            color={color}
+            aria-live="polite"
+          >
+            {t(`qibla.statuses.${status}`)}
+          </Text>
         </Row>
-        {status === 'calibrate' && <Banner icon="infinity" message={t('qibla.calibrationHint')} />}
+        {status === 'calibrate' && (
+          <Banner icon="infinity" message={t('qibla.calibrationHint')} />
+        )}
         <Column gap="none" align="center">
-          <Text testID="qibla-bearing" variant="display" direction="ltr">{`${Math.round(bearing) % 360}°`}</Text>
-          <Text variant="secondary" isCentered>{t('qibla.bearingCaption')}</Text>
+          <Text
+            testID="qibla-bearing"
+            variant="display"
+            direction="ltr"
+          >{`${Math.round(bearing) % 360}°`}</Text>
+          <Text variant="secondary" isCentered>
+            {t('qibla.bearingCaption')}
+          </Text>
         </Column>
-        <Text variant="label" isCentered>{t('qibla.distance', { distance: Math.round(calculateKaabaDistanceKm(location)) })}</Text>
+        <Text variant="label" isCentered>
+          {t('qibla.distance', {
+            distance: Math.round(calculateKaabaDistanceKm(location)),
+          })}
+        </Text>
       </Card>
-      <Text variant="secondary" isCentered>{t(status === 'unavailable' ? 'qibla.noSensorHint' : 'qibla.hint')}</Text>
+      <Text variant="secondary" isCentered>
+        {t(status === 'unavailable' ? 'qibla.noSensorHint' : 'qibla.hint')}
+      </Text>
     </>
   );
 }

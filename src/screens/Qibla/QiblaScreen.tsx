@@ -11,10 +11,21 @@ export function QiblaScreen(): ReactElement {
   const location = useActiveLocation();
   return (
     <Screen title={t('qibla.title')}>
-      {location ? <LocationChip /> : <NoLocationCard title={t('qibla.noLocationTitle')} message={t('qibla.noLocationMessage')} />}
+      {location ? (
+        <LocationChip />
+      ) : (
+        <NoLocationCard
+          title={t('qibla.noLocationTitle')}
+          message={t('qibla.noLocationMessage')}
+        />
+      )}
       {location &&
         (isTooNearKaaba(location) ? (
-          <StateCard icon="mosque" title={t('qibla.nearKaabaTitle')} message={t('qibla.nearKaabaMessage')} />
+          <StateCard
+            icon="mosque"
+            title={t('qibla.nearKaabaTitle')}
+            message={t('qibla.nearKaabaMessage')}
+          />
         ) : (
           <QiblaFinder location={location} />
         ))}

@@ -1,8 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, useSyncExternalStore } from 'react';
-import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { usePlatform } from '../../hooks';
-import { watchQibla, type CompassStatus } from '../../services/qibla/watchQibla';
+import {
+  watchQibla,
+  type CompassStatus,
+} from '../../services/qibla/watchQibla';
 
 const SMOOTHING_DURATION_MS = 150;
 
@@ -13,9 +21,15 @@ interface QiblaCompass {
 }
 
 /** Runs the sensor while the calling screen is focused and the app is in the foreground. */
-export function useQiblaCompass(bearing: number, declination: number): QiblaCompass {
+export function useQiblaCompass(
+  bearing: number,
+  declination: number,
+): QiblaCompass {
   const platform = usePlatform();
-  const isForeground = useSyncExternalStore(platform.lifecycle.subscribe, platform.lifecycle.isForeground);
+  const isForeground = useSyncExternalStore(
+    platform.lifecycle.subscribe,
+    platform.lifecycle.isForeground,
+  );
   const [status, setStatus] = useState<CompassStatus>('starting');
   const trueHeading = useSharedValue(0);
 
@@ -25,7 +39,8 @@ export function useQiblaCompass(bearing: number, declination: number): QiblaComp
       const timing = { duration: SMOOTHING_DURATION_MS, easing: Easing.linear };
       return watchQibla(platform, bearing - declination, {
         onStatus: setStatus,
-        onHeading: heading => trueHeading.set(withTiming(heading + declination, timing)),
+        onHeading: heading =>
+          trueHeading.set(withTiming(heading + declination, timing)),
       });
     }, [platform, isForeground, bearing, declination, trueHeading]),
   );

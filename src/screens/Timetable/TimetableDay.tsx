@@ -2,14 +2,26 @@ import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { Text } from '../../../libs/components';
 import { convertToHijri } from '../../../libs/core/calendar';
-import { getWeekday, splitDate, WEEKDAY, type IsoDate } from '../../../libs/core/time';
+import {
+  getWeekday,
+  splitDate,
+  WEEKDAY,
+  type IsoDate,
+} from '../../../libs/core/time';
 import { useTheme } from '../../../libs/styles';
 import type { MonthView } from '../../components/calendar/useMonthView';
-import type { PrayerTimeEntry, TimeMark } from '../../components/prayer/describeDayTimes';
+import type {
+  PrayerTimeEntry,
+  TimeMark,
+} from '../../components/prayer/describeDayTimes';
 import { useFormatter } from '../../hooks';
 import { TimetableLine } from './TimetableLine';
 
-export const MARK_SYMBOLS: Record<TimeMark, string> = { estimated: '≈', nextDay: '+1', previousDay: '−1' };
+export const MARK_SYMBOLS: Record<TimeMark, string> = {
+  estimated: '≈',
+  nextDay: '+1',
+  previousDay: '−1',
+};
 
 /** As in a printed timetable, the column implies the half of the day. */
 function removeDayPeriod(time: string): string {
@@ -22,19 +34,31 @@ interface TimetableDayProps extends Pick<ViewProps, 'onLayout'> {
   view: MonthView;
 }
 
-export function TimetableDay({ date, entries, view, onLayout }: TimetableDayProps): ReactElement {
-  const { t, formatDate, formatHijriDate, getHijriMonthName } = useFormatter();
+export function TimetableDay({
+  date,
+  entries,
+  view,
+  onLayout,
+}: TimetableDayProps): ReactElement {
+  const { t, formatDate, formatHijriDate } = useFormatter();
   const { colors } = useTheme();
   const hijriDate = convertToHijri(date, view.adjustmentDays);
+  const hijriMonthName = t('timetable.shortHijriMonths', {
+    returnObjects: true,
+  })[hijriDate.month - 1];
   const isHijri = view.month.system === 'hijri';
   const isToday = date === view.today;
   const color = isToday ? 'onAccentSurface' : undefined;
-  const background = getWeekday(date) === WEEKDAY.friday ? 'accentTint' : 'card';
+  const background =
+    getWeekday(date) === WEEKDAY.friday ? 'accentTint' : 'card';
   const description = [
     ...(isToday ? [t('tabs.today')] : []),
     formatDate(date, 'weekdayDayMonth'),
     formatHijriDate(hijriDate),
-    ...entries.flatMap(({ name, time, marks }) => [`${name} ${time}`, ...marks.map(mark => t(`times.marks.${mark}`))]),
+    ...entries.flatMap(({ name, time, marks }) => [
+      `${name} ${time}`,
+      ...marks.map(mark => t(`times.marks.${mark}`)),
+    ]),
   ];
   return (
     <TimetableLine
@@ -43,22 +67,36 @@ export function TimetableDay({ date, entries, view, onLayout }: TimetableDayProp
       accessible
       aria-label={description.join(', ')}
       onLayout={onLayout}
-      style={{ backgroundColor: colors[isToday ? 'accentSurface' : background] }}
+      style={{
+        backgroundColor: colors[isToday ? 'accentSurface' : background],
+      }}
       dateLabels={
         <>
           <Text variant="smallLabel" color={color}>
             {`${(isHijri ? hijriDate : splitDate(date)).day} ${formatDate(date, 'shortWeekday')}`}
           </Text>
-          <Text variant="caption" color={color ?? 'secondaryText'} numberOfLines={1}>
-            {isHijri ? formatDate(date, 'shortDayMonth') : `${hijriDate.day} ${getHijriMonthName(hijriDate.month)}`}
+          <Text variant="caption" color={color ?? 'secondaryText'}>
+            {isHijri
+              ? formatDate(date, 'shortDayMonth')
+              : `${hijriDate.day} ${hijriMonthName}`}
           </Text>
         </>
       }
       cells={entries.map(({ time, marks }) => (
         <>
-          <Text variant={isToday ? 'smallLabel' : 'secondary'} color={color ?? 'text'} isTabular>{removeDayPeriod(time)}</Text>
+          <Text
+            variant={isToday ? 'smallLabel' : 'secondary'}
+            color={color ?? 'text'}
+            isTabular
+          >
+            {removeDayPeriod(time)}
+          </Text>
           {marks.length > 0 && (
-            <Text variant="caption" color={color ?? 'secondaryText'} direction="ltr">
+            <Text
+              variant="caption"
+              color={color ?? 'secondaryText'}
+              direction="ltr"
+            >
               {marks.map(mark => MARK_SYMBOLS[mark]).join(' ')}
             </Text>
           )}

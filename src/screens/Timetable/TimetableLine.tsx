@@ -19,17 +19,38 @@ interface TimetableLineProps extends ViewProps {
  * The columns that the header and the days share. Where they do not fit, the date moves above
  * the times, and then the times wrap.
  */
-export function TimetableLine({ dateLabels, cells, style, ...props }: TimetableLineProps): ReactElement {
+export function TimetableLine({
+  dateLabels,
+  cells,
+  style,
+  ...props
+}: TimetableLineProps): ReactElement {
   const { contentWidth, textScale } = useContentSize();
   const width = (contentWidth - 2 * SPACING.tiny) / textScale;
   const isDateInline = width >= DATE_WIDTH + PRAYERS.length * MIN_TIME_WIDTH;
-  const columnCount = COLUMN_COUNTS.find(count => count * MIN_TIME_WIDTH <= width) ?? 1;
+  const columnCount =
+    COLUMN_COUNTS.find(count => count * MIN_TIME_WIDTH <= width) ?? 1;
   return (
     <View {...props} style={[styles.line, isDateInline && styles.row, style]}>
-      <View style={[styles.date, isDateInline ? { width: DATE_WIDTH * textScale } : styles.dateAbove]}>{dateLabels}</View>
+      <View
+        style={[
+          styles.date,
+          isDateInline ? { width: DATE_WIDTH * textScale } : styles.dateAbove,
+        ]}
+      >
+        {dateLabels}
+      </View>
       <View style={[styles.cells, isDateInline && styles.inlineCells]}>
         {cells.map((cell, index) => (
-          <View key={index} style={[styles.cell, { flexBasis: `${Math.floor(100 / columnCount)}%` }]}>{cell}</View>
+          <View
+            key={index}
+            style={[
+              styles.cell,
+              { flexBasis: `${Math.floor(100 / columnCount)}%` },
+            ]}
+          >
+            {cell}
+          </View>
         ))}
       </View>
     </View>
@@ -40,7 +61,12 @@ const styles = StyleSheet.create({
   line: { padding: SPACING.tiny, borderRadius: RADIUS.iconBox },
   row: { flexDirection: 'row', alignItems: 'center' },
   date: { paddingHorizontal: SPACING.tiny },
-  dateAbove: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  dateAbove: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   cells: { flexDirection: 'row', flexWrap: 'wrap' },
   inlineCells: { flex: 1 },
   cell: { flexGrow: 1, alignItems: 'center' },

@@ -1,8 +1,16 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Column, Icon, Text } from '../../../libs/components';
 import { isolateText } from '../../../libs/core/language';
-import { getLocationName, type SavedLocation } from '../../../libs/core/location';
+import {
+  getLocationName,
+  type SavedLocation,
+} from '../../../libs/core/location';
 import { PRAYERS } from '../../../libs/core/prayer';
 import { getPrayerName } from '../../../libs/localization';
 import { SPACING } from '../../../libs/styles';
@@ -25,7 +33,9 @@ function ColumnHeaders(): ReactElement {
         cells={PRAYERS.map(prayer => (
           <>
             <Icon name={PRAYER_ICONS[prayer]} size={16} color="accent" />
-            <Text variant="caption" color="secondaryText" isCentered>{getPrayerName(t, prayer)}</Text>
+            <Text variant="caption" color="secondaryText" isCentered>
+              {getPrayerName(t, prayer)}
+            </Text>
           </>
         ))}
       />
@@ -33,12 +43,23 @@ function ColumnHeaders(): ReactElement {
   );
 }
 
-export function TimetableList({ location, view }: { location: SavedLocation; view: MonthView }): ReactElement {
+export function TimetableList({
+  location,
+  view,
+}: {
+  location: SavedLocation;
+  view: MonthView;
+}): ReactElement {
   const formatter = useFormatter();
   const { t, language } = formatter;
   const scrollViewRef = useRef<ScrollView>(null);
-  const days = view.month.dates.map(date => ({ date, entries: describeDayTimes(formatter, location, date) }));
-  const marks = new Set(days.flatMap(day => day.entries.flatMap(entry => entry.marks)));
+  const days = view.month.dates.map(date => ({
+    date,
+    entries: describeDayTimes(formatter, location, date),
+  }));
+  const marks = new Set(
+    days.flatMap(day => day.entries.flatMap(entry => entry.marks)),
+  );
 
   function scrollToDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const y = layout.y - ROW_COUNT_ABOVE_TODAY * (layout.height + SPACING.tiny);
@@ -48,10 +69,19 @@ export function TimetableList({ location, view }: { location: SavedLocation; vie
   return (
     <>
       <ColumnHeaders />
-      <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         <Column role="list" gap="tiny">
           {days.map(day => (
-            <TimetableDay key={day.date} {...day} view={view} onLayout={day.date === view.today ? scrollToDay : undefined} />
+            <TimetableDay
+              key={day.date}
+              {...day}
+              view={view}
+              onLayout={day.date === view.today ? scrollToDay : undefined}
+            />
           ))}
         </Column>
         <TimesNote icon="map-marker-outline">
@@ -60,7 +90,12 @@ export function TimetableList({ location, view }: { location: SavedLocation; vie
         <TimezoneNote location={location} dates={view.month.dates} />
         {marks.size > 0 && (
           <TimesNote icon="information-outline">
-            {[...marks].map(mark => `${isolateText(MARK_SYMBOLS[mark])} ${t(`times.marks.${mark}`)}`).join(' · ')}
+            {[...marks]
+              .map(
+                mark =>
+                  `${isolateText(MARK_SYMBOLS[mark])} ${t(`times.marks.${mark}`)}`,
+              )
+              .join(' · ')}
           </TimesNote>
         )}
       </ScrollView>

@@ -1,5 +1,11 @@
 import type { Unsubscribe } from '../../../libs/core/device';
-import { calculateTurn, getQiblaGuidance, JITTER_WINDOW_MS, type CompassReading, type QiblaGuidance } from '../../../libs/core/qibla';
+import {
+  calculateTurn,
+  getQiblaGuidance,
+  JITTER_WINDOW_MS,
+  type CompassReading,
+  type QiblaGuidance,
+} from '../../../libs/core/qibla';
 import type { Platform } from '../../platform';
 
 const FIRST_READING_TIMEOUT_MS = 3000;
@@ -25,7 +31,10 @@ export function watchQibla(
   let unwrappedHeading = 0;
   let samples: { heading: number; instant: number }[] = [];
   // A phone at rest may send nothing; the calibration prompt gets it moved.
-  let timer = setTimeout(() => setStatus(isSensorConfirmed ? 'calibrate' : 'unavailable'), FIRST_READING_TIMEOUT_MS);
+  let timer = setTimeout(
+    () => setStatus(isSensorConfirmed ? 'calibrate' : 'unavailable'),
+    FIRST_READING_TIMEOUT_MS,
+  );
 
   function setStatus(newStatus: CompassStatus): void {
     if (isStopped || newStatus === status) return;
@@ -34,17 +43,32 @@ export function watchQibla(
     onStatus(status);
   }
 
-  function updateGuidance(reading: CompassReading, recentHeadings: number[]): void {
-    setStatus(getQiblaGuidance({ reading, recentHeadings, magneticBearing, wasAligned: status === 'aligned' }));
+  function updateGuidance(
+    reading: CompassReading,
+    recentHeadings: number[],
+  ): void {
+    setStatus(
+      getQiblaGuidance({
+        reading,
+        recentHeadings,
+        magneticBearing,
+        wasAligned: status === 'aligned',
+      }),
+    );
   }
 
   function handleReading(reading: CompassReading): void {
     const instant = clock.getTime();
-    samples = samples.filter(sample => Math.abs(instant - sample.instant) < JITTER_WINDOW_MS);
+    samples = samples.filter(
+      sample => Math.abs(instant - sample.instant) < JITTER_WINDOW_MS,
+    );
     samples.push({ heading: reading.heading, instant });
     unwrappedHeading += calculateTurn(unwrappedHeading, reading.heading);
     onHeading(unwrappedHeading);
-    updateGuidance(reading, samples.map(sample => sample.heading));
+    updateGuidance(
+      reading,
+      samples.map(sample => sample.heading),
+    );
     // A steady sensor is silent, so jitter has to expire without a further reading.
     clearTimeout(timer);
     timer = setTimeout(() => updateGuidance(reading, []), JITTER_WINDOW_MS);

@@ -6,7 +6,10 @@ const HEADING_FILTER_DEGREES = 1;
 
 /** The library declares its export as `any`; these are the methods of its native modules. */
 interface CompassHeadingModule {
-  start: (filterDegrees: number, listener: (event: { heading: number; accuracy: number }) => void) => Promise<unknown>;
+  start: (
+    filterDegrees: number,
+    listener: (event: { heading: number; accuracy: number }) => void,
+  ) => Promise<unknown>;
   stop: () => Promise<void>;
   /** Android only. */
   hasCompass: () => Promise<boolean>;
@@ -15,14 +18,18 @@ interface CompassHeadingModule {
 export function createCompassAdapters(): CompassCapabilities {
   const isAndroid = Platform.OS === 'android';
   // A getter, so that inline requires create the native module on first use.
-  const getModule = (): CompassHeadingModule => CompassHeading as CompassHeadingModule;
+  const getModule = (): CompassHeadingModule =>
+    CompassHeading as CompassHeadingModule;
   return {
     compass: {
-      hasSensor: () => (isAndroid ? getModule().hasCompass() : Promise.resolve(undefined)),
+      hasSensor: () =>
+        isAndroid ? getModule().hasCompass() : Promise.resolve(undefined),
       watchHeading: (listener, onError) => {
         getModule()
           // Android's accuracy is a constant.
-          .start(HEADING_FILTER_DEGREES, event => listener(isAndroid ? { heading: event.heading } : event))
+          .start(HEADING_FILTER_DEGREES, event =>
+            listener(isAndroid ? { heading: event.heading } : event),
+          )
           .catch(onError);
         return () => void getModule().stop();
       },
