@@ -29,6 +29,9 @@ const EARLY_BREAK_LETTER_COUNTS: Partial<Record<string, number>> = {
   '254:7': 2,
 };
 
+/** The print fills this line of four short words by lengthening letters, which a font cannot. */
+const SPARSE_LINE = '604:14';
+
 const entrySchema = z.object({
   p: z.int(),
   r: z.array(z.object({ l: z.int(), t: z.string(), s: z.number() })),
@@ -57,7 +60,8 @@ function convertEntry({
         countBaseLetters(part.t) -
         (shifts[index] ?? 0) +
         (shifts[index + 1] ?? 0),
-      isCentered: part.s === CENTERED_LINE_SCALE,
+      isCentered:
+        part.s === CENTERED_LINE_SCALE || `${page}:${part.l}` === SPARSE_LINE,
     })),
   };
 }

@@ -1,3 +1,4 @@
+export * from './excerpt';
 export * from './position';
 export * from './spreads';
 export * from './typesetting';

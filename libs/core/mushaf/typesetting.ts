@@ -56,14 +56,15 @@ export function calculatePageMetrics(
     USUAL_LINE_WIDTH_EM,
     longestLineEm * SCALE_RANGE.min,
   );
-  const widthBoundFontSize = size.width / lineWidthEm;
+  // The line height ignores the text, so that a line has the same position on every page.
+  const usualFontSize = size.width / USUAL_LINE_WIDTH_EM;
   const availableLineHeight = Math.floor(
     size.height < MIN_FITTED_PAGE_HEIGHT
-      ? widthBoundFontSize * LINE_HEIGHT_RANGE_EM.min
+      ? usualFontSize * LINE_HEIGHT_RANGE_EM.min
       : size.height / LINES_PER_PAGE,
   );
   const fontSize = Math.min(
-    widthBoundFontSize,
+    size.width / lineWidthEm,
     availableLineHeight / LINE_HEIGHT_RANGE_EM.min,
   );
   return {
@@ -71,7 +72,7 @@ export function calculatePageMetrics(
     lineWidth: Math.min(size.width, fontSize * lineWidthEm * SCALE_RANGE.max),
     lineHeight: Math.min(
       availableLineHeight,
-      Math.floor(fontSize * LINE_HEIGHT_RANGE_EM.max),
+      Math.floor(usualFontSize * LINE_HEIGHT_RANGE_EM.max),
     ),
   };
 }

@@ -1,59 +1,47 @@
 import type { ReactElement } from 'react';
 import { ArabicText, Column, Text } from '../../../libs/components';
-import {
-  formatAyahMarker,
-  getAyahReference,
-  getPageOfAyah,
-} from '../../../libs/core/quran';
-import { ContentFallback } from '../ContentFallback';
-import { useAyahTexts, type PageTexts } from './useAyahTexts';
-
-const EXCERPT_LINE_COUNTS = { arabic: 1, translation: 2 };
+import { truncateAyah } from '../../../libs/core/mushaf';
+import { formatAyahMarker, getAyahReference } from '../../../libs/core/quran';
+import { ProseText } from './ProseText';
+import type { PageTexts } from './useAyahTexts';
 
 interface AyahTextProps {
   ayahIndex: number;
-  /** Shows only the first lines. */
-  isExcerpt?: boolean;
+  texts: PageTexts;
+}
+
+function formatMarkedAyah({ ayahIndex, texts }: AyahTextProps): string {
+  return `${texts.uthmani.get(ayahIndex)}\u00a0${formatAyahMarker(getAyahReference(ayahIndex).ayah)}`;
 }
 
 /** An ayah as reflowing text with its marker, above its translation. */
-export function AyahText({
-  ayahIndex,
-  isExcerpt,
-  texts,
-}: AyahTextProps & { texts: PageTexts }): ReactElement {
-  const marker = formatAyahMarker(getAyahReference(ayahIndex).ayah);
-  const lineCounts = isExcerpt ? EXCERPT_LINE_COUNTS : undefined;
+export function AyahText(props: AyahTextProps): ReactElement {
+  const translation = props.texts.translations?.get(props.ayahIndex);
   return (
-    <Column gap="tiny">
-      <ArabicText
-        font="quran"
-        color="mushafText"
-        testID="ayah-text"
-        size={isExcerpt ? 'small' : 'medium'}
-        numberOfLines={lineCounts?.arabic}
-      >
-        {`${texts.uthmani.get(ayahIndex)}\u00a0${marker}`}
+    <Column gap="small">
+      <ArabicText font="quran" color="mushafText" testID="ayah-text">
+        {formatMarkedAyah(props)}
       </ArabicText>
-      {texts.translations && (
-        <Text
-          testID="ayah-translation"
-          variant={isExcerpt ? 'secondary' : 'body'}
-          numberOfLines={lineCounts?.translation}
-        >
-          {texts.translations.get(ayahIndex)}
-        </Text>
+      {translation !== undefined && (
+        <ProseText testID="ayah-translation">{translation}</ProseText>
       )}
     </Column>
   );
 }
 
-/** An `AyahText` that reads its own files. */
-export function LazyAyahText(props: AyahTextProps): ReactElement {
-  const query = useAyahTexts(getPageOfAyah(props.ayahIndex));
-  return query.data ? (
-    <AyahText {...props} texts={query.data} />
-  ) : (
-    <ContentFallback query={query} rowCount={1} rowHeight={80} />
+/** The first words of an ayah and of its translation. */
+export function AyahExcerpt(props: AyahTextProps): ReactElement {
+  const translation = props.texts.translations?.get(props.ayahIndex);
+  return (
+    <Column gap="tiny">
+      <ArabicText font="quran" size="small">
+        {truncateAyah(formatMarkedAyah(props))}
+      </ArabicText>
+      {translation !== undefined && (
+        <Text variant="secondary" numberOfLines={2}>
+          {translation}
+        </Text>
+      )}
+    </Column>
   );
 }

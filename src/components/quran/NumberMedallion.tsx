@@ -5,7 +5,7 @@ import { Text } from '../../../libs/components';
 import { useTheme } from '../../../libs/styles';
 import { createStarPath } from './ornamentPaths';
 
-const FONT_SIZE = 12;
+const FONT_SIZE_RATIO = 0.29;
 
 const Star = memo(function Star({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +37,7 @@ export function NumberMedallion({
         color="accent"
         isCentered
         allowFontScaling={false}
-        style={{ fontSize: FONT_SIZE }}
+        style={{ fontSize: size * FONT_SIZE_RATIO }}
       >
         {number}
       </Text>

@@ -25,54 +25,56 @@ export const AyahListPage = memo(function AyahListPage({
   );
   const bookmarks = useAppSelector(selectBookmarksByAyahIndex);
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetsRef = useRef(new Map<number | undefined, number>());
+  const contentRef = useRef<View>(null);
+  const highlightRef = useRef<View>(null);
   const { maxWidth, paddingHorizontal } = SCREEN_CONTENT_STYLE;
   const texts = query.data;
 
-  useEffect(() => {
-    const y = offsetsRef.current.get(highlightedAyahIndex);
-    if (y !== undefined)
-      scrollViewRef.current?.scrollTo({ y, animated: false });
-  }, [highlightedAyahIndex]);
-
-  const handleAyahLayout = (ayahIndex: number, y: number): void => {
-    offsetsRef.current.set(ayahIndex, y);
-    if (ayahIndex === highlightedAyahIndex)
-      scrollViewRef.current?.scrollTo({ y, animated: false });
+  const scrollToHighlight = (): void => {
+    if (!contentRef.current) return;
+    highlightRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y, animated: false }),
+    );
   };
+  useEffect(scrollToHighlight, [highlightedAyahIndex]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       testID={`ayah-page-${page}`}
       style={{ direction }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
     >
-      {texts ? (
-        listAyahIndexes(getPageRange(page)).map(ayahIndex => (
-          <View
-            key={ayahIndex}
-            onLayout={event =>
-              handleAyahLayout(ayahIndex, event.nativeEvent.layout.y)
-            }
-          >
-            <SurahOpening
-              ayahIndex={ayahIndex}
-              width={Math.min(size.width, maxWidth) - 2 * paddingHorizontal}
-            />
-            <AyahRow
-              ayahIndex={ayahIndex}
-              texts={texts}
-              bookmark={bookmarks.get(ayahIndex)}
-              isHighlighted={ayahIndex === highlightedAyahIndex}
-              isFocusable={isCurrent}
-              handlers={handlers}
-            />
-          </View>
-        ))
-      ) : (
-        <ContentFallback query={query} rowCount={4} rowHeight={140} />
-      )}
+      <View
+        ref={contentRef}
+        onLayout={scrollToHighlight}
+        style={SCREEN_CONTENT_STYLE}
+      >
+        {texts ? (
+          listAyahIndexes(getPageRange(page)).map(ayahIndex => (
+            <View
+              key={ayahIndex}
+              ref={
+                ayahIndex === highlightedAyahIndex ? highlightRef : undefined
+              }
+            >
+              <SurahOpening
+                ayahIndex={ayahIndex}
+                width={Math.min(size.width, maxWidth) - 2 * paddingHorizontal}
+              />
+              <AyahRow
+                ayahIndex={ayahIndex}
+                texts={texts}
+                bookmark={bookmarks.get(ayahIndex)}
+                isHighlighted={ayahIndex === highlightedAyahIndex}
+                isFocusable={isCurrent}
+                handlers={handlers}
+              />
+            </View>
+          ))
+        ) : (
+          <ContentFallback query={query} rowCount={4} rowHeight={140} />
+        )}
+      </View>
     </ScrollView>
   );
 });

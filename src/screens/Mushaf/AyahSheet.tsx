@@ -11,7 +11,8 @@ import {
 } from '../../../libs/core/quran';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectBookmarksByAyahIndex } from '../../../libs/redux/quran';
-import { LazyAyahText } from '../../components/quran/AyahText';
+import { ContentFallback } from '../../components';
+import { AyahExcerpt } from '../../components/quran/AyahText';
 import { BookmarkNote } from '../../components/quran/BookmarkNote';
 import { BookmarkSheet } from '../../components/quran/BookmarkSheet';
 import { useAyahTexts } from '../../components/quran/useAyahTexts';
@@ -30,7 +31,8 @@ export function AyahSheet({
   const { systemUi } = usePlatform();
   const { storeBookmark, deleteWithUndo } = useBookmarkActions();
   const bookmark = useAppSelector(selectBookmarksByAyahIndex).get(ayahIndex);
-  const texts = useAyahTexts(getPageOfAyah(ayahIndex)).data;
+  const query = useAyahTexts(getPageOfAyah(ayahIndex));
+  const texts = query.data;
   const [isEditingNote, setIsEditingNote] = useState(false);
   const reference = getAyahReference(ayahIndex);
   const uthmaniText = texts?.uthmani.get(ayahIndex);
@@ -61,7 +63,15 @@ export function AyahSheet({
     return <BookmarkSheet target={bookmark ?? reference} onClose={onClose} />;
   return (
     <Sheet title={formatAyahTitle(reference, language)} onClose={onClose}>
-      <LazyAyahText ayahIndex={ayahIndex} isExcerpt />
+      {texts ? (
+        <AyahExcerpt ayahIndex={ayahIndex} texts={texts} />
+      ) : (
+        <ContentFallback
+          query={query}
+          rowCount={1}
+          rowHeight={language === 'ar' ? 40 : 80}
+        />
+      )}
       <BookmarkNote note={bookmark?.note} />
       <Divider />
       <View>

@@ -22,7 +22,7 @@ import { PAGE_QUERY_OPTIONS } from './usePagePrefetch';
 
 const TEXT_WIDTH_RATIO = 0.94;
 /** The frame of an opening page, relative to the lines of any other page. */
-const OPENING_FRAME = { lineCount: 10.5, innerWidthRatio: 0.86 };
+const OPENING_FRAME = { lineCount: 9.5, innerWidthRatio: 0.86 };
 
 export const MushafPage = memo(function MushafPage({
   page,

@@ -41,7 +41,7 @@ export function PageLabels({
       style={styles.labels}
     >
       <Text {...LABEL_PROPS}>{juz}</Text>
-      <NumberMedallion number={page} size={36} />
+      <NumberMedallion number={page} size={38} />
       <Text {...LABEL_PROPS}>{hizb}</Text>
     </Touchable>
   );

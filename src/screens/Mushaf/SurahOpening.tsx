@@ -2,17 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { ArabicText, Column } from '../../../libs/components';
 import {
   getAyahReference,
-  getUthmaniFile,
+  getPageOfAyah,
   hasBasmalaHeading,
 } from '../../../libs/core/quran';
+import { getMushafPageFile } from '../../../libs/core/quran/mushafPage';
 import { useContent } from '../../hooks';
 import { SurahTitle } from './SurahTitle';
 
-/** The basmala is the first ayah of the mushaf. A space holds its line while that file loads. */
-function Basmala(): ReactElement {
+/** A space holds the line while the page's file loads. */
+function Basmala({ page }: { page: number }): ReactElement {
+  const lines = useContent(getMushafPageFile(page)).data;
   return (
     <ArabicText font="quran" color="mushafText" isCentered>
-      {useContent(getUthmaniFile(1)).data?.get(0) ?? '\u00a0'}
+      {lines?.find(line => line.kind === 'basmala')?.text ?? '\u00a0'}
     </ArabicText>
   );
 }
@@ -30,7 +32,7 @@ export function SurahOpening({
   return (
     <Column gap="none">
       <SurahTitle surah={surah} width={width} height={width / 6} />
-      {hasBasmalaHeading(surah) && <Basmala />}
+      {hasBasmalaHeading(surah) && <Basmala page={getPageOfAyah(ayahIndex)} />}
     </Column>
   );
 }

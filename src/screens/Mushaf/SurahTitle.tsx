@@ -6,6 +6,7 @@ import { formatSurahTitle } from '../../../libs/core/quran';
 import { SurahFrame } from './ornaments';
 
 const FRAME_ASPECT_RATIO = 9;
+const MAX_FRAME_HEIGHT_RATIO = 0.9;
 
 /** A surah's name in its frame, centred in a line of the given size. */
 export function SurahTitle({
@@ -13,7 +14,9 @@ export function SurahTitle({
   width,
   height,
 }: Size & { surah: number }): ReactElement {
-  const frameHeight = Math.min(height, Math.round(width / FRAME_ASPECT_RATIO));
+  const frameHeight = Math.round(
+    Math.min(height * MAX_FRAME_HEIGHT_RATIO, width / FRAME_ASPECT_RATIO),
+  );
   return (
     <Column testID="surah-title" justify="center" style={{ width, height }}>
       <View>

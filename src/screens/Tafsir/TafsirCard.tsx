@@ -19,12 +19,10 @@ import {
 } from '../../../libs/core/quran/tafsir';
 import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
-import { SPACING, useTheme } from '../../../libs/styles';
+import { SPACING } from '../../../libs/styles';
 import { ContentFallback } from '../../components';
+import { ProseText } from '../../components/quran/ProseText';
 import { useContent, useFormatter } from '../../hooks';
-
-/** Running prose reads better larger and looser than the interface's text. */
-const PROSE = { fontSize: 16, lineHeight: 27 };
 
 function TafsirEntry({
   id,
@@ -33,7 +31,6 @@ function TafsirEntry({
   id: TafsirId;
   ayahIndex: number;
 }): ReactElement {
-  const { textScale } = useTheme();
   const query = useContent(getTafsirFile(id, getPageOfAyah(ayahIndex)));
   if (!query.data)
     return <ContentFallback query={query} rowCount={1} rowHeight={160} />;
@@ -46,14 +43,7 @@ function TafsirEntry({
   return language === 'ar' ? (
     <ArabicText {...textProps} font="adhkar" size="small" />
   ) : (
-    <Text
-      {...textProps}
-      language={language}
-      style={{
-        fontSize: PROSE.fontSize * textScale,
-        lineHeight: PROSE.lineHeight * textScale,
-      }}
-    />
+    <ProseText {...textProps} language={language} />
   );
 }
 

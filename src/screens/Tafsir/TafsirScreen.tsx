@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Card, Column, Text } from '../../../libs/components';
+import { Column, Text } from '../../../libs/components';
 import {
   AYAH_COUNT,
   formatAyahTitle,
@@ -19,10 +19,10 @@ import {
   Screen,
   SCREEN_CONTENT_STYLE,
 } from '../../components';
-import { LazyAyahText } from '../../components/quran/AyahText';
 import { ReaderTheme } from '../../components/quran/ReaderTheme';
 import { StepBar } from '../../components/quran/StepBar';
 import { useContent, useFormatter, useKeepAwake } from '../../hooks';
+import { AyahCard } from './AyahCard';
 import { TafsirCard } from './TafsirCard';
 
 /** `ayah` is `surah:ayah`. */
@@ -46,9 +46,7 @@ export function TafsirScreen({
       <Screen title={t('tafsir.title')} isScrollable={false}>
         <ScrollView key={ayahIndex} tabIndex={0}>
           <Column style={SCREEN_CONTENT_STYLE}>
-            <Card>
-              <LazyAyahText ayahIndex={ayahIndex} />
-            </Card>
+            <AyahCard ayahIndex={ayahIndex} />
             {indexQuery.data ? (
               <TafsirCard index={indexQuery.data} ayahIndex={ayahIndex} />
             ) : (
