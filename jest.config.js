@@ -1,7 +1,19 @@
 const ignoredPaths = ['<rootDir>/.cache/', '<rootDir>/content/generated/'];
 
 /** Packages that ship only ES modules, which Jest must transform. */
-const esModulePackages = ['quran-meta'];
+const esModulePackages = [
+  'quran-meta',
+  'webdav',
+  '@buttercup/fetch',
+  'node-fetch',
+  'data-uri-to-buffer',
+  'fetch-blob',
+  'formdata-polyfill',
+  'hot-patcher',
+  'layerr',
+  'url-join',
+  '@nodable/entities',
+];
 
 function createNodeProject(displayName, testMatch, excludedPatterns = []) {
   return {

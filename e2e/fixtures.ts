@@ -86,3 +86,9 @@ export async function seedRecords(
       localStorage.setItem(key, JSON.stringify(value));
   }, values);
 }
+
+/** Enters `value` in the open date or time picker. */
+export async function pickDateTime(page: Page, value: string) {
+  await page.getByTestId('date-time-input').fill(value);
+  await page.getByRole('button', { name: 'Done' }).click();
+}

@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { SPACING } from '../styles';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
+import { Row } from './Stack';
 
 const CARD_STYLE = { paddingVertical: SPACING.screen };
-const LABEL_STYLE = { maxWidth: '100%' } as const;
 
 interface LinkCardProps {
   /** An icon box or a progress ring. */
@@ -28,19 +27,7 @@ export function LinkCard({
     <Card {...props} style={CARD_STYLE}>
       <Row>
         {leading}
-        <Column gap="none" align="flex-start" isFlexible>
-          <Text
-            variant="title"
-            direction="auto"
-            numberOfLines={2}
-            style={LABEL_STYLE}
-          >
-            {title}
-          </Text>
-          <Text variant="secondary" style={LABEL_STYLE}>
-            {subtitle}
-          </Text>
-        </Column>
+        <RowLabels variant="title" title={title} subtitle={subtitle} />
         <Icon name="chevron-right" color="secondaryText" />
       </Row>
     </Card>

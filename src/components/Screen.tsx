@@ -3,7 +3,7 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -43,15 +43,18 @@ function Header({ title, actions }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isTabRoot = useNavigationState(state => state.routes[0]?.key === key);
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <Row gap="none" style={styles.header}>
       {!isTabRoot && (
-        <IconButton
-          variant="plain"
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+        <Row style={[styles.backSide, { width: actionsWidth }]}>
+          <IconButton
+            variant="plain"
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </Row>
       )}
       <Text
         role="heading"
@@ -64,7 +67,11 @@ function Header({ title, actions }: HeaderProps): ReactElement {
       >
         {title}
       </Text>
-      <Row gap="none" style={styles.actions}>
+      <Row
+        gap="none"
+        style={styles.actions}
+        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+      >
         {actions}
       </Row>
     </Row>
@@ -121,7 +128,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.small,
     paddingBottom: 0,
   },
-  title: { flex: 1, paddingHorizontal: SPACING.gap },
+  // As wide as the actions, to centre the title, and the first to give way to a long one.
+  backSide: { minWidth: MIN_TOUCH_SIZE, flexShrink: 10_000 },
+  title: { flexGrow: 1, paddingHorizontal: SPACING.gap },
   actions: { minWidth: MIN_TOUCH_SIZE },
   toolbar: {
     ...SCREEN_CONTENT_STYLE,

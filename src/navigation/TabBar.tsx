@@ -32,7 +32,7 @@ export function TabBar({
     <View style={styles.container}>
       <Column gap="tiny" style={styles.banners}>
         <StorageBanners />
-        <SyncBanner />
+        {screenName !== 'Sync' && <SyncBanner />}
         <View />
       </Column>
       {location && screenName !== TABS.today.rootRouteName && (
