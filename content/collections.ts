@@ -1,3 +1,5 @@
+import { LANGUAGES, type Language } from '../libs/core/language';
+
 export function splitIntoChunks<Item>(
   items: readonly Item[],
   chunkSize: number,
@@ -21,4 +23,12 @@ export function groupItems<Item, Key>(
     groups.set(key, group);
   }
   return groups;
+}
+
+export function mapLanguages<Value>(
+  getValue: (language: Language) => Value,
+): Record<Language, Value> {
+  return Object.fromEntries(
+    LANGUAGES.map(language => [language, getValue(language)]),
+  ) as Record<Language, Value>;
 }

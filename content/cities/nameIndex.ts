@@ -1,7 +1,6 @@
 import {
   getLanguageBit,
   MAX_CITY_RESULT_COUNT,
-  scoreNameRow,
   type CityDirectory,
   type NameBlock,
   type NameRow,
@@ -14,6 +13,7 @@ import {
 } from '../../libs/core/search';
 import { groupItems, splitIntoChunks } from '../collections';
 import type { NamedCity } from './names';
+import { calculateNameSimilarity } from './nameSimilarity';
 
 interface NameEntry {
   key: string;
@@ -21,6 +21,7 @@ interface NameEntry {
 }
 
 const ROWS_PER_BLOCK = 600;
+const MIN_SPELLING_SIMILARITY = 0.8;
 const MIN_INNER_KEY_LENGTH = 3;
 const SEARCHABLE_KEY_PATTERN = /^([a-z\d]+|[а-я\d]+|[ء-يٹپچڈڑژگ\d]+)$/;
 /** Airport codes, and the lower-case machine transliterations that the source lists as names. */
@@ -38,9 +39,14 @@ function listInnerKeys(name: string): string[] {
     .filter(key => key.length >= MIN_INNER_KEY_LENGTH);
 }
 
-function getUsualName({ names }: NamedCity, key: string): string {
-  if (hasArabicScript(key)) return names.ar;
-  return /[а-я]/.test(key) ? names.ru : names.en;
+/** Returns the displayed name in the script of `key`, unless `key` only spells it differently. */
+function findUsualName({ names }: NamedCity, key: string): [string] | [] {
+  const usualName = hasArabicScript(key)
+    ? names.ar
+    : names[/[а-я]/.test(key) ? 'ru' : 'en'];
+  return calculateNameSimilarity(key, usualName) < MIN_SPELLING_SIMILARITY
+    ? [usualName]
+    : [];
 }
 
 export function listNameEntries(
@@ -91,7 +97,7 @@ export function listNameEntries(
         weight,
         isAlias ? 1 : 0,
         0,
-        getUsualName(city, key),
+        ...findUsualName(city, key),
       ],
     });
   }
@@ -115,8 +121,7 @@ function selectBestEntries(
     .filter(({ 4: isPrimary }) => isPrimary);
   const rankedCityIndices = primaryRows
     .sort(
-      (first, second) =>
-        scoreNameRow(second, false) - scoreNameRow(first, false),
+      ({ 3: firstWeight }, { 3: secondWeight }) => secondWeight - firstWeight,
     )
     .map(({ 1: cityIndex }) => cityIndex);
   const bestCityIndices = [...new Set(rankedCityIndices)].slice(
@@ -141,9 +146,10 @@ function listFrequentPrefixes(
     ]);
 }
 
-export function buildNameIndex(
-  entries: readonly NameEntry[],
-): Pick<CityDirectory, 'firstKeys' | 'frequentPrefixes'> & {
+export function buildNameIndex(entries: readonly NameEntry[]): Pick<
+  CityDirectory,
+  'firstKeys' | 'frequentPrefixes'
+> & {
   blocks: NameBlock[];
 } {
   const sortedEntries = entries.toSorted((first, second) =>

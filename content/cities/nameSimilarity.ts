@@ -76,12 +76,12 @@ function calculateEditDistance(first: string, second: string): number {
   return previousRow[second.length] ?? 0;
 }
 
-/** Returns how closely `name`, in Cyrillic or Arabic script, spells `latinName`, in 0..1. */
+/** Returns how closely `name` spells `otherName`, whatever their scripts, in 0..1. */
 export function calculateNameSimilarity(
   name: string,
-  latinName: string,
+  otherName: string,
 ): number {
-  const [first = '', second = ''] = [name, latinName]
+  const [first = '', second = ''] = [name, otherName]
     .map(transliterateName)
     .map(text => (hasArabicScript(name) ? reduceToConsonants(text) : text));
   return (

@@ -1,8 +1,4 @@
-import {
-  LANGUAGES,
-  type Language,
-  type LocalizedText,
-} from '../../libs/core/language';
+import type { LocalizedText } from '../../libs/core/language';
 import { calculateNameSimilarity } from './nameSimilarity';
 import type { NameTableRow, SourceCity } from './sources';
 
@@ -27,14 +23,6 @@ const NATIVE_SPELLING_BONUS = 0.01;
 const ROMANIZATION_MARK_PATTERN = /[\u0304\u0323\u0327\u0331]/g;
 const ROMANIZED_COUNTRY_PATTERN =
   /AE|AF|BD|BH|EG|IN|IQ|IR|JO|JP|KW|LY|NP|OM|PK|PS|QA|SA|SD|SY|YE/;
-
-export function createLocalizedText(
-  getText: (language: Language) => string,
-): LocalizedText {
-  return Object.fromEntries(
-    LANGUAGES.map(language => [language, getText(language)]),
-  ) as LocalizedText;
-}
 
 /** Alternate names have no language tag, so the alphabet and the sound decide. */
 function inferName(

@@ -10,8 +10,8 @@ import {
   type Position,
 } from '../../libs/core/location/position';
 import { normalizeSearchText } from '../../libs/core/search';
-import { groupItems } from '../collections';
-import { createLocalizedText, type NamedCity } from './names';
+import { groupItems, mapLanguages } from '../collections';
+import type { NamedCity } from './names';
 import { readNameTable, readPackageJson } from './sources';
 
 export interface Region {
@@ -24,7 +24,8 @@ export interface Region {
 }
 
 const GENERIC_WORD_PATTERN =
-  /\b(a[dlnrstz]|city|district|governorate|oblast|province|region|state)\b/g;
+  / (City|District|Governorate|Oblast|Province|Region|State)$/i;
+const ARTICLE_PATTERN = /^a([dlnrstz]|sh) /;
 
 const settlementsSchema = z.array(
   z.object({
@@ -65,17 +66,17 @@ function groupCitiesByRegionCode(
   });
 }
 
-function removeGenericWords(name: string): string {
-  return normalizeSearchText(name).replace(GENERIC_WORD_PATTERN, '').trim();
+function createComparisonKey(name: string): string {
+  return normalizeSearchText(name).replace(ARTICLE_PATTERN, '');
 }
 
 function findEponymousCity(
   regionName: string,
   cities: NamedCity[],
 ): NamedCity | undefined {
-  const key = removeGenericWords(regionName);
+  const key = createComparisonKey(regionName.replace(GENERIC_WORD_PATTERN, ''));
   return cities.find(city =>
-    [city.names.en, city.name].some(name => removeGenericWords(name) === key),
+    [city.names.en, city.name].some(name => createComparisonKey(name) === key),
   );
 }
 
@@ -90,7 +91,7 @@ export function buildRegions(cities: readonly NamedCity[]): Region[] {
     ([code, regionCities]) => {
       const sourceName = sourceNames.get(code) ?? '';
       const cityNames = findEponymousCity(sourceName, regionCities)?.names;
-      const names = createLocalizedText(language =>
+      const names = mapLanguages(language =>
         language === 'en'
           ? sourceName
           : (nameTable.get(code)?.[language] ??

@@ -5,10 +5,12 @@ import {
   MAX_CITY_RESULT_COUNT,
   TILE_BOUNDS_FILE,
 } from '.';
-import { findCities } from '../../../dev/findCities';
 import { startTestApp } from '../../../dev/testing/startTestApp';
 import { loadContent } from '../../../src/services/loadContent';
-import { loadNearestCity } from '../../../src/services/location/loadCities';
+import {
+  findCities,
+  loadNearestCity,
+} from '../../../src/services/location/loadCities';
 import { estimateDistanceKm } from '../location';
 import { isKnownTimezone } from '../time';
 
@@ -30,8 +32,9 @@ function describeCity(city) {
   return city && `${city.name} ${city.countryCode}`;
 }
 
-async function findFirstCity(query, options?) {
-  const [result] = await findCities(app, query, options);
+async function findFirstCity(query, deviceTimezone = 'UTC') {
+  app.controls.timezone.set(deviceTimezone);
+  const [result] = await findCities(app, query, 'en');
   return describeCity(cities[result?.cityIndex]);
 }
 
@@ -85,9 +88,7 @@ test.each([
 
 test('the time zone of the device decides between namesakes', async () => {
   expect(await findFirstCity('hyderabad')).toBe('Hyderabad IN');
-  expect(
-    await findFirstCity('hyderabad', { deviceTimezone: 'Asia/Karachi' }),
-  ).toBe('Hyderabad PK');
+  expect(await findFirstCity('hyderabad', 'Asia/Karachi')).toBe('Hyderabad PK');
 });
 
 test.each([
@@ -97,11 +98,13 @@ test.each([
   ['ru', 'омск', 'Омск', ['Омская область', 'Россия']],
   ['tr', 'lond', 'Londra', ['İngiltere', expect.any(String)]],
   ['ar', 'طنطا', 'طنطا', ['الغربية', 'مصر']],
+  ['ru', 'мюнх', 'Мюнхен', ['Германия']],
+  ['ru', 'портленд', 'Портленд', ['Oregon', 'США']],
   ['ur', 'لاهور', 'لاہور', ['پنجاب', 'پاکستان']],
 ] as const)(
   'in %s, %s is shown as %s',
   async (language, query, name, details) => {
-    expect((await findCities(app, query, { language }))[0]).toMatchObject({
+    expect((await findCities(app, query, language))[0]).toMatchObject({
       name,
       details,
     });
@@ -111,12 +114,12 @@ test.each([
 test.each(['', '  ,', 'qqqzz', '__proto__', 'london '.repeat(400)])(
   'query %# has no result',
   async query => {
-    expect(await findCities(app, query)).toEqual([]);
+    expect(await findCities(app, query, 'en')).toEqual([]);
   },
 );
 
 test('one letter gives a full page of distinct cities', async () => {
-  const results = await findCities(app, 's');
+  const results = await findCities(app, 's', 'en');
   expect(new Set(results.map(result => result.cityIndex)).size).toBe(
     MAX_CITY_RESULT_COUNT,
   );
@@ -128,7 +131,7 @@ test('a city is found by each name under which it is shown', async () => {
       const { name, localizedNames } = cities[cityIndex];
       for (const query of [name, ...Object.values(localizedNames)]) {
         expect(
-          (await findCities(app, query)).map(result => result.cityIndex),
+          (await findCities(app, query, 'en')).map(result => result.cityIndex),
         ).toContain(cityIndex);
       }
     }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineJsonFile, type ContentFile } from '../device';
 import { LANGUAGES, type Language } from '../language';
+import { createRowsSchema } from '../search';
 
 export const CITIES_PER_TILE = 256;
 
@@ -62,11 +63,6 @@ export type TileBounds = [
   west: number,
   east: number,
 ];
-
-/** Rows are not validated one by one: that costs more than parsing them. */
-function createRowsSchema<Row>(): z.ZodType<Row[]> {
-  return z.custom<Row[]>(Array.isArray);
-}
 
 const nameBlockSchema = z.object({
   keys: createRowsSchema<string>(),

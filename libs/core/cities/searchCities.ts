@@ -16,12 +16,14 @@ import {
 
 export const MAX_CITY_RESULT_COUNT = 20;
 const MAX_NAME_TOKEN_COUNT = 8;
+/** A shorter query equals an alternate name by accident, on the way to a longer one. */
+const MIN_EXACT_ALTERNATE_LENGTH = 4;
+const LATIN_SCRIPT_PATTERN = /[a-z]/i;
 
 /** In the unit of a row's weight, where 10 equals ten times the population. */
 const SCORE_BONUS = {
   exactPrimary: 40,
   exactAlternate: 20,
-  partialPrimary: 0,
   partialAlternate: -25,
   deviceTimezone: 12,
 };
@@ -85,15 +87,17 @@ export function listNameBlockIndices(
   return [...new Set(blockIndices)];
 }
 
-export function scoreNameRow(
+function scoreNameRow(
   { 3: weight, 4: isPrimary }: NameRow,
-  isExact: boolean,
+  key: string,
+  nameKey: string,
 ): number {
+  if (isPrimary)
+    return weight + (key === nameKey ? SCORE_BONUS.exactPrimary : 0);
+  const isExact = key === nameKey && key.length >= MIN_EXACT_ALTERNATE_LENGTH;
   return (
     weight +
-    SCORE_BONUS[
-      `${isExact ? 'exact' : 'partial'}${isPrimary ? 'Primary' : 'Alternate'}`
-    ]
+    (isExact ? SCORE_BONUS.exactAlternate : SCORE_BONUS.partialAlternate)
   );
 }
 
@@ -109,22 +113,44 @@ function matchesRegion(
   );
 }
 
-function createResult(
+function createResults(
   directory: CityDirectory,
-  row: NameRow,
+  rows: NameRow[],
   nameTokens: string[],
-): CityResult {
-  const { 0: name, 1: cityIndex, 2: regionIndex, 6: usualName = name } = row;
-  const [regionName = '', , countryCode = ''] =
-    directory.regions[regionIndex] ?? [];
-  const otherNames = [...new Set([name, usualName, regionName])].slice(1);
-  const countryName = directory.countries[countryCode]?.[0] ?? '';
-  return {
-    cityIndex,
-    name,
-    nameRanges: findMatchRanges(name, nameTokens),
-    details: [...otherNames, countryName].filter(Boolean),
-  };
+): CityResult[] {
+  const labels = rows.map(
+    ({ 0: name, 1: cityIndex, 2: regionIndex, 6: usualName = name }) => {
+      const [regionName = '', , countryCode = ''] =
+        directory.regions[regionIndex] ?? [];
+      return {
+        cityIndex,
+        name,
+        usualName,
+        regionName,
+        countryName: directory.countries[countryCode]?.[0] ?? '',
+      };
+    },
+  );
+  return labels.map(
+    ({ cityIndex, name, usualName, regionName, countryName }) => {
+      // A region with no name in the interface's script is shown only to tell namesakes apart.
+      const isRegionShown =
+        LATIN_SCRIPT_PATTERN.test(regionName) ===
+          LATIN_SCRIPT_PATTERN.test(countryName) ||
+        labels.filter(
+          other => other.name === name && other.countryName === countryName,
+        ).length > 1;
+      const otherNames = [
+        ...new Set([name, usualName, isRegionShown ? regionName : '']),
+      ].slice(1);
+      return {
+        cityIndex,
+        name,
+        nameRanges: findMatchRanges(name, nameTokens),
+        details: [...otherNames, countryName].filter(Boolean),
+      };
+    },
+  );
 }
 
 /** Returns one row per matching city, best first: the spelling nearest to the user's language. */
@@ -149,7 +175,7 @@ function rankRows(
       const isInDeviceTimezone =
         directory.regions[regionIndex]?.[3] === deviceTimezone;
       const score =
-        scoreNameRow(row, keys[start + offset] === nameKey) +
+        scoreNameRow(row, keys[start + offset] ?? '', nameKey) +
         (isInDeviceTimezone ? SCORE_BONUS.deviceTimezone : 0);
       const match = matches.get(cityIndex) ?? { row, score };
       if (getPreference(row) > getPreference(match.row)) match.row = row;
@@ -171,9 +197,7 @@ export function searchCities(
   for (const reading of readings) {
     const rows = rankRows(reading, options);
     if (rows.length > 0)
-      return rows.map(row =>
-        createResult(options.directory, row, reading.nameTokens),
-      );
+      return createResults(options.directory, rows, reading.nameTokens);
   }
   return [];
 }

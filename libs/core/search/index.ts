@@ -1,4 +1,5 @@
 export * from './matching';
 export * from './normalization';
 export * from './ranges';
+export * from './rowsSchema';
 export * from './sortedKeys';

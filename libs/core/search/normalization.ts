@@ -39,7 +39,7 @@ const UNFOLDED_PATTERN = /[^a-z0-9 а-ик-яءابت-غف-وي]/g;
 /** Marks, invisible controls, apostrophes and honorific ligatures: none of them ends a word. */
 const IGNORED_PATTERN = /[\p{M}\p{Lm}\p{Cf}'`´‘’\ufdfa\ufdfb]/u;
 const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
-const DAGGER_ALIF = '\u0670';
+export const DAGGER_ALIF = '\u0670';
 /** A dagger alif, with the waw or non-final alif maqsura that carries it. */
 const IMPLIED_ALIF_PATTERN = /(?:و|ى(?=\u0670\u0653?[ء-ي]))?\u0670/g;
 

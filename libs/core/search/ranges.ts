@@ -24,6 +24,20 @@ function locateFoldedRange(
   return { start, end };
 }
 
+function foldWord(word: string): string {
+  return word.split('').map(foldCharacter).join('');
+}
+
+/** Returns the range of `word` without the punctuation around it. */
+export function findLetterRange(word: string): TextRange {
+  const foldedWord = foldWord(word);
+  return locateFoldedRange(
+    word,
+    foldedWord.search(/\S/),
+    foldedWord.trim().length,
+  );
+}
+
 /** `word` has no space, but may have punctuation and several matches; one range spans them. */
 function findRangeInWord(
   word: string,
@@ -34,13 +48,8 @@ function findRangeInWord(
     token => findToken(searchKey, token) >= 0,
   );
   if (matchedTokens.length === 0) return undefined;
-  const foldedWord = word.split('').map(foldCharacter).join('');
-  if (hasArabicScript(searchKey))
-    return locateFoldedRange(
-      word,
-      foldedWord.search(/\S/),
-      foldedWord.trim().length,
-    );
+  if (hasArabicScript(searchKey)) return findLetterRange(word);
+  const foldedWord = foldWord(word);
   const ranges = matchedTokens.map(token =>
     locateFoldedRange(word, findToken(foldedWord, token), token.length),
   );

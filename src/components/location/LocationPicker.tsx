@@ -1,19 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, useToast } from '../../../libs/components';
+import { getCityDirectoryFile } from '../../../libs/core/cities';
 import {
   createCityEntry,
   type LocationEntry,
 } from '../../../libs/core/location';
 import { useAppDispatch } from '../../../libs/redux/hooks';
 import { addLocation } from '../../../libs/redux/location';
-import { useFormatter, useServices } from '../../hooks';
-import { loadCity } from '../../services/location/loadCities';
+import { useContent, useFormatter, useServices } from '../../hooks';
+import { useSearch } from '../../hooks/useSearch';
+import { findCities, loadCity } from '../../services/location/loadCities';
 import { ContentFallback } from '../ContentFallback';
 import { NoResultsCard } from '../NoResultsCard';
 import { CityRows } from './CityRows';
 import { CoordinatesSheet } from './CoordinatesSheet';
-import { useCitySearch } from './useCitySearch';
 
 interface LocationPickerProps {
   query: string;
@@ -29,11 +30,13 @@ export function LocationPicker({
   onDone,
   children,
 }: LocationPickerProps): ReactElement {
-  const { t } = useFormatter();
+  const { t, language } = useFormatter();
   const services = useServices();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const search = useCitySearch(query.trim());
+  // Read before the first keystroke.
+  useContent(getCityDirectoryFile(language));
+  const search = useSearch('cities', query, findCities);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutate: readCity } = useMutation({
     mutationFn: (cityIndex: number) =>
@@ -53,11 +56,10 @@ export function LocationPicker({
   };
 
   function renderResults(): ReactElement {
-    if (search.isError || !search.data?.query)
-      return <ContentFallback query={search} rowHeight={56} />;
-    return search.data.results.length > 0 ? (
+    if (!search.data) return <ContentFallback query={search} rowHeight={56} />;
+    return search.data.length > 0 ? (
       <CityRows
-        results={search.data.results}
+        results={search.data}
         onSelect={cityIndex => readCity(cityIndex, { onSuccess: saveEntry })}
       />
     ) : (

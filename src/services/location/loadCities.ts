@@ -5,14 +5,42 @@ import {
   getCityTileFile,
   sortTilesByDistance,
   TILE_BOUNDS_FILE,
+  getCityDirectoryFile,
+  getNameBlockFile,
+  listNameBlockIndices,
+  parseCityQuery,
+  searchCities,
   type City,
+  type CityResult,
 } from '../../../libs/core/cities';
+import type { Language } from '../../../libs/core/language';
 import { estimateDistanceKm, type Position } from '../../../libs/core/location';
 import type { ServiceContext } from '../context';
 import { loadContent } from '../loadContent';
 
 /** A city further away says nothing about a position's name or country. */
 const MAX_CITY_DISTANCE_KM = 400;
+
+export async function findCities(
+  context: ServiceContext,
+  query: string,
+  language: Language,
+): Promise<CityResult[]> {
+  const readings = parseCityQuery(query);
+  const directory = await loadContent(context, getCityDirectoryFile(language));
+  const blocks = await Promise.all(
+    listNameBlockIndices(directory, readings).map(index =>
+      loadContent(context, getNameBlockFile(index)),
+    ),
+  );
+  const deviceTimezone = context.platform.locale.getTimezone();
+  return searchCities(readings, {
+    directory,
+    blocks,
+    language,
+    deviceTimezone,
+  });
+}
 
 export async function loadCity(
   context: ServiceContext,

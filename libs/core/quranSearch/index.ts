@@ -1,0 +1,5 @@
+export * from './excerpt';
+export * from './files';
+export * from './matchAyat';
+export * from './query';
+export * from './surahNames';

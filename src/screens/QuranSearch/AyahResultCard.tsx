@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  ArabicText,
+  Card,
+  Highlights,
+  Row,
+  Skeleton,
+  Text,
+} from '../../../libs/components';
+import type { Language } from '../../../libs/core/language';
+import {
+  formatAyahTitle,
+  getTranslationFile,
+  getUthmaniFile,
+  getAyahPosition,
+  getAyahReference,
+} from '../../../libs/core/quran';
+import { createExcerpt } from '../../../libs/core/quranSearch';
+import { SPACING } from '../../../libs/styles';
+import { useContent, useFormatter } from '../../hooks';
+import type { QuranSearchResults } from '../../services/searchQuran';
+
+const MAX_WORD_COUNTS = { arabic: 14, translation: 24 };
+
+interface AyahResultCardProps {
+  ayahIndex: number;
+  results: QuranSearchResults;
+}
+
+export function AyahResultCard({
+  ayahIndex,
+  results: { matches, translationLanguage },
+}: AyahResultCardProps): ReactElement {
+  const { t, language } = useFormatter();
+  const navigation = useNavigation();
+  const position = getAyahPosition(ayahIndex);
+  const uthmaniFile = getUthmaniFile(position.page);
+  const uthmaniQuery = useContent(uthmaniFile);
+  const translationQuery = useContent(
+    translationLanguage
+      ? getTranslationFile(translationLanguage, position.page)
+      : uthmaniFile,
+  );
+  const uthmaniText = uthmaniQuery.data?.get(ayahIndex);
+  const translation = translationQuery.data?.get(ayahIndex);
+
+  const renderExcerpt = (
+    text: string,
+    textLanguage: Language,
+    maxWordCount: number,
+  ): ReactElement => (
+    <Highlights
+      {...createExcerpt(
+        text,
+        matches[textLanguage]?.wordIndices[ayahIndex] ?? [],
+        maxWordCount,
+      )}
+    />
+  );
+  return (
+    <Card
+      size="small"
+      testID="search-result"
+      onPress={() => navigation.navigate('Mushaf', position)}
+      style={styles.card}
+    >
+      <Row justify="space-between">
+        <Text variant="label">
+          {formatAyahTitle(getAyahReference(ayahIndex), language)}
+        </Text>
+        <Text variant="secondary">
+          {t('quran.page', { page: position.page })}
+        </Text>
+      </Row>
+      {uthmaniQuery.isPending && <Skeleton rowCount={1} rowHeight={96} />}
+      {uthmaniText !== undefined && (
+        <ArabicText font="quran" size="small">
+          {renderExcerpt(uthmaniText, 'ar', MAX_WORD_COUNTS.arabic)}
+        </ArabicText>
+      )}
+      {translationLanguage && translation !== undefined && (
+        <Text color="secondaryText" language={translationLanguage}>
+          {renderExcerpt(
+            translation,
+            translationLanguage,
+            MAX_WORD_COUNTS.translation,
+          )}
+        </Text>
+      )}
+      {(uthmaniQuery.isError || translationQuery.isError) && (
+        <Text variant="secondary" color="danger">
+          {t('common.contentErrorMessage')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.tiny,
+    padding: SPACING.screen,
+    marginBottom: SPACING.gap,
+  },
+});

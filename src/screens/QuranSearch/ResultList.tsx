@@ -1,0 +1,59 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../libs/components';
+import { SPACING } from '../../../libs/styles';
+import { SCREEN_CONTENT_STYLE } from '../../components';
+import { useFormatter } from '../../hooks';
+import type { QuranSearchResults } from '../../services/searchQuran';
+import { SurahRow } from '../Quran/IndexRows';
+import { AyahResultCard } from './AyahResultCard';
+
+/** Memoised, so that a keystroke renders the rows once, when its results are ready. */
+export const ResultList = memo(function ResultList({
+  results,
+}: {
+  results: QuranSearchResults;
+}): ReactElement {
+  const { t } = useFormatter();
+  const listRef = useRef<FlashListRef<number>>(null);
+  const count = results.ayahIndices.length;
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [results]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={results.ayahIndices}
+      renderItem={({ item }) => (
+        <AyahResultCard ayahIndex={item} results={results} />
+      )}
+      ListHeaderComponent={
+        <>
+          {results.surahs.map(surah => (
+            <SurahRow key={surah} number={surah} />
+          ))}
+          {count > 0 && (
+            <Text
+              testID="search-result-count"
+              aria-live="polite"
+              variant="smallLabel"
+              color="secondaryText"
+              style={styles.count}
+            >
+              {t('quranSearch.resultCount', { count })}
+            </Text>
+          )}
+        </>
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ count: { padding: SPACING.small } });

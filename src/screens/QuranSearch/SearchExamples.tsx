@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { ListRow, Section, type IconName } from '../../../libs/components';
+import { isolateText } from '../../../libs/core/language';
+import { useFormatter } from '../../hooks';
+
+const EXAMPLES = [
+  { kind: 'word', icon: 'text-search' },
+  { kind: 'arabic', icon: 'abjad-arabic' },
+  { kind: 'surah', icon: 'book-open-page-variant' },
+  { kind: 'reference', icon: 'pound' },
+] as const satisfies { kind: string; icon: IconName }[];
+
+export function SearchExamples({
+  onSelect,
+}: {
+  onSelect: (query: string) => void;
+}): ReactElement {
+  const { t } = useFormatter();
+  return (
+    <Section title={t('quranSearch.examplesTitle')}>
+      {EXAMPLES.map(({ kind, icon }) => {
+        const query = t(`quranSearch.examples.${kind}`);
+        return (
+          <ListRow
+            key={kind}
+            icon={icon}
+            title={t(`quranSearch.kinds.${kind}`)}
+            subtitle={isolateText(query)}
+            onPress={() => onSelect(query)}
+          />
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Language } from '../../libs/core/language';
+import { getAyahIndex, type TranslationLanguage } from '../../libs/core/quran';
+import {
+  findNamedTargets,
+  getTermBlockFile,
+  matchAyat,
+  QURAN_DIRECTORY_FILE,
+  selectTextLanguages,
+  selectTextTokens,
+  type AyahMatches,
+} from '../../libs/core/quranSearch';
+import { DAGGER_ALIF, listBlockIndices } from '../../libs/core/search';
+import type { ServiceContext } from './context';
+import { loadContent } from './loadContent';
+
+export interface QuranSearchResults {
+  query: string;
+  surahs: number[];
+  ayahIndices: number[];
+  /** By the language of each text that was searched. */
+  matches: Partial<Record<Language, AyahMatches>>;
+  /** The translation to show: the one that was searched, or else the interface's. */
+  translationLanguage: TranslationLanguage | undefined;
+}
+
+async function searchText(
+  context: ServiceContext,
+  language: Language,
+  tokens: string[],
+  isUthmani: boolean,
+): Promise<AyahMatches> {
+  const { firstTerms } = await loadContent(context, QURAN_DIRECTORY_FILE);
+  const blockIndices = new Set(
+    tokens.flatMap(token => listBlockIndices(firstTerms[language], token)),
+  );
+  const blocks = await Promise.all(
+    [...blockIndices].map(index =>
+      loadContent(context, getTermBlockFile(language, index)),
+    ),
+  );
+  const matches = matchAyat(blocks, tokens, isUthmani);
+  return matches.ayahIndices.length === 0 && language === 'ar' && !isUthmani
+    ? matchAyat(blocks, tokens, true)
+    : matches;
+}
+
+export async function searchQuran(
+  context: ServiceContext,
+  query: string,
+  language: Language,
+): Promise<QuranSearchResults> {
+  const { surahKeys } = await loadContent(context, QURAN_DIRECTORY_FILE);
+  const { surahs, reference } = findNamedTargets(query, surahKeys);
+  const tokens = reference ? [] : selectTextTokens(query);
+  const textLanguages = tokens[0]
+    ? selectTextLanguages(query, tokens[0], language)
+    : [];
+  const matches: QuranSearchResults['matches'] = {};
+  let ayahIndices = reference ? [getAyahIndex(reference)] : [];
+  for (const textLanguage of textLanguages) {
+    const textMatches = await searchText(
+      context,
+      textLanguage,
+      tokens,
+      query.includes(DAGGER_ALIF),
+    );
+    matches[textLanguage] = textMatches;
+    ayahIndices =
+      ayahIndices.length > 0
+        ? [...new Set([...ayahIndices, ...textMatches.ayahIndices])]
+        : textMatches.ayahIndices;
+  }
+  const translationLanguage = [...textLanguages, language].find(
+    code => code !== 'ar',
+  );
+  return { query, surahs, ayahIndices, matches, translationLanguage };
+}
