@@ -18,7 +18,7 @@ import {
 } from '../../../libs/core/quran';
 import type { Bookmark } from '../../../libs/redux/quran';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../libs/styles';
-import { AyahText } from '../../components/quran/AyahText';
+import { AyahExcerpt } from '../../components/quran/AyahText';
 import { BookmarkNote } from '../../components/quran/BookmarkNote';
 import { useAyahTexts } from '../../components/quran/useAyahTexts';
 import { useBookmarkActions } from '../../components/quran/useBookmarkActions';
@@ -66,7 +66,7 @@ export function BookmarkCard({
                 </Column>
               </Row>
               {texts ? (
-                <AyahText ayahIndex={ayahIndex} texts={texts} isExcerpt />
+                <AyahExcerpt ayahIndex={ayahIndex} texts={texts} />
               ) : (
                 fallback
               )}
