@@ -17,6 +17,8 @@ export type DriveState = (typeof DRIVE_STATES)[number];
 
 /** iCloud key-value storage and Android's Auto Backup. */
 const CLOUD_QUOTA_BYTES = { ios: 1024 * 1024, android: 25 * 1024 * 1024 };
+/** Less than any snapshot. */
+const FULL_DRIVE_QUOTA_BYTES = 64;
 
 interface DiskStoreOptions {
   disk: Disk;
@@ -83,7 +85,8 @@ export function openFakeDrive(
   return createDiskStore({
     disk,
     directory: 'drive',
-    getQuotaBytes: () => (driveState.get() === 'full' ? 0 : Infinity),
+    getQuotaBytes: () =>
+      driveState.get() === 'full' ? FULL_DRIVE_QUOTA_BYTES : Infinity,
     checkAccess: () => {
       if (!isOnline.get()) throw new SyncError('unreachable');
       if (url !== DRIVE_TEST_CREDENTIAL.url)
