@@ -1,3 +1,4 @@
+export * from './hadithTopics';
 export * from './planAlerts';
 export * from './records';
 export * from './scheduleLog';

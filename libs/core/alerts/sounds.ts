@@ -1,6 +1,4 @@
 import type { Voice } from '../api';
-import type { FastReason } from '../calendar';
-import type { HadithAudioKey } from '../hadith';
 import type { Prayer } from '../prayer';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import type { VoiceSettings } from './records';
@@ -14,14 +12,6 @@ export const BUNDLED_TAKBEER: Sound = { source: 'bundle', name: 'takbeer.wav' };
 const MAX_ATHAN_DURATION_MS = 6 * MINUTE_MS;
 const MAX_SPEECH_DURATION_MS = 30 * SECOND_MS;
 const MAX_AUDIO_DELAY_MS = 5 * MINUTE_MS;
-
-const FAST_HADITH_KEYS: Partial<Record<FastReason, HadithAudioKey>> = {
-  arafah: 'arafah',
-  ashura: 'ashura',
-  tasua: 'ashura',
-  shawwal: 'shawwal',
-  whiteDays: 'whiteDays',
-};
 
 export interface VoiceChoices {
   alerts: AlertSettings;
@@ -84,28 +74,6 @@ export function findAthanPrayer(alert: AlertSubject): Prayer | undefined {
     (alert.kind === alert.prayer || alert.kind === 'test')
     ? alert.prayer
     : undefined;
-}
-
-export function findHadithAudioKey(
-  alert: AlertSubject,
-): HadithAudioKey | undefined {
-  switch (alert.kind) {
-    case 'test':
-      return undefined;
-    case 'tahajjud':
-    case 'suhoor':
-    case 'fridayHour':
-      return alert.kind;
-    case 'adhkar':
-      return 'morningEveningAdhkar';
-    case 'readingPlan':
-    case 'kahf':
-      return 'quranReading';
-    case 'fastEve':
-      return FAST_HADITH_KEYS[alert.reasons[0] ?? 'monday'] ?? 'mondayThursday';
-    default:
-      return alert.prayer === 'sunrise' ? undefined : alert.prayer;
-  }
 }
 
 /**

@@ -67,6 +67,8 @@ export interface LocalNotification {
   kind: AlertKind;
   mode: AlertMode;
   timestamp: number;
+  /** The title without a time. */
+  name: string;
   title: string;
   body: string;
   /** The route that a tap opens. */

@@ -1,4 +1,5 @@
 import { AlertsScreen } from '../../screens/Alerts/AlertsScreen';
+import { VoicesScreen } from '../../screens/Voices/VoicesScreen';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export const alertRoutes = {
@@ -6,5 +7,10 @@ export const alertRoutes = {
     tab: 'prayer',
     path: 'prayer/alerts',
     getComponent: () => AlertsScreen,
+  },
+  Voices: {
+    tab: 'prayer',
+    path: 'prayer/alerts/voices',
+    getComponent: () => VoicesScreen,
   },
 } satisfies RouteDefinitions;

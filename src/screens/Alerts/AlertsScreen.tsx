@@ -1,6 +1,48 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../../libs/components';
+import { PRAYERS } from '../../../libs/core/prayer';
+import { NoLocationCard, Screen } from '../../components';
+import { HelpSheet } from '../../components/help/HelpSheet';
+import { useActiveLocation, useFormatter } from '../../hooks';
+import { AthanSection } from './AthanSection';
+import { DeviceSection } from './DeviceSection';
+import { ExtraAlertCards } from './ExtraAlertCards';
+import { PrayerAlertCard } from './PrayerAlertCard';
+import { ReminderCards } from './ReminderCards';
+import { StatusBanners } from './StatusBanners';
+import { UpcomingSection } from './UpcomingSection';
+
+function HelpButton(): ReactElement {
+  const { t } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon="help-circle-outline"
+        label={t('help.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <HelpSheet onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
 
 export function AlertsScreen(): ReactElement {
-  return <Screen title="Alerts" />;
+  const { t } = useFormatter();
+  const location = useActiveLocation();
+  return (
+    <Screen title={t('alerts.title')} actions={<HelpButton />}>
+      <StatusBanners />
+      {!location && <NoLocationCard />}
+      {PRAYERS.map(prayer => (
+        <PrayerAlertCard key={prayer} prayer={prayer} />
+      ))}
+      <AthanSection />
+      <ExtraAlertCards />
+      <ReminderCards />
+      <DeviceSection />
+      <UpcomingSection />
+    </Screen>
+  );
 }

@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { Banner, ChoiceList, Section } from '../../../libs/components';
+import { PRAYERS } from '../../../libs/core/prayer';
+import { selectAlertSettings, updateAlerts } from '../../../libs/redux/alerts';
+import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
+import { useModeOptions } from '../../components/alerts/useModeOptions';
+import { useFormatter, usePlatform } from '../../hooks';
 
-export function AlertsStep(): ReactNode {
-  return null;
+export function AlertsStep(): ReactElement {
+  const { t } = useFormatter();
+  const { os } = usePlatform();
+  const dispatch = useAppDispatch();
+  const currentMode = useAppSelector(
+    state => selectAlertSettings(state).fajr.mode,
+  );
+  const options = useModeOptions('prayer').map(option => ({
+    ...option,
+    description: t(`alerts.onboarding.${option.value}`),
+  }));
+  return (
+    <>
+      <Section>
+        <ChoiceList
+          label={t('alerts.title')}
+          options={options}
+          value={currentMode}
+          onChange={mode => dispatch(updateAlerts(PRAYERS, { mode }))}
+        />
+      </Section>
+      <Banner
+        tone="accent"
+        icon="bell-ring-outline"
+        message={t(`alerts.onboarding.${os}`)}
+      />
+    </>
+  );
 }

@@ -2,17 +2,14 @@ import {
   findAthanPrayer,
   findHadithAudioKey,
   getAthanSound,
+  getHadithSound,
   type LocalNotification,
   type PlannedAlert,
   type Sound,
   type VoiceChoices,
 } from '../../../libs/core/alerts';
-import {
-  getHadithSoundName,
-  type HadithAudioKey,
-  type HadithByKey,
-} from '../../../libs/core/hadith';
-import type { Language } from '../../../libs/core/language';
+import type { HadithByKey } from '../../../libs/core/hadith';
+
 import type { Formatter } from '../../../libs/localization';
 import type { Platform } from '../../platform';
 import { describeAlert } from './describeAlert';
@@ -28,10 +25,6 @@ export interface NotificationEnvironment {
   voiceChoices: VoiceChoices;
   /** Undefined if the content file could not be read. */
   hadithByKey: HadithByKey | undefined;
-}
-
-export function getHadithSound(key: HadithAudioKey, language: Language): Sound {
-  return { source: 'bundle', name: `${getHadithSoundName(key, language)}.wav` };
 }
 
 function findSound(
@@ -53,7 +46,11 @@ export function buildNotification(
   const { os, areExactAlarmsAllowed, formatter, timezone, hadithByKey } =
     environment;
   const { id, kind, mode, timestamp, isLast = false } = alert;
-  const { title, message, path } = describeAlert(alert, formatter, timezone);
+  const { name, time, message, path } = describeAlert(
+    alert,
+    formatter,
+    timezone,
+  );
   const hadithKey = findHadithAudioKey(alert);
   const hadith = hadithKey && hadithByKey?.[hadithKey];
   const isTimeSensitive =
@@ -70,7 +67,8 @@ export function buildNotification(
     kind,
     mode,
     timestamp,
-    title,
+    name,
+    title: time ? `${name} · ${time}` : name,
     body: [
       message,
       isLast && formatter.t('notifications.openApp'),

@@ -55,8 +55,12 @@ export function createEventHandler(
           await notifications.display(createSilentCopy(notification));
         return;
       case 'serviceBusy':
-        // The copy's own `delivered` event plays it, and the running service waits for it.
-        return notifications.display(createOrdinaryCopy(notification));
+        // The running service lasts until this sound has ended too.
+        await Promise.all([
+          playback.playAlert(notification),
+          notifications.display(createOrdinaryCopy(notification)),
+        ]);
+        return;
       case 'pressed':
         acknowledgeNotification(notification);
         return links.openPath(notification.path);

@@ -8,15 +8,15 @@ import type { Platform } from '../../platform';
 import { createObservable, type Observable } from './createObservable';
 
 export interface ActivePlayback {
-  sound: Sound;
-  /** Undefined for a preview. */
   notification?: LocalNotification;
+  /** Identifies the control that started a preview. */
+  previewId?: string;
 }
 
 export interface Playback {
   activePlayback: Observable<ActivePlayback | undefined>;
   /** Rejects if the sound cannot be loaded. */
-  playPreview: (sound: Sound) => Promise<void>;
+  playPreview: (previewId: string, sound: Sound) => Promise<void>;
   stopPlayback: () => void;
 }
 
@@ -35,6 +35,7 @@ export function createPlayback({
     undefined,
   );
   let activeController: AbortController | undefined;
+  let lastAlertId: string | undefined;
   let lastAlertEnd = Promise.resolve();
 
   function stopPlayback(): void {
@@ -63,10 +64,13 @@ export function createPlayback({
       isAudioStale(notification.timestamp, clock.getTime())
     )
       return;
+    // A displayed copy of a notification is reported as another delivery.
+    if (notification.id === lastAlertId) return;
+    lastAlertId = notification.id;
     const { sound, isAthan } = notification.playback;
     if (!isAthan && activePlayback.getValue()?.notification?.playback?.isAthan)
       return;
-    lastAlertEnd = playExclusively({ sound, notification }, async signal => {
+    lastAlertEnd = playExclusively({ notification }, async signal => {
       // Android starts the service even when it hides the notification and its Stop action.
       const { areNotificationsAllowed, blockedModes } =
         await notifications.getPermissions();
@@ -89,8 +93,8 @@ export function createPlayback({
     activePlayback,
     playAlert,
     stopPlayback,
-    playPreview: sound =>
-      playExclusively({ sound }, signal =>
+    playPreview: (previewId, sound) =>
+      playExclusively({ previewId }, signal =>
         audio.playSound(sound, { signal, playsInSilentMode: true }),
       ),
   };

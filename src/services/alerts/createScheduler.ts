@@ -17,7 +17,7 @@ import { reconcileNotifications } from './reconcileNotifications';
 import { removeMissingVoices } from './voiceFiles';
 
 /** Leaves time to lock the screen. */
-export const TEST_ALERT_DELAY_SECONDS = 5;
+const TEST_ALERT_DELAY_MS = 5 * SECOND_MS;
 
 export interface ScheduleStatus {
   /** Undefined until the first refill has read them. */
@@ -144,7 +144,7 @@ export function createScheduler(context: ServiceContext): Scheduler {
     scheduleStatus,
     refillNotifications,
     scheduleTestAlert: () => {
-      testTimestamp = clock.getTime() + TEST_ALERT_DELAY_SECONDS * SECOND_MS;
+      testTimestamp = clock.getTime() + TEST_ALERT_DELAY_MS;
       return refillNotifications();
     },
   };

@@ -3,7 +3,9 @@ import { MINUTE_MS } from '../../../libs/core/time';
 import { getPrayerName, type Formatter } from '../../../libs/localization';
 
 interface AlertDescription {
-  title: string;
+  name: string;
+  /** The prayer's real time, whatever the alert's offset. */
+  time?: string;
   message: string;
   /** The route that a tap opens. */
   path: string;
@@ -34,19 +36,19 @@ export function describeAlert(
     case 'kahf':
     case 'test':
       return {
-        title: t(`alerts.names.${alert.kind}`),
+        name: t(`alerts.names.${alert.kind}`),
         message: t(`notifications.${alert.kind}`),
         path: FIXED_PATHS[alert.kind],
       };
     case 'adhkar':
       return {
-        title: t(`notifications.lists.${alert.listId}`),
+        name: t(`notifications.lists.${alert.listId}`),
         message: t('notifications.adhkar'),
         path: `/lists/${alert.listId}`,
       };
     case 'fastEve':
       return {
-        title: t('notifications.fastEveTitle', {
+        name: t('notifications.fastEveTitle', {
           name: alert.reasons
             .map(reason => t(`fasts.names.${reason}`))
             .join(' · '),
@@ -58,7 +60,7 @@ export function describeAlert(
     case 'suhoor':
     case 'fridayHour':
       return {
-        title: t(`alerts.names.${alert.kind}`),
+        name: t(`alerts.names.${alert.kind}`),
         message: t(`notifications.${alert.kind}`, {
           time: formatTime(alert.prayerInstant, timezone),
         }),
@@ -66,7 +68,8 @@ export function describeAlert(
       };
     default:
       return {
-        title: `${getPrayerName(t, alert.prayer, alert.date)} · ${formatTime(alert.prayerInstant, timezone)}`,
+        name: getPrayerName(t, alert.prayer, alert.date),
+        time: formatTime(alert.prayerInstant, timezone),
         message:
           alert.prayer === 'sunrise'
             ? t('notifications.sunrise')

@@ -1,0 +1,56 @@
+import { getFastReasons, getReasonStatus, type FastReason } from '../calendar';
+import { getHadithSoundName, type HadithAudioKey } from '../hadith';
+import type { Language } from '../language';
+import { addDays, type IsoDate } from '../time';
+import type { AlertSubject, Sound } from './types';
+
+const FAST_HADITH_KEYS: Partial<Record<FastReason, HadithAudioKey>> = {
+  arafah: 'arafah',
+  ashura: 'ashura',
+  tasua: 'ashura',
+  shawwal: 'shawwal',
+  whiteDays: 'whiteDays',
+};
+
+export function getFastHadithKey(reason: FastReason): HadithAudioKey {
+  return FAST_HADITH_KEYS[reason] ?? 'mondayThursday';
+}
+
+/** Returns the most significant reason for the first recommended fast after `date`. */
+export function findNextFastReason(
+  date: IsoDate,
+  adjustmentDays: number,
+): FastReason {
+  for (let dayCount = 1; ; dayCount += 1) {
+    const [reason] = getFastReasons(addDays(date, dayCount), adjustmentDays);
+    if (reason && getReasonStatus(reason) === 'recommended') return reason;
+  }
+}
+
+export function findHadithAudioKey(
+  alert: AlertSubject,
+): HadithAudioKey | undefined {
+  switch (alert.kind) {
+    case 'test':
+      return undefined;
+    case 'tahajjud':
+    case 'suhoor':
+    case 'fridayHour':
+      return alert.kind;
+    case 'adhkar':
+      return alert.listId === 'afterPrayer'
+        ? 'afterPrayerAdhkar'
+        : 'morningEveningAdhkar';
+    case 'readingPlan':
+    case 'kahf':
+      return 'quranReading';
+    case 'fastEve':
+      return alert.reasons.map(getFastHadithKey)[0];
+    default:
+      return alert.prayer === 'sunrise' ? undefined : alert.prayer;
+  }
+}
+
+export function getHadithSound(key: HadithAudioKey, language: Language): Sound {
+  return { source: 'bundle', name: `${getHadithSoundName(key, language)}.wav` };
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  Icon,
+  IconBox,
+  Row,
+  Switch,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../../libs/components';
+import type { AlertId } from '../../../libs/core/alerts';
+import { SPACING } from '../../../libs/styles';
+import { ModeControl } from './ModeControl';
+
+interface AlertCardProps {
+  id: AlertId;
+  icon: IconName;
+  title: string;
+  time?: string;
+  summary?: string;
+  isOn: boolean;
+  onToggle: (isOn: boolean) => void;
+  isInitiallyExpanded?: boolean;
+  /** The rows that the header expands. */
+  children: ReactNode;
+}
+
+/** An alert's switch and mode, with its other settings one tap away. */
+export function AlertCard({
+  id,
+  icon,
+  title,
+  time,
+  summary,
+  isOn,
+  onToggle,
+  isInitiallyExpanded = false,
+  children,
+}: AlertCardProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded && isOn);
+  const toggleAlert = (isNowOn: boolean): void => {
+    onToggle(isNowOn);
+    setIsExpanded(isNowOn);
+  };
+  return (
+    <Card testID={`alert-card-${id}`} style={styles.card}>
+      <Row gap="small">
+        <Touchable
+          testID={`alert-details-${id}`}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.header}
+        >
+          <IconBox name={icon} />
+          <Column gap="none" isFlexible>
+            <Row gap="none" align="baseline" canWrap style={styles.titleLine}>
+              <Text variant="title">{title}</Text>
+              {time !== undefined && (
+                <Text variant="secondary" isTabular>
+                  {time}
+                </Text>
+              )}
+            </Row>
+            {summary ? <Text variant="secondary">{summary}</Text> : null}
+          </Column>
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color="secondaryText"
+          />
+        </Touchable>
+        <Switch label={title} isOn={isOn} onChange={toggleAlert} />
+      </Row>
+      {(isOn || isExpanded) && (
+        <ModeControl
+          id={id}
+          name={title}
+          onSelectAudible={() => setIsExpanded(true)}
+        />
+      )}
+      {isExpanded && <Column gap="none">{children}</Column>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.gap,
+  },
+  header: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+  },
+  titleLine: { columnGap: SPACING.small },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { SegmentedControl } from '../../../libs/components';
+import { REMINDER_IDS, type AlertId } from '../../../libs/core/alerts';
+import { useModeOptions } from '../../components/alerts/useModeOptions';
+import { useFormatter } from '../../hooks';
+import { useAlertSetting } from './useAlertSetting';
+
+interface ModeControlProps {
+  id: AlertId;
+  name: string;
+  field?: 'mode' | 'advanceMode';
+  onSelectAudible?: () => void;
+}
+
+export function ModeControl({
+  id,
+  name,
+  field = 'mode',
+  onSelectAudible,
+}: ModeControlProps): ReactElement {
+  const { t } = useFormatter();
+  const [setting, updateSetting] = useAlertSetting(id);
+  const isReminder =
+    field === 'advanceMode' ||
+    REMINDER_IDS.some(reminderId => reminderId === id);
+  const options = useModeOptions(isReminder ? 'reminder' : 'prayer');
+  return (
+    <SegmentedControl
+      testID={`alert-${field}-${id}`}
+      label={t('alerts.mode', { name })}
+      options={options.filter(
+        ({ value }) => id !== 'sunrise' || value !== 'athan',
+      )}
+      value={setting[field]}
+      onChange={mode => {
+        updateSetting({ [field]: mode });
+        if (mode === 'athan') onSelectAudible?.();
+      }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactElement } from 'react';
+import { ListRow, Stepper } from '../../../libs/components';
+import {
+  getOffsetRange,
+  SUHOOR_LEAD_MINUTES,
+  type AlertId,
+} from '../../../libs/core/alerts';
+import { useFormatter } from '../../hooks';
+import { useAlertSetting } from './useAlertSetting';
+
+/** A prayer's own alert moves by single minutes. */
+export const COARSE_STEP_MINUTES = 5;
+
+export function formatOffset(t: TFunction, offsetMin: number): string {
+  if (offsetMin === 0) return t('alerts.onTime');
+  return t(offsetMin < 0 ? 'alerts.minutesEarly' : 'alerts.minutesLate', {
+    minutes: Math.abs(offsetMin),
+  });
+}
+
+export function StepperRow(
+  props: ComponentProps<typeof Stepper>,
+): ReactElement {
+  return <ListRow title={props.label} accessory={<Stepper {...props} />} />;
+}
+
+export function OffsetRow({
+  id,
+  step,
+}: {
+  id: AlertId;
+  step?: number;
+}): ReactElement {
+  const { t } = useFormatter();
+  const [{ offsetMin }, updateSetting] = useAlertSetting(id);
+  return (
+    <StepperRow
+      {...getOffsetRange(id)}
+      step={step}
+      label={t(id === 'adhkar' ? 'alerts.afterPrayerTime' : 'alerts.offset')}
+      value={offsetMin}
+      valueText={
+        id === 'adhkar'
+          ? t('alerts.minutes', { minutes: offsetMin })
+          : formatOffset(t, offsetMin)
+      }
+      onChange={value => updateSetting({ offsetMin: value })}
+    />
+  );
+}
+
+/** Shows suhoor's offset as the minutes before Fajr. */
+export function SuhoorLeadRow(): ReactElement {
+  const { t } = useFormatter();
+  const [{ offsetMin }, updateSetting] = useAlertSetting('suhoor');
+  const { min, max } = getOffsetRange('suhoor');
+  const minutes = SUHOOR_LEAD_MINUTES - offsetMin;
+  return (
+    <StepperRow
+      label={t('alerts.beforeFajr')}
+      min={SUHOOR_LEAD_MINUTES - max}
+      max={SUHOOR_LEAD_MINUTES - min}
+      step={COARSE_STEP_MINUTES}
+      value={minutes}
+      valueText={t('alerts.minutes', { minutes })}
+      onChange={value =>
+        updateSetting({ offsetMin: SUHOOR_LEAD_MINUTES - value })
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../../libs/components';
+import { muteAlerts } from '../../../libs/redux/alerts';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useSettings,
+} from '../../../libs/redux/hooks';
+import { endPause, selectPauseEndDate } from '../../../libs/redux/pause';
+import { updateSettings } from '../../../libs/redux/records';
+import {
+  AlertPermissionBanner,
+  RestrictionBanner,
+} from '../../components/alerts/AlertPermissionBanner';
+import { useObservable } from '../../components/alerts/useObservable';
+import { useFormatter, useServices, useToday } from '../../hooks';
+import { useMuteStatus } from './useMuteStatus';
+
+/** Names everything that currently keeps alerts from arriving, each with its remedy. */
+export function StatusBanners(): ReactElement {
+  const { t, formatDate } = useFormatter();
+  const { alerts } = useServices();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const { isEnabled } = useSettings('deviceAlerts');
+  const muteStatus = useMuteStatus();
+  const pauseEndDate = useAppSelector(state =>
+    selectPauseEndDate(state, today),
+  );
+  const hasFailure = useObservable(
+    alerts.scheduleStatus,
+    status => status.hasFailure,
+  );
+  if (!isEnabled) {
+    return (
+      <Banner
+        icon="bell-off-outline"
+        message={t('alerts.device.disabled')}
+        action={{
+          label: t('alerts.device.enable'),
+          onPress: () =>
+            dispatch(updateSettings('deviceAlerts', { isEnabled: true })),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <AlertPermissionBanner />
+      <RestrictionBanner name="channel" />
+      <RestrictionBanner name="battery" />
+      {hasFailure && (
+        <Banner
+          tone="danger"
+          message={t('alerts.schedule.failure')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => void alerts.refillNotifications(),
+          }}
+        />
+      )}
+      {muteStatus !== undefined && (
+        <Banner
+          tone="accent"
+          icon="bell-sleep-outline"
+          message={muteStatus}
+          action={{
+            label: t('alerts.mute.end'),
+            onPress: () => dispatch(muteAlerts(0)),
+          }}
+        />
+      )}
+      {pauseEndDate !== undefined && (
+        <Banner
+          tone="accent"
+          icon="pause-circle-outline"
+          message={t('pause.status', {
+            date: formatDate(pauseEndDate, 'dayMonth'),
+          })}
+          action={{
+            label: t('pause.end'),
+            onPress: () => dispatch(endPause(today)),
+          }}
+        />
+      )}
+    </>
+  );
+}

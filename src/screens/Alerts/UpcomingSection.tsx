@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import {
+  Button,
+  ListRow,
+  Section,
+  Skeleton,
+  useToast,
+  type IconName,
+} from '../../../libs/components';
+import type { AlertKind } from '../../../libs/core/alerts';
+import { getDateInZone } from '../../../libs/core/time';
+import { useSettings } from '../../../libs/redux/hooks';
+import { PRAYER_ICONS } from '../../components';
+import { useObservable } from '../../components/alerts/useObservable';
+import {
+  useClockValue,
+  useFormatter,
+  useServices,
+  useTimezone,
+} from '../../hooks';
+import { REMINDER_ICONS } from './ReminderCard';
+
+const SHOWN_ALERT_COUNT = 3;
+
+const KIND_ICONS: Record<AlertKind, IconName> = {
+  ...PRAYER_ICONS,
+  ...REMINDER_ICONS,
+  advance: 'alarm',
+  test: 'bell-ring-outline',
+};
+
+function TestAlertButton(): ReactElement {
+  const { t } = useFormatter();
+  const { alerts } = useServices();
+  const showToast = useToast();
+  const { isEnabled } = useSettings('deviceAlerts');
+  const isAllowed = useObservable(
+    alerts.scheduleStatus,
+    status => status.permissions?.areNotificationsAllowed,
+  );
+  const sendTestAlert = async (): Promise<void> => {
+    await alerts.scheduleTestAlert();
+    const isError = alerts.scheduleStatus.getValue().hasFailure;
+    showToast({
+      isError,
+      message: t(
+        isError ? 'alerts.schedule.failure' : 'alerts.schedule.testSent',
+      ),
+    });
+  };
+  return (
+    <Button
+      variant="tinted"
+      icon={KIND_ICONS.test}
+      label={t('alerts.schedule.test')}
+      disabled={!isEnabled || !isAllowed}
+      onPress={() => void sendTestAlert()}
+    />
+  );
+}
+
+/** Lists what the system holds, not what the settings imply. */
+export function UpcomingSection(): ReactElement {
+  const { t, formatDate, formatTime } = useFormatter();
+  const timezone = useTimezone();
+  const status = useObservable(
+    useServices().alerts.scheduleStatus,
+    value => value,
+  );
+  const pending = status.pending ?? [];
+  const overdueCount = useClockValue(
+    now => pending.filter(({ timestamp }) => timestamp <= now).length,
+  );
+  if (!status.pending && !status.hasFailure)
+    return <Skeleton rowCount={1} rowHeight={180} />;
+  const upcoming = pending.slice(overdueCount);
+  const lastTimestamp = upcoming.find(({ isLast }) => isLast)?.timestamp;
+  const footer =
+    lastTimestamp === undefined
+      ? undefined
+      : t('alerts.schedule.through', {
+          date: formatDate(
+            getDateInZone(lastTimestamp, timezone),
+            'dayMonthYear',
+          ),
+        });
+  return (
+    <>
+      <Section title={t('alerts.sections.upcoming')} footer={footer}>
+        {upcoming.length === 0 && (
+          <ListRow
+            icon="bell-off-outline"
+            title={t('alerts.schedule.empty')}
+            subtitle={t('alerts.schedule.emptyHint')}
+          />
+        )}
+        {upcoming
+          .slice(0, SHOWN_ALERT_COUNT)
+          .map(({ id, kind, name, timestamp }) => (
+            <ListRow
+              key={id}
+              testID="upcoming-alert"
+              icon={KIND_ICONS[kind]}
+              title={name}
+              subtitle={formatDate(
+                getDateInZone(timestamp, timezone),
+                'weekdayDayMonth',
+              )}
+              value={formatTime(timestamp, timezone)}
+            />
+          ))}
+      </Section>
+      <TestAlertButton />
+    </>
+  );
+}

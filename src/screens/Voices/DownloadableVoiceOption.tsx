@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner, IconButton, ProgressBar } from '../../../libs/components';
+import type { Sound } from '../../../libs/core/alerts';
+import type { Voice } from '../../../libs/core/api';
+import { SPACING } from '../../../libs/styles';
+import { PreviewButton } from '../../components/alerts/PreviewButton';
+import { useObservable } from '../../components/alerts/useObservable';
+import { useFormatter, useServices } from '../../hooks';
+import {
+  getVoiceByteCount,
+  getVoiceFileUrl,
+} from '../../services/alerts/voiceFiles';
+import { VoiceOption, type SelectionProps } from './VoiceOption';
+
+const MEGABYTE = 1_000_000;
+const STATUS_STYLE = { paddingBottom: SPACING.gap };
+
+interface DownloadableVoiceOptionProps extends SelectionProps {
+  voice: Voice;
+  isDownloaded: boolean;
+}
+
+/** Choosing a voice that is not on the device starts its download. */
+export function DownloadableVoiceOption({
+  voice,
+  isDownloaded,
+  isSelected,
+  onSelect,
+}: DownloadableVoiceOptionProps): ReactElement {
+  const { t, language } = useFormatter();
+  const { alerts, platform } = useServices();
+  const downloadState = useObservable(
+    alerts.downloadStateById,
+    stateById => stateById[voice.id],
+  );
+  const isDownloading = typeof downloadState === 'number';
+  const name = voice.labels[language];
+  const previewSound: Sound = isDownloaded
+    ? { source: 'download', name: voice.remoteKey }
+    : { source: 'network', name: getVoiceFileUrl(platform.serverUrl, voice) };
+
+  const getSubtitle = (): string => {
+    const kind = t(`voices.kinds.${voice.kind}`);
+    if (isDownloaded) return `${kind} · ${t('voices.downloaded')}`;
+    if (isDownloading)
+      return `${kind} · ${t('common.percent', { percent: Math.floor(downloadState * 100) })}`;
+    if (isSelected) return t('voices.notDownloaded');
+    const [whole, tenths] = (getVoiceByteCount(voice) / MEGABYTE)
+      .toFixed(1)
+      .split('.');
+    return `${kind} · ${t('voices.size', { whole, tenths })}`;
+  };
+
+  const renderAction = (): ReactElement => {
+    if (isDownloaded)
+      return (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('voices.remove', { name })}
+          onPress={() => void alerts.removeVoice(voice)}
+        />
+      );
+    if (isDownloading)
+      return (
+        <IconButton
+          icon="close"
+          label={t('voices.cancelDownload', { name })}
+          onPress={() => alerts.cancelDownload(voice.id)}
+        />
+      );
+    return (
+      <IconButton
+        variant="tinted"
+        icon="download"
+        label={t('voices.download', { name })}
+        onPress={() => void alerts.downloadVoice(voice)}
+      />
+    );
+  };
+
+  const selectVoice = (): void => {
+    onSelect();
+    if (!isDownloaded) void alerts.downloadVoice(voice);
+  };
+
+  return (
+    <View testID={`voice-${voice.id}`}>
+      <VoiceOption
+        title={name}
+        subtitle={getSubtitle()}
+        isSelected={isSelected}
+        onSelect={selectVoice}
+      >
+        <PreviewButton sound={previewSound} name={name} />
+        {renderAction()}
+      </VoiceOption>
+      {downloadState !== undefined && (
+        <View style={STATUS_STYLE}>
+          {isDownloading ? (
+            <ProgressBar
+              fraction={downloadState}
+              label={t('voices.download', { name })}
+            />
+          ) : (
+            <Banner tone="danger" message={t('voices.downloadError')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
