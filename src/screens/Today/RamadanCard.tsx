@@ -63,7 +63,9 @@ export function RamadanCard({
           color="warning"
           icon="calendar-month-outline"
           label={t('ramadan.timetable')}
-          onPress={() => navigation.navigate('Prayer')}
+          onPress={() =>
+            navigation.navigate('Timetable', { calendar: 'hijri' })
+          }
         />
       </Row>
       {phase.name === 'iftar' ? (

@@ -6,13 +6,14 @@ import { TodayListCards } from '../../components/adhkar/TodayListCards';
 import { AlertPermissionBanner } from '../../components/alerts/AlertPermissionBanner';
 import { LocationChip } from '../../components/location/LocationChip';
 import { TravelBanner } from '../../components/location/TravelBanner';
+import { PauseBanner } from '../../components/pause/PauseBanner';
 import { ReadingPlanCard } from '../../components/plan/ReadingPlanCard';
+import { DislikedTimeBar } from '../../components/prayer/DislikedTimeBar';
 import { PrayerTimeGrid } from '../../components/prayer/PrayerTimeGrid';
 import { useActiveLocation, useFormatter, useToday } from '../../hooks';
 import { DailyTextCard } from './DailyTextCard';
 import { FridayCard } from './FridayCard';
 import { NextPrayerCard } from './NextPrayerCard';
-import { PauseBanner } from './PauseBanner';
 import { RamadanCard } from './RamadanCard';
 
 export function TodayScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
       {location ? (
         <>
           <NextPrayerCard location={location} today={today} />
+          {visibility.dislikedTime && <DislikedTimeBar location={location} />}
           <PrayerTimeGrid location={location} date={today} />
           {visibility.ramadan && (
             <RamadanCard location={location} today={today} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../../libs/components';
-import { PauseSheet, usePauseEndDate } from '../../components/pause/PauseSheet';
+import { PauseSheet, usePauseEndDate } from './PauseSheet';
 import { useFormatter } from '../../hooks';
 
 export function PauseBanner(): ReactNode {
