@@ -1,1 +1,13 @@
-export function runStep(): void {}
+import { getCatalogFile } from '../../libs/core/catalog';
+import { LANGUAGES } from '../../libs/core/language';
+import { writeDataFile } from '../output';
+import { buildCatalog } from './buildCatalog';
+
+export function runStep(): void {
+  for (const language of LANGUAGES) {
+    writeDataFile(
+      getCatalogFile(language).path,
+      JSON.stringify(buildCatalog(language)),
+    );
+  }
+}

@@ -1,0 +1,147 @@
+import type { Annotation, PartDefinition } from '../definitions';
+import { quoteAyat, quoteRow } from '../passages';
+
+// Texts that chapters in more than one file use.
+
+export const TAHLIL: PartDefinition = {
+  title: [1, 5],
+  text: [quoteRow(25, 3, [9, 25])],
+  meaning: {
+    en: 'There is no god but Allah alone, who has no partner. His is the dominion and His is the praise, and He has power over everything.',
+    ru: 'Нет божества, кроме Аллаха, Единственного, не имеющего сотоварища. Власть — Его, и хвала — Ему, и Он властен над всякой вещью.',
+    tr: 'Allah’tan başka ilâh yoktur; O birdir, ortağı yoktur. Hükümranlık O’nun, hamd O’nundur. O her şeye kadirdir.',
+    ur: 'اللہ کے سوا کوئی معبود نہیں، وہ اکیلا ہے، اس کا کوئی شریک نہیں۔ اسی کی بادشاہی ہے اور اسی کے لیے تعریف ہے، اور وہ ہر چیز پر قادر ہے۔',
+  },
+};
+
+export const TASBIH: PartDefinition = {
+  title: [1, 2],
+  text: [quoteRow(25, 3, [1, 2])],
+  meaning: {
+    en: 'Glory be to Allah.',
+    ru: 'Пречист Аллах.',
+    tr: 'Allah her türlü noksanlıktan münezzehtir.',
+    ur: 'اللہ پاک ہے۔',
+  },
+};
+
+export const TAHMID: PartDefinition = {
+  title: [1, 2],
+  text: [quoteRow(76, 0, [5, 6])],
+  meaning: {
+    en: 'All praise belongs to Allah.',
+    ru: 'Хвала Аллаху.',
+    tr: 'Hamd Allah’a mahsustur.',
+    ur: 'سب تعریف اللہ کے لیے ہے۔',
+  },
+};
+
+export const TAKBIR: PartDefinition = {
+  title: [1, 2],
+  text: [quoteRow(121, 1)],
+  meaning: {
+    en: 'Allah is the Greatest.',
+    ru: 'Аллах превелик.',
+    tr: 'Allah en büyüktür.',
+    ur: 'اللہ سب سے بڑا ہے۔',
+  },
+};
+
+export const BENEFICIAL_KNOWLEDGE: PartDefinition = {
+  title: {
+    ar: 'سؤال العلم النافع',
+    en: 'For beneficial knowledge',
+    ru: 'О полезном знании',
+    tr: 'Faydalı ilim duası',
+    ur: 'علمِ نافع کی دعا',
+  },
+  text: [quoteRow(0, 15)],
+  meaning: {
+    en: 'O Allah, I ask You for knowledge that benefits, wholesome provision and accepted deeds.',
+    ru: 'О Аллах, я прошу у Тебя знания, приносящего пользу, чистого пропитания и принятых деяний.',
+    tr: 'Allah’ım! Senden fayda veren ilim, temiz rızık ve kabul edilen amel dilerim.',
+    ur: 'اے اللہ! میں تجھ سے نفع دینے والا علم، پاکیزہ رزق اور قبول ہونے والا عمل مانگتا ہوں۔',
+  },
+};
+
+export const KNOWER_OF_THE_UNSEEN: PartDefinition = {
+  title: [1, 3],
+  text: [quoteRow(27, 10)],
+  meaning: {
+    en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his call to shirk, and from bringing harm on myself or drawing it onto any Muslim.',
+    ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его призыва к многобожию и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
+    tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve şirke çağırmasından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
+    ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے شرک سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
+  },
+};
+
+export const AYAT_AL_KURSI: PartDefinition = {
+  title: {
+    ar: 'آية الكرسي',
+    en: 'Ayat al-Kursi',
+    ru: 'Аят аль-Курси',
+    tr: 'Âyetü’l-Kürsî',
+    ur: 'آیت الکرسی',
+  },
+  text: [quoteAyat(2, 255)],
+};
+
+export const AL_IKHLAS: PartDefinition = {
+  title: {
+    ar: 'سورة الإخلاص',
+    en: 'Surah al-Ikhlas',
+    ru: 'Сура «Аль-Ихляс»',
+    tr: 'İhlâs sûresi',
+    ur: 'سورۃ الاخلاص',
+  },
+  text: [quoteAyat(112, 1, 4)],
+};
+
+export const AL_FALAQ: PartDefinition = {
+  title: {
+    ar: 'سورة الفلق',
+    en: 'Surah al-Falaq',
+    ru: 'Сура «Аль-Фаляк»',
+    tr: 'Felak sûresi',
+    ur: 'سورۃ الفلق',
+  },
+  text: [quoteAyat(113, 1, 5)],
+};
+
+export const AN_NAS: PartDefinition = {
+  title: {
+    ar: 'سورة الناس',
+    en: 'Surah an-Nas',
+    ru: 'Сура «Ан-Нас»',
+    tr: 'Nâs sûresi',
+    ur: 'سورۃ الناس',
+  },
+  text: [quoteAyat(114, 1, 6)],
+};
+
+export const ISTIADHAH: PartDefinition = {
+  title: [1, 5],
+  text: [quoteRow(81, 0)],
+  meaning: {
+    en: 'I seek refuge in Allah from Satan, the outcast.',
+    ru: 'Ищу у Аллаха защиты от изгнанного шайтана.',
+    tr: 'Kovulmuş şeytandan Allah’a sığınırım.',
+    ur: 'میں شیطان مردود سے اللہ کی پناہ مانگتا ہوں۔',
+  },
+};
+
+export const SAID_AFTER_FAJR: Annotation = {
+  ar: 'كان النبي ﷺ يقوله إذا سلّم من صلاة الصبح.',
+  en: 'The Prophet ﷺ said this when he finished the Fajr prayer.',
+  ru: 'Пророк ﷺ произносил это, завершив утренний намаз.',
+  tr: 'Peygamber ﷺ sabah namazında selâm verince bu duayı okurdu.',
+  ur: 'نبی ﷺ فجر کی نماز کا سلام پھیر کر یہ دعا پڑھتے تھے۔',
+};
+
+export const TAUGHT_TO_ABU_BAKR: Annotation = {
+  ar: 'علّمه النبي ﷺ أبا بكر ليقوله إذا أصبح وإذا أمسى وإذا أخذ مضجعه.',
+  en: 'The Prophet ﷺ taught Abu Bakr to say this in the morning, in the evening and on going to bed.',
+  ru: 'Пророк ﷺ научил Абу Бакра произносить это утром, вечером и перед сном.',
+  tr: 'Peygamber ﷺ bunu Hz. Ebû Bekir’e sabah, akşam ve yatarken okuması için öğretti.',
+  ur: 'نبی ﷺ نے ابو بکر رضی اللہ عنہ کو یہ دعا صبح، شام اور سوتے وقت پڑھنے کے لیے سکھائی۔',
+};

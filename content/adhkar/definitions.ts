@@ -1,0 +1,39 @@
+import type { CatalogGroupId } from '../../libs/core/catalog';
+import type { LocalizedText } from '../../libs/core/language';
+import type { Citation } from './citations';
+import type { Passage, WordRange } from './passages';
+
+export type Translations = Omit<LocalizedText, 'ar'>;
+
+/** An instruction or a virtue. Its Arabic is our wording or quotes the book. */
+export interface Annotation extends Translations {
+  ar: string | Passage[];
+}
+
+export interface PartDefinition {
+  /** A range takes those words of `text`. Defaults to the chapter's title. */
+  title?: LocalizedText | WordRange;
+  text: Passage[];
+  /** Translates all of `text` but its whole ayat, whose published translation follows. */
+  meaning?: Translations;
+  /** Defaults to 1. */
+  count?: number;
+  instruction?: Annotation;
+  virtue?: Annotation;
+}
+
+export interface EntryDefinition {
+  number: number;
+  citations: Citation[];
+  narration?: { text: Passage[]; meaning: Translations };
+  /** A part's position is its item id, which users store: append only. */
+  parts?: PartDefinition[];
+}
+
+export interface ChapterDefinition {
+  number: number;
+  groupId: CatalogGroupId;
+  title: LocalizedText;
+  keywords?: Partial<LocalizedText>;
+  entries: EntryDefinition[];
+}

@@ -1,0 +1,17 @@
+import type { ArabicSegment } from '../../../libs/core/catalog';
+import type { Language } from '../../../libs/core/language';
+import { spellInAlphabet } from './alphabets';
+import { romanizeText } from './romanizeText';
+import { simplifyUthmani } from './simplifyUthmani';
+
+/** Returns one line per segment, or undefined for a language that uses the Arabic script. */
+export function transliterateSegments(
+  segments: ArabicSegment[],
+  language: Language,
+): string | undefined {
+  if (language === 'ar' || language === 'ur') return undefined;
+  return segments
+    .map(({ kind, text }) => (kind === 'quran' ? simplifyUthmani(text) : text))
+    .map(text => spellInAlphabet(romanizeText(text), language))
+    .join('\n');
+}

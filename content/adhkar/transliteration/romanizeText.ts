@@ -1,0 +1,40 @@
+import { applyRules, type RewriteRule } from '../rules';
+import { romanizeWord } from './romanizeWord';
+
+const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
+
+/** The reader stops at the end of a sentence, and at a comma before hamzat al-wasl. */
+const PAUSE = '(?=$|[.;]|, _)';
+
+const RECITATION_RULES: RewriteRule[] = [
+  [/[،:]/g, ','],
+  [/؛/g, ';'],
+  // Pausal forms.
+  [new RegExp(`T(?:[aiu]N?)?${PAUSE}|T(?![aiu])`, 'g'), 'h'],
+  [new RegExp(`aN${PAUSE}`, 'g'), 'ā'],
+  [new RegExp(`[aiu]N?${PAUSE}`, 'g'), ''],
+  [new RegExp(`iy${PAUSE}`, 'g'), 'ī'],
+  [new RegExp(`uw${PAUSE}`, 'g'), 'ū'],
+  [/N _/g, 'ni _'],
+  [/N/g, 'n'],
+  [/T/g, 't'],
+  // After a pause hamzat al-wasl is voiced: a for the article, u before a stem with u, else i.
+  [/(?<=^|[.;,] )_(?=llāh)/g, '^a'],
+  [/(?<=^|[.;,] )_l-(?=la[ḏt]ī)/g, 'al'],
+  [/(?<=^|[.;,] )_(?=.-)/g, 'a'],
+  [/(?<=^|[.;,] )_(?=..u\p{L})/gu, 'u'],
+  [/(?<=^|[.;,] )_/g, 'i'],
+  // Elsewhere it is silent and joins two words. `=` joins a word in short a to the name of Allah.
+  [/(?<![wy])a _(?=llāh)/g, 'a='],
+  [/ā _/g, 'a_'],
+  [/ī _/g, 'i_'],
+  [/ū _/g, 'u_'],
+  [/ _(?!llāh|.-)/g, '-'],
+  [/ ?_/g, ''],
+  [/(?<=^|\. )(?!\^)/g, '^'],
+];
+
+/** Romanizes vowelled Arabic as it is recited. `^` precedes each capital. */
+export function romanizeText(text: string): string {
+  return applyRules(text.replace(WORD_PATTERN, romanizeWord), RECITATION_RULES);
+}
