@@ -1,5 +1,6 @@
 import {
   convertCustomItem,
+  createCountScope,
   createItemFormSchema,
   createListFormSchema,
   DEFAULT_LISTS,
@@ -103,33 +104,37 @@ describe('taps', () => {
     { itemId: 'single', target: 1 },
     { itemId: 'last', target: 33 },
   ];
+  const scope = createCountScope('list', items, {
+    date: '2027-01-07',
+    prayer: 'fajr',
+  });
   const [first, , single, last] = items;
   const createSessions = (counts: Record<string, number>) => [
     { listId: 'list', date: '2027-01-07', resetGeneration: 0, counts },
   ];
 
   test('the next item skips free counters and wraps round', () => {
-    expect(findPendingItem(createSessions({ first: 3 }), items, 'first')).toBe(
+    expect(findPendingItem(createSessions({ first: 3 }), scope, 'first')).toBe(
       single,
     );
-    expect(findPendingItem(createSessions({ last: 33 }), items, 'last')).toBe(
+    expect(findPendingItem(createSessions({ last: 33 }), scope, 'last')).toBe(
       first,
     );
     expect(
-      findPendingItem(createSessions({ first: 3, single: 1, last: 33 }), items),
+      findPendingItem(createSessions({ first: 3, single: 1, last: 33 }), scope),
     ).toBeUndefined();
   });
 
   test('only a rapid tap that completes an item is premature', () => {
-    expect(resolveTap([], items, single, true).isPremature).toBe(true);
-    expect(resolveTap([], items, single, false).isPremature).toBe(false);
-    expect(resolveTap([], items, last, true).isPremature).toBe(false);
+    expect(resolveTap([], scope, single, true).isPremature).toBe(true);
+    expect(resolveTap([], scope, single, false).isPremature).toBe(false);
+    expect(resolveTap([], scope, last, true).isPremature).toBe(false);
   });
 
   test('a tap on a finished item goes to the next one only if it is rapid', () => {
     const sessions = createSessions({ single: 1 });
-    expect(resolveTap(sessions, items, single, true).item).toBe(last);
-    expect(resolveTap(sessions, items, single, false).item).toBe(single);
+    expect(resolveTap(sessions, scope, single, true).item).toBe(last);
+    expect(resolveTap(sessions, scope, single, false).item).toBe(single);
   });
 });
 

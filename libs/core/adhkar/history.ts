@@ -37,7 +37,7 @@ function getDayStatus(
     // A past day stays complete when items are added to the list later.
     if (date < currentDate && sessions.some(session => session.completedAt))
       return 'complete';
-    const { isComplete, totalCount } = calculateProgress(sessions, scope.items);
+    const { isComplete, totalCount } = calculateProgress(sessions, scope);
     if (isComplete) return 'complete';
     return totalCount > 0 ? 'partial' : 'empty';
   });

@@ -10,12 +10,13 @@ export interface CountScope {
   listId: string;
   date: IsoDate;
   items: readonly ListItem[];
+  itemsById: ReadonlyMap<string, ListItem>;
+  /** The number of items with a target. */
+  targetItemCount: number;
 }
 
 export interface ListProgress {
   doneItemCount: number;
-  /** The number of items with a target. */
-  targetItemCount: number;
   /** The sum of all counts, free counters included. */
   totalCount: number;
   isComplete: boolean;
@@ -23,17 +24,21 @@ export interface ListProgress {
 
 export function createCountScope(
   listId: string,
-  items: readonly ListItem[],
+  listItems: readonly ListItem[],
   { date, prayer }: AdhkarPeriod,
 ): CountScope {
-  return listId === 'afterPrayer'
-    ? {
-        sessionIdPrefix: `${date}/${listId}/${prayer}/`,
-        listId,
-        date,
-        items: resolveItemsForPrayer(items, prayer),
-      }
-    : { sessionIdPrefix: `${date}/${listId}/`, listId, date, items };
+  const isPerPrayer = listId === 'afterPrayer';
+  const items = isPerPrayer
+    ? resolveItemsForPrayer(listItems, prayer)
+    : listItems;
+  return {
+    sessionIdPrefix: `${date}/${listId}/${isPerPrayer ? `${prayer}/` : ''}`,
+    listId,
+    date,
+    items,
+    itemsById: new Map(items.map(item => [item.itemId, item])),
+    targetItemCount: items.filter(item => item.target !== null).length,
+  };
 }
 
 export function getResetGeneration(sessions: readonly CountSession[]): number {
@@ -74,23 +79,34 @@ export function isItemDone(
   return getItemCount(sessions, item) === item.target;
 }
 
-/** A list of free counters alone is never complete. */
+function mergeCounts(
+  sessions: readonly CountSession[],
+): CountSession['counts'] {
+  if (sessions.length < 2) return sessions[0]?.counts ?? {};
+  const itemIds = sessions.flatMap(session => Object.keys(session.counts));
+  return Object.fromEntries(
+    itemIds.map(itemId => [itemId, sumCounts(sessions, itemId)]),
+  );
+}
+
+/** Runs on every tap, so it visits only the counted items. Free counters alone never complete a list. */
 export function calculateProgress(
   sessions: readonly CountSession[],
-  items: readonly ListItem[],
+  { itemsById, targetItemCount }: CountScope,
 ): ListProgress {
+  const counts = mergeCounts(sessions);
   let doneItemCount = 0;
-  let targetItemCount = 0;
   let totalCount = 0;
-  for (const item of items) {
-    const count = getItemCount(sessions, item);
-    totalCount += count;
-    if (item.target !== null) targetItemCount += 1;
-    if (count === item.target) doneItemCount += 1;
+  for (const itemId in counts) {
+    const target = itemsById.get(itemId)?.target;
+    const count = counts[itemId] ?? 0;
+    if (target === undefined || count <= 0) continue;
+    const isDone = target !== null && count >= target;
+    totalCount += isDone ? target : count;
+    if (isDone) doneItemCount += 1;
   }
   return {
     doneItemCount,
-    targetItemCount,
     totalCount,
     isComplete: targetItemCount > 0 && doneItemCount === targetItemCount,
   };

@@ -1,6 +1,6 @@
 import type { ListItem } from './lists';
 import type { CountSession } from './records';
-import { getItemCount, isItemDone } from './sessions';
+import { getItemCount, isItemDone, type CountScope } from './sessions';
 
 /** No dhikr is recited this quickly, so a tap this soon after a completion continues its rhythm. */
 export const RAPID_TAP_INTERVAL_MS = 700;
@@ -14,16 +14,16 @@ interface TapResult {
 /** Returns the first unfinished item with a target from `startItemId` on, wrapping round. */
 export function findPendingItem(
   sessions: readonly CountSession[],
-  items: readonly ListItem[],
-  startItemId?: string,
+  { items, itemsById }: CountScope,
+  startItemId = '',
 ): ListItem | undefined {
-  const startIndex = Math.max(
-    0,
-    items.findIndex(item => item.itemId === startItemId),
-  );
+  const startItem = itemsById.get(startItemId);
   const isPending = (item: ListItem): boolean =>
     item.target !== null && !isItemDone(sessions, item);
-  return items.slice(startIndex).find(isPending) ?? items.find(isPending);
+  return (
+    items.slice(startItem && items.indexOf(startItem)).find(isPending) ??
+    items.find(isPending)
+  );
 }
 
 /**
@@ -32,13 +32,13 @@ export function findPendingItem(
  */
 export function resolveTap(
   sessions: readonly CountSession[],
-  items: readonly ListItem[],
+  scope: CountScope,
   tappedItem: ListItem,
   isRapid: boolean,
 ): TapResult {
   const item =
     isRapid && isItemDone(sessions, tappedItem)
-      ? (findPendingItem(sessions, items, tappedItem.itemId) ?? tappedItem)
+      ? (findPendingItem(sessions, scope, tappedItem.itemId) ?? tappedItem)
       : tappedItem;
   const count = getItemCount(sessions, item);
   return {

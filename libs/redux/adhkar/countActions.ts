@@ -65,7 +65,7 @@ export function changeCount(
     if (count === item.target || previousCount === item.target) {
       const { isComplete } = calculateProgress(
         [...otherSessions, session],
-        scope.items,
+        scope,
       );
       session.completedAt = isComplete
         ? new Date(clock.getTime()).toISOString()

@@ -112,7 +112,7 @@ export function selectProgress(
   state: RootState,
   scope: CountScope,
 ): ListProgress {
-  return getProgress(selectSessions(state, scope), scope.items);
+  return getProgress(selectSessions(state, scope), scope);
 }
 
 /** Returns whether the list is complete for the day, or the prayer, that `instant` falls in. */

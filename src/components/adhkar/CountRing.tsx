@@ -7,8 +7,8 @@ import { formatCount } from './labels';
 const DIGIT_WIDTH = 0.62;
 const LINE_HEIGHT = 1.2;
 /** As fractions of the ring's diameter. */
-const MAX_LABEL_WIDTH = 0.76;
-const MAX_FONT_SIZE = 0.28;
+const MAX_LABEL_WIDTH = 0.72;
+const MAX_FONT_SIZE = 0.25;
 const MAX_LINE_LENGTH = 8;
 
 interface CountRingProps {

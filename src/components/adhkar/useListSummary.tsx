@@ -26,7 +26,7 @@ export function useListSummary(
     selectCountScope(state, list.id, period),
   );
   const progress = useFocusedSelector(state => selectProgress(state, scope));
-  const target = progress.targetItemCount || null;
+  const target = scope.targetItemCount || null;
   const count = target === null ? progress.totalCount : progress.doneItemCount;
 
   function getSubtitle(): string {

@@ -140,6 +140,7 @@ export function CounterList({
   return (
     <View
       ref={viewportRef}
+      testID="counter-list"
       style={styles.viewport}
       onLayout={({ nativeEvent }) =>
         setViewportHeight(height => nativeEvent.layout.height || height)

@@ -15,9 +15,7 @@ export function CounterProgress({
   const doneItemCount = useAppSelector(
     state => selectProgress(state, scope).doneItemCount,
   );
-  const targetItemCount = useAppSelector(
-    state => selectProgress(state, scope).targetItemCount,
-  );
+  const { targetItemCount } = scope;
   if (targetItemCount < 2) return null;
   return (
     <Row>

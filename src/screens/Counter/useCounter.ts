@@ -45,18 +45,14 @@ export function useCounter(scope: CountScope): Counter {
     [],
   );
   const lastCompletionInstant = useRef(0);
-  const findItem = (itemId?: string): ListItem | undefined =>
-    scope.items.find(item => item.itemId === itemId);
+  const findItem = (itemId = ''): ListItem | undefined =>
+    scope.itemsById.get(itemId);
 
   const pinnedItem = isSelectionPinned ? findItem(selectedItemId) : undefined;
   const expandedItem = useAppSelector(
     state =>
       pinnedItem ??
-      findPendingItem(
-        selectSessions(state, scope),
-        scope.items,
-        selectedItemId,
-      ),
+      findPendingItem(selectSessions(state, scope), scope, selectedItemId),
   );
 
   const actions = useMemo((): CounterActions => {
@@ -76,7 +72,7 @@ export function useCounter(scope: CountScope): Counter {
       const sessions = selectSessions(store.getState(), scope);
       const { item, isPremature } = resolveTap(
         sessions,
-        scope.items,
+        scope,
         tappedItem,
         isRapid,
       );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import {
   Column,
+  IconBox,
   IconButton,
-  ListRow,
-  Section,
+  LinkCard,
   SectionTitle,
   StateCard,
   Text,
@@ -64,14 +64,12 @@ export function ListsScreen(): ReactElement {
             {Object.values(DEFAULT_LISTS).map(list => (
               <BuiltinListCard key={list.id} list={list} period={period} />
             ))}
-            <Section>
-              <ListRow
-                icon="book-open-variant"
-                title={t('library.title')}
-                subtitle={t('library.description')}
-                onPress={() => navigation.navigate('Library')}
-              />
-            </Section>
+            <LinkCard
+              leading={<IconBox name="book-open-variant" size={52} />}
+              title={t('library.title')}
+              subtitle={t('library.description')}
+              onPress={() => navigation.navigate('Library')}
+            />
             <SectionTitle>{t('lists.ownLists')}</SectionTitle>
           </Column>
         }
