@@ -18,7 +18,7 @@ import { createDevRoutes } from './createDevRoutes';
 import { DEV_ENVIRONMENT } from './environment';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './localDatabase';
 import { createChime, createStandInVoices } from './standInAudio';
-import { startMailCatcher } from './startMailCatcher';
+import { findLatestCode, startMailCatcher } from './startMailCatcher';
 
 const STAND_IN_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/standInAudio');
 const STAND_IN_TAKBEER_SECONDS = 6;
@@ -56,12 +56,15 @@ export async function startDevServer(
 ): Promise<HttpServer> {
   writeStandInAudio();
   const hasRecordings = readVoiceList(VOICES_DIRECTORY).length > 0;
-  const mailCatcher = await startMailCatcher(({ to, text }) =>
-    console.log(`Sign-in code for ${to}: ${/\d{6}/.exec(text)?.[0]}`),
+  const hasDatabase = await prepareDatabase(databaseUrl);
+  const mailCatcher = await startMailCatcher(mail =>
+    console.log(
+      `Sign-in code for ${mail.to}: ${findLatestCode([mail], mail.to)}`,
+    ),
   );
   const context = createContext({
     ...DEV_ENVIRONMENT,
-    LOG_LEVEL: 'warn',
+    LOG_LEVEL: hasDatabase ? 'warn' : 'silent',
     VOICES_DIRECTORY: hasRecordings ? VOICES_DIRECTORY : STAND_IN_DIRECTORY,
     ...process.env,
     // `/dev/mail` shows every code, so the dev server never listens beyond loopback.
@@ -72,7 +75,7 @@ export async function startDevServer(
   });
   const app = createApp(context);
   app.route('/', createDevRoutes(mailCatcher.mails, SOUND_DIRECTORIES));
-  const server = (await prepareDatabase(databaseUrl))
+  const server = hasDatabase
     ? await startServer(context, app)
     : await startHttpServer(app, port, context.config.HOST);
   return {

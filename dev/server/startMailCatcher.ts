@@ -46,3 +46,10 @@ export async function startMailCatcher(
     stop: () => new Promise(resolve => smtpServer.close(resolve)),
   };
 }
+
+export function findLatestCode(
+  mails: CaughtMail[],
+  email: string,
+): string | undefined {
+  return mails.findLast(mail => mail.to === email)?.text.match(/\d{6}/)?.[0];
+}

@@ -38,7 +38,7 @@ function composeMessage({ code, language }: CodeMail): {
 }
 
 /** Nodemailer would otherwise send the password and the code in clear when STARTTLS is not offered. */
-function isTlsRequired(smtpUrl: string): boolean {
+export function isTlsRequired(smtpUrl: string): boolean {
   const { hostname, searchParams } = new URL(smtpUrl);
   return (
     !LOOPBACK_HOSTNAMES.includes(hostname) &&

@@ -18,15 +18,28 @@ export function rejectInvalidInput(result: ValidationResult): void {
   );
 }
 
+/**
+ * `bodyLimit` opens the body's stream, after which the Node adapter cannot drain a refused body
+ * and drops the connection. So it handles only bodies of unknown length, and announces the close.
+ */
 export function limitBodySize(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const rejectBody = (): never => {
+    throw new ApiError(
+      'requestTooLarge',
+      `expected at most ${maxBytes} bytes`,
+      { field: 'body' },
+    );
+  };
+  const limitChunkedBody = bodyLimit({
     maxSize: maxBytes,
-    onError: () => {
-      throw new ApiError(
-        'requestTooLarge',
-        `expected at most ${maxBytes} bytes`,
-        { field: 'body' },
-      );
+    onError: http => {
+      http.header('Connection', 'close');
+      return rejectBody();
     },
   });
+  return (http, next) => {
+    const contentLength = http.req.header('Content-Length');
+    if (contentLength === undefined) return limitChunkedBody(http, next);
+    return Number(contentLength) > maxBytes ? rejectBody() : next();
+  };
 }

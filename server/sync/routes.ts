@@ -10,7 +10,12 @@ import { eraseRecords } from './eraseRecords';
 import { pushRecords } from './pushRecords';
 
 const pullQuerySchema = z.object({
-  since: z.iso.datetime({ offset: true }).or(z.literal('')).optional(),
+  since: z
+    .string()
+    // The unescaped `+` of an offset arrives as a space.
+    .transform(text => text.replace(' ', '+'))
+    .pipe(z.iso.datetime({ offset: true }).or(z.literal('')))
+    .optional(),
 });
 
 export function createSyncRoutes(context: ServerContext): Hono<SessionEnv> {

@@ -5,20 +5,17 @@ import { etag } from 'hono/etag';
 import { readVoiceList } from '../../content/voices/voiceDirectory';
 import type { VoiceFile } from '../../libs/core/api';
 
-function serveVoiceFile(
-  directory: string,
-  { remoteKey, sha256 }: VoiceFile,
-): MiddlewareHandler {
-  return serveStatic({
-    path: path.join(directory, remoteKey),
-    onFound: (_filePath, http) => {
-      const isWav = remoteKey.endsWith('.wav');
-      http.header('Content-Type', isWav ? 'audio/wav' : 'audio/mp4');
-      http.header('Accept-Ranges', 'bytes');
-      http.header('Cache-Control', 'public, max-age=31536000, immutable');
-      http.header('ETag', `"${sha256}"`);
-    },
-  });
+function setFileHeaders({ remoteKey, sha256 }: VoiceFile): MiddlewareHandler {
+  const contentType = remoteKey.endsWith('.wav') ? 'audio/wav' : 'audio/mp4';
+  return async (http, next) => {
+    await next();
+    if (!http.res.ok) return;
+    const { headers } = http.res;
+    headers.set('Content-Type', contentType);
+    headers.set('Accept-Ranges', 'bytes');
+    headers.set('Cache-Control', 'public, max-age=31536000, immutable');
+    headers.set('ETag', `"${sha256}"`);
+  };
 }
 
 /** Each listed file has its own route, so no part of a request becomes a file path. */
@@ -32,7 +29,8 @@ export function createVoiceRoutes(directory: string): Hono {
     routes.get(
       `/voices/${file.remoteKey}`,
       etag(),
-      serveVoiceFile(directory, file),
+      setFileHeaders(file),
+      serveStatic({ path: path.join(directory, file.remoteKey) }),
     );
   }
   return routes;

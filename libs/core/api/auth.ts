@@ -7,7 +7,7 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 /** The longest address that fits an SMTP path (RFC 5321, 4.5.3.1.3). */
 const MAX_EMAIL_LENGTH = 254;
-const DIGIT_GROUP_PATTERN = /\d(?:[ \t\u2010-\u2015-]{0,3}\d){0,15}/g;
+const GROUP_SEPARATOR_PATTERN = /[ \t\u2010-\u2015-]/g;
 
 function normalizeTypedText(text: string): string {
   return normalizeDigits(trimInput(text).normalize('NFKC'));
@@ -18,12 +18,20 @@ function normalizeEmail(text: string): string {
   return normalizeTypedText(text).replace(/[İı]/g, 'i').toLowerCase();
 }
 
-/** Returns the only code in `text`, which may be grouped or pasted with its sentence. */
-function extractSignInCode(text: string): string | undefined {
-  const codes = (normalizeTypedText(text).match(DIGIT_GROUP_PATTERN) ?? [])
-    .map(group => group.replace(/\D/g, ''))
-    .filter(digits => digits.length === SIGN_IN_CODE_LENGTH);
+function findOnlyCode(text: string): string | undefined {
+  const codes = (text.match(/\d+/g) ?? []).filter(
+    digits => digits.length === SIGN_IN_CODE_LENGTH,
+  );
   return new Set(codes).size === 1 ? codes[0] : undefined;
+}
+
+/** The code may be pasted with its sentence, or typed in groups. */
+function extractSignInCode(input: string): string | undefined {
+  const text = normalizeTypedText(input);
+  return (
+    findOnlyCode(text) ??
+    findOnlyCode(text.replace(GROUP_SEPARATOR_PATTERN, ''))
+  );
 }
 
 /** `message` is reported for every invalid value; a form passes its translated text. */
