@@ -4,6 +4,8 @@ import { createViteConfig } from './viteConfig';
 interface WebServerOptions {
   /** Serves an optimised build instead of the sources with hot reload. */
   isProduction: boolean;
+  /** The directory of `index.html`; the browser entry by default. */
+  rootDirectory?: string;
   port: number;
   /** The port of the Wird server, which the page reaches under `/api`. */
   apiPort: number;
@@ -14,6 +16,7 @@ export async function startWebServer({
   isProduction,
   port,
   apiPort,
+  rootDirectory = path.join(__dirname, 'browser'),
 }: WebServerOptions): Promise<{
   url: string;
   stopServer: () => Promise<void>;
@@ -21,7 +24,7 @@ export async function startWebServer({
   const { build, createServer, preview } = await import('vite');
   const config = {
     ...(await createViteConfig(
-      path.join(__dirname, 'browser'),
+      rootDirectory,
       isProduction ? 'production' : 'development',
     )),
     server: {

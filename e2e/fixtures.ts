@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { APP_KEY_PREFIX } from '../dev/platform/storage';
-import { SINGLETON_ID } from '../libs/core/records';
-import { RECORD_FORMAT_VERSION } from '../libs/redux/persistence/migrations';
-import { getStorageKey } from '../libs/redux/persistence/storageValue';
+import {
+  createDiskEntries,
+  type SeedRecord,
+} from '../dev/platform/createDiskEntries';
 
 export { expect };
 
@@ -63,28 +63,16 @@ export async function setDeviceTime(page: Page, now: string) {
 /** Puts records into device storage before the first page load. */
 export async function seedRecords(
   page: Page,
-  records: { type: string; id?: string; data: object }[],
-  version = RECORD_FORMAT_VERSION,
+  records: SeedRecord[],
+  version?: number,
 ) {
-  const values = {};
-  for (const { type, id = SINGLETON_ID, data } of records) {
-    const value = (values[APP_KEY_PREFIX + getStorageKey({ type, id })] ??= {
-      version,
-      records: [],
-    });
-    value.records.push({
-      type,
-      id,
-      updatedAt: '2027-01-01T00:00:00.000Z',
-      deleted: false,
-      data,
-    });
-  }
-  await page.addInitScript(valuesByKey => {
-    if (localStorage.length > 0) return;
-    for (const [key, value] of Object.entries(valuesByKey))
-      localStorage.setItem(key, JSON.stringify(value));
-  }, values);
+  await page.addInitScript(
+    entries => {
+      if (localStorage.length > 0) return;
+      for (const [key, value] of entries) localStorage.setItem(key, value);
+    },
+    createDiskEntries(records, version),
+  );
 }
 
 /** Enters `value` in the open date or time picker. */

@@ -16,6 +16,7 @@ import { useAppSelector } from '../libs/redux/hooks';
 import { selectIsOnboarded } from '../libs/redux/installation';
 import { AppearanceProvider } from './AppearanceProvider';
 import { SCREEN_CONTENT_STYLE } from './components';
+import { AlertPlaybackBar } from './components/alerts/AlertPlaybackBar';
 import { ServicesContext, useServices } from './hooks';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
@@ -61,6 +62,7 @@ export function App({ platform }: { platform: Platform }): ReactElement {
               <ErrorBoundary>
                 <ToastProvider>
                   <AppContent />
+                  <AlertPlaybackBar />
                 </ToastProvider>
               </ErrorBoundary>
             </AppearanceProvider>
