@@ -1,11 +1,51 @@
 import type { ChapterDefinition } from '../definitions';
 import { AFTER_PRAYER_CHAPTERS } from './afterPrayer';
+import { BOWING_AND_PROSTRATION_CHAPTERS } from './bowingAndProstration';
+import { FOOD_CHAPTERS } from './food';
+import { FUNERALS_CHAPTERS } from './funerals';
+import { GREETINGS_CHAPTERS } from './greetings';
+import { HAJJ_CHAPTERS } from './hajj';
+import { HARDSHIP_CHAPTERS } from './hardship';
+import { ILLNESS_CHAPTERS } from './illness';
+import { ISTIKHARA_CHAPTERS } from './istikhara';
+import { JOY_AND_FEAR_CHAPTERS } from './joyAndFear';
+import { MANNERS_CHAPTERS } from './manners';
 import { MORNING_EVENING_CHAPTERS } from './morningEvening';
+import { MOSQUE_CHAPTERS } from './mosque';
+import { NATURE_CHAPTERS } from './nature';
+import { PRAISE_CHAPTERS } from './praise';
+import { PRAYER_OPENING_CHAPTERS } from './prayerOpening';
+import { REPENTANCE_AND_PROTECTION_CHAPTERS } from './repentanceAndProtection';
 import { SLEEP_CHAPTERS } from './sleep';
+import { SNEEZING_AND_MARRIAGE_CHAPTERS } from './sneezingAndMarriage';
+import { TASHAHHUD_CHAPTERS } from './tashahhud';
+import { TRAVEL_CHAPTERS } from './travel';
+import { WAKING_AND_HOME_CHAPTERS } from './wakingAndHome';
+import { WITR_CHAPTERS } from './witr';
 
 /** In the book's order. */
 export const CHAPTERS: ChapterDefinition[] = [
+  ...WAKING_AND_HOME_CHAPTERS,
+  ...MOSQUE_CHAPTERS,
+  ...PRAYER_OPENING_CHAPTERS,
+  ...BOWING_AND_PROSTRATION_CHAPTERS,
+  ...TASHAHHUD_CHAPTERS,
   ...AFTER_PRAYER_CHAPTERS,
+  ...ISTIKHARA_CHAPTERS,
   ...MORNING_EVENING_CHAPTERS,
   ...SLEEP_CHAPTERS,
+  ...WITR_CHAPTERS,
+  ...HARDSHIP_CHAPTERS,
+  ...REPENTANCE_AND_PROTECTION_CHAPTERS,
+  ...ILLNESS_CHAPTERS,
+  ...FUNERALS_CHAPTERS,
+  ...NATURE_CHAPTERS,
+  ...FOOD_CHAPTERS,
+  ...SNEEZING_AND_MARRIAGE_CHAPTERS,
+  ...MANNERS_CHAPTERS,
+  ...TRAVEL_CHAPTERS,
+  ...GREETINGS_CHAPTERS,
+  ...HAJJ_CHAPTERS,
+  ...JOY_AND_FEAR_CHAPTERS,
+  ...PRAISE_CHAPTERS,
 ];

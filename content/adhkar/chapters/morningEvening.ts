@@ -1,8 +1,4 @@
-import type {
-  Annotation,
-  ChapterDefinition,
-  PartDefinition,
-} from '../definitions';
+import type { Annotation, ChapterDefinition } from '../definitions';
 import { quoteAyat, quoteRow } from '../passages';
 import {
   AL_FALAQ,
@@ -12,32 +8,12 @@ import {
   BENEFICIAL_KNOWLEDGE,
   ISTIADHAH,
   KNOWER_OF_THE_UNSEEN,
+  PERFECT_WORDS,
   SAID_AFTER_FAJR,
   TAHLIL,
+  TASBIH_WITH_PRAISE,
   TAUGHT_TO_ABU_BAKR,
 } from './recurring';
-
-const TASBIH_WITH_PRAISE: PartDefinition = {
-  title: [1, 3],
-  text: [quoteRow(129, 0, [8, 10])],
-  meaning: {
-    en: 'Glory be to Allah, and praise be to Him.',
-    ru: 'Пречист Аллах, и хвала Ему.',
-    tr: 'Allah’ı hamd ile tesbih ederim.',
-    ur: 'اللہ پاک ہے اور اسی کی تعریف ہے۔',
-  },
-};
-
-const PERFECT_WORDS: PartDefinition = {
-  title: [1, 3],
-  text: [quoteRow(103, 0)],
-  meaning: {
-    en: 'I seek refuge in Allah’s perfect words from the evil of what He created.',
-    ru: 'Ищу защиты в совершенных словах Аллаха от зла Его творений.',
-    tr: 'Yarattıklarının şerrinden Allah’ın eksiksiz kelimelerine sığınırım.',
-    ur: 'میں اللہ کے کامل کلمات کی پناہ لیتا ہوں اس کی مخلوق کے شر سے۔',
-  },
-};
 
 const THREE_SURAHS_VIRTUE: Annotation = {
   ar: 'من قرأ السور الثلاث ثلاث مرات حين يصبح وحين يمسي كفته من كل شيء.',

@@ -47,6 +47,28 @@ export const TAKBIR: PartDefinition = {
   },
 };
 
+export const TASBIH_WITH_PRAISE: PartDefinition = {
+  title: [1, 3],
+  text: [quoteRow(129, 0, [8, 10])],
+  meaning: {
+    en: 'Glory be to Allah, and praise be to Him.',
+    ru: 'Пречист Аллах, и хвала Ему.',
+    tr: 'Allah’ı hamd ile tesbih ederim.',
+    ur: 'اللہ پاک ہے اور اسی کی تعریف ہے۔',
+  },
+};
+
+export const PERFECT_WORDS: PartDefinition = {
+  title: [1, 3],
+  text: [quoteRow(103, 0)],
+  meaning: {
+    en: 'I seek refuge in Allah’s perfect words from the evil of what He created.',
+    ru: 'Ищу защиты в совершенных словах Аллаха от зла Его творений.',
+    tr: 'Yarattıklarının şerrinden Allah’ın eksiksiz kelimelerine sığınırım.',
+    ur: 'میں اللہ کے کامل کلمات کی پناہ لیتا ہوں اس کی مخلوق کے شر سے۔',
+  },
+};
+
 export const BENEFICIAL_KNOWLEDGE: PartDefinition = {
   title: {
     ar: 'سؤال العلم النافع',
@@ -130,6 +152,61 @@ export const ISTIADHAH: PartDefinition = {
   },
 };
 
+export const BASMALA: PartDefinition = {
+  title: [1, 2],
+  text: [quoteRow(5, 0)],
+  meaning: {
+    en: 'In the name of Allah.',
+    ru: 'С именем Аллаха.',
+    tr: 'Allah’ın adıyla.',
+    ur: 'اللہ کے نام سے۔',
+  },
+};
+
+export const HAWQALA: PartDefinition = {
+  title: [1, 6],
+  text: [quoteRow(15, 0, [15, 20])],
+  meaning: {
+    en: 'There is no might or strength except through Allah.',
+    ru: 'Сила и мощь — только от Аллаха.',
+    tr: 'Güç de kuvvet de ancak Allah iledir.',
+    ur: 'اللہ کی مدد کے بغیر نہ کوئی طاقت ہے نہ قوت۔',
+  },
+};
+
+export const SHORT_TAHLIL: PartDefinition = {
+  title: [1, 4],
+  text: [quoteRow(125, 0)],
+  meaning: {
+    en: 'There is no god but Allah.',
+    ru: 'Нет божества, кроме Аллаха.',
+    tr: 'Allah’tan başka ilâh yoktur.',
+    ur: 'اللہ کے سوا کوئی معبود نہیں۔',
+  },
+};
+
+export const EXPIATION: PartDefinition = {
+  title: [1, 3],
+  text: [quoteRow(84, 0)],
+  meaning: {
+    en: 'Glory and praise be to You, O Allah. I testify that there is no god but You. I ask Your forgiveness and repent to You.',
+    ru: 'Пречист Ты, о Аллах, и Тебе хвала. Свидетельствую: нет божества, кроме Тебя. Прошу Твоего прощения и каюсь перед Тобой.',
+    tr: 'Allah’ım! Seni hamd ile tesbih ederim. Şahitlik ederim ki senden başka ilâh yoktur. Bağışlamanı diler, sana tövbe ederim.',
+    ur: 'اے اللہ! تو پاک ہے اور تیری ہی تعریف ہے۔ میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تجھ سے بخشش مانگتا ہوں اور تیرے حضور توبہ کرتا ہوں۔',
+  },
+};
+
+export const REFUGE_IN_HIS_PLEASURE: PartDefinition = {
+  title: [1, 4],
+  text: [quoteRow(31, 1)],
+  meaning: {
+    en: 'O Allah, I seek refuge in Your approval from Your anger, and in Your pardon from Your penalty; I seek refuge in You from You. I cannot praise You enough: You are just as You have praised Yourself.',
+    ru: 'О Аллах, ищу защиты в Твоём довольстве от Твоего гнева, в Твоём помиловании — от Твоей кары, и у Тебя — от Тебя. Мне не воздать Тебе всей хвалы: Ты таков, каким Сам восхвалил Себя.',
+    tr: 'Allah’ım! Gazabından hoşnutluğuna, cezalandırmandan affına, senden yine sana sığınırım. Seni lâyıkıyla övemem; sen kendini nasıl övdüysen öylesin.',
+    ur: 'اے اللہ! میں تیری ناراضی سے تیری رضا کی، تیری سزا سے تیری معافی کی، اور تجھ سے تیری ہی پناہ مانگتا ہوں۔ میں تیری تعریف کا حق ادا نہیں کر سکتا، تو ویسا ہی ہے جیسی تو نے خود اپنی تعریف کی۔',
+  },
+};
+
 export const SAID_AFTER_FAJR: Annotation = {
   ar: 'كان النبي ﷺ يقوله إذا سلّم من صلاة الصبح.',
   en: 'The Prophet ﷺ said this when he finished the Fajr prayer.',
@@ -144,4 +221,12 @@ export const TAUGHT_TO_ABU_BAKR: Annotation = {
   ru: 'Пророк ﷺ научил Абу Бакра произносить это утром, вечером и перед сном.',
   tr: 'Peygamber ﷺ bunu Hz. Ebû Bekir’e sabah, akşam ve yatarken okuması için öğretti.',
   ur: 'نبی ﷺ نے ابو بکر رضی اللہ عنہ کو یہ دعا صبح، شام اور سوتے وقت پڑھنے کے لیے سکھائی۔',
+};
+
+export const NAME_THE_PERSON: Annotation = {
+  ar: 'يسمّي الشخص باسمه مكان «فلان».',
+  en: 'Say the person’s name in place of “fulan” (so-and-so).',
+  ru: 'Вместо «фулян» (такой-то) назовите имя человека.',
+  tr: '“Fülân” yerine kişinin adını söyleyin.',
+  ur: '«فلان» کی جگہ اس شخص کا نام لیں۔',
 };
