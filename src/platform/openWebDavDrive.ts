@@ -6,6 +6,9 @@ import type { DriveCredential, SnapshotStore } from './sync';
 const DIRECTORY = '/Wird';
 /** Longer than the server's limit, because one request carries a whole snapshot. */
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+/** A server answers 423 while another device writes the same file or creates the directory. */
+const LOCK_RETRY_COUNT = 3;
+const LOCK_RETRY_DELAY_MS = SECOND_MS;
 /** The client's messages for a reply that is not WebDAV, such as a sign-in page. */
 const PARSE_FAILURE_PATTERN = /^(Invalid response|Failed parsing)/;
 
@@ -33,6 +36,7 @@ function getErrorCode({ message, status }: WebDAVClientError): SyncErrorCode {
 async function sendRequest<Result>(
   request: Request<Result>,
   ignoredStatuses: readonly (number | undefined)[] = [],
+  remainingRetryCount = LOCK_RETRY_COUNT,
 ): Promise<Result | undefined> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -41,6 +45,14 @@ async function sendRequest<Result>(
   } catch (cause) {
     const error = cause as WebDAVClientError;
     if (ignoredStatuses.includes(error.status)) return undefined;
+    if (error.status === 423 && remainingRetryCount > 0) {
+      await new Promise(resolve => setTimeout(resolve, LOCK_RETRY_DELAY_MS));
+      return await sendRequest(
+        request,
+        ignoredStatuses,
+        remainingRetryCount - 1,
+      );
+    }
     throw new SyncError(
       controller.signal.aborted ? 'timeout' : getErrorCode(error),
       cause,

@@ -18,10 +18,12 @@ export function formatLogin({ username, url }: Login): string {
  * Another scheme is refused, because Basic authentication sends the password with each request.
  */
 export function parseDriveUrl(text: string): string | undefined {
-  const [, host, path = ''] = DRIVE_URL_PATTERN.exec(trimInput(text)) ?? [];
+  // The path keeps its digits, because it may name a directory in any script.
+  const address = trimInput(text).replace(/^(\w+:\/\/)?[^/]*/, normalizeDigits);
+  const [, host, path = ''] = DRIVE_URL_PATTERN.exec(address) ?? [];
   if (host === undefined) return undefined;
   return [
-    `https://${normalizeDigits(host).toLowerCase()}`,
+    `https://${host.toLowerCase()}`,
     ...path.split('/').filter(Boolean),
   ].join('/');
 }
