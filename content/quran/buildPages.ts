@@ -4,34 +4,8 @@ import {
   type MushafLine,
 } from '../../libs/core/quran/mushafPage';
 import { createWordMeasurer } from './createWordMeasurer';
-import { countBaseLetters, readLayout } from './layout';
-
-/** The print breaks a line at the no-break space in 4:91, so both spaces separate words. */
-const WORD_SEPARATOR_PATTERN = /[ \u00a0]/;
-
-/** Splits by letter count, because the two sources divide some words differently. */
-export function splitAyah(
-  text: string,
-  letterCounts: readonly number[],
-): string[][] {
-  const words = text.split(WORD_SEPARATOR_PATTERN);
-  const groups = letterCounts.map(letterCount => {
-    const group: string[] = [];
-    while (words.length > 0 && countBaseLetters(group.join('')) < letterCount) {
-      group.push(...words.splice(0, 1));
-    }
-    return group;
-  });
-  const isAligned = groups.every(
-    (group, index) => countBaseLetters(group.join('')) === letterCounts[index],
-  );
-  if (!isAligned || words.length > 0) {
-    throw new Error(
-      `letterCounts ${letterCounts.join()} do not fall on the word boundaries of ${text}`,
-    );
-  }
-  return groups;
-}
+import { readLayout } from './layout';
+import { splitAyah } from './splitAyah';
 
 /** Returns the lines of each page. `ayahTexts` is the Uthmani text in mushaf order. */
 export function buildPages(ayahTexts: readonly string[]): MushafLine[][] {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { getPackageFilePath } from '../paths';
+import { countBaseLetters } from './splitAyah';
 
 /** The part of an ayah that the print sets on one line. */
 interface LayoutSegment {
@@ -20,8 +21,6 @@ export interface SurahLayout {
   ayat: LayoutEntry[];
 }
 
-/** Leaves out the standalone hamza, which the two sources write differently at 2:72. */
-const BASE_LETTER_PATTERN = /[\u0622-\u063a\u0641-\u064a\u0671]/g;
 const CENTERED_LINE_SCALE = -1;
 
 /** By `page:line`. The source starts line 7 of page 254 one word of two letters early. */
@@ -39,10 +38,6 @@ const entrySchema = z.object({
 const sourceSchema = z.object({
   suras: z.array(z.object({ ayas: z.array(entrySchema) })),
 });
-
-export function countBaseLetters(text: string): number {
-  return text.match(BASE_LETTER_PATTERN)?.length ?? 0;
-}
 
 function convertEntry({
   p: page,

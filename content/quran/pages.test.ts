@@ -1,0 +1,105 @@
+import { calculatePageMetrics, fitLine } from '../../libs/core/mushaf';
+import {
+  formatAyahMarker,
+  getAyahReference,
+  getPageRange,
+  getSurahRange,
+  getTranslationFile,
+  getUthmaniFile,
+  hasBasmalaHeading,
+  listAyahIndexes,
+  SURAH_COUNT,
+} from '../../libs/core/quran';
+import { readTranslation, readUthmaniText } from '../sources/quran';
+import { splitAyah } from './splitAyah';
+import { listWords, readAyahTexts, readPages } from './testing/readPages';
+
+const sourceAyat = readUthmaniText();
+const listSegments = lines => lines.flatMap(line => line.segments ?? []);
+let pages;
+
+beforeAll(async () => {
+  pages = await readPages();
+});
+
+test('the words of all pages, in order, equal the 6,236 source ayat code point for code point', () => {
+  const ayat = [];
+  let words = [];
+  for (const segment of listSegments(pages.flat())) {
+    words.push(...listWords(segment));
+    if (!segment.hasMarker) continue;
+    ayat.push(words.join(' '));
+    words = [];
+  }
+  expect(ayat).toEqual(sourceAyat.map(text => text.replaceAll('\u00a0', ' ')));
+});
+
+test('each ayah ends with its own number', () => {
+  const markers = listSegments(pages.flat())
+    .filter(segment => segment.hasMarker)
+    .map(segment => segment.words.at(-1));
+  expect(markers).toEqual(
+    sourceAyat.map((_, index) =>
+      formatAyahMarker(getAyahReference(index).ayah),
+    ),
+  );
+});
+
+test('each page holds the ayat of its range', () => {
+  const actual = pages.map(lines => [
+    ...new Set(listSegments(lines).map(segment => segment.ayahIndex)),
+  ]);
+  expect(actual).toEqual(
+    pages.map((_, index) => listAyahIndexes(getPageRange(index + 1))),
+  );
+});
+
+test('each surah opens with its title, then its basmala if it has one', () => {
+  const lines = pages.flat();
+  expect(lines.filter(line => line.kind !== 'ayat')).toHaveLength(114 + 112);
+  for (let surah = 1; surah <= SURAH_COUNT; surah += 1) {
+    const titleIndex = lines.findIndex(line => line.surah === surah);
+    const nextLines = lines.slice(titleIndex + 1, titleIndex + 3);
+    if (hasBasmalaHeading(surah))
+      expect(nextLines.shift()).toEqual({
+        kind: 'basmala',
+        text: sourceAyat[0],
+      });
+    expect(nextLines[0].segments[0].ayahIndex).toBe(getSurahRange(surah).start);
+  }
+});
+
+test.each([
+  [300, 468],
+  [366, 744],
+  [481, 668],
+  [793, 290],
+])(
+  'at %i × %i every page fits, and no line is narrowed by over 15%%',
+  (width, height) => {
+    for (const lines of pages) {
+      const metrics = calculatePageMetrics(lines, { width, height });
+      const scales = lines
+        .filter(line => line.kind === 'ayat')
+        .map(line => fitLine(line, metrics).scaleX);
+      expect(metrics.lineWidth).toBeLessThanOrEqual(width);
+      expect(Math.min(...scales)).toBeGreaterThan(0.849);
+    }
+  },
+);
+
+test('the text files hold the source text and translations unchanged', async () => {
+  expect(await readAyahTexts(getUthmaniFile)).toEqual(sourceAyat);
+  for (const language of ['en', 'ru', 'tr', 'ur']) {
+    expect(
+      await readAyahTexts(page => getTranslationFile(language, page)),
+    ).toEqual(readTranslation(language));
+  }
+});
+
+test.each([[[1, 3]], [[2]], [[2, 3]]])(
+  'splitAyah rejects the letter counts %j for two words of two letters',
+  letterCounts => {
+    expect(() => splitAyah('بت ثج', letterCounts)).toThrow('word boundaries');
+  },
+);
