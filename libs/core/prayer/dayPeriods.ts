@@ -4,7 +4,9 @@ import { findAdjacentPrayers, getDayTimes } from './schedule';
 import type { ConfiguredLocation } from './settings';
 import { DEGREE_MS } from './solarGeometry';
 
-const DEFAULT_LOW_SUN_MINUTES = 20;
+/** How far the sun climbs from sunrise until it is a spear's length above the horizon. */
+const LOW_SUN_DEGREES = 4.5;
+const MAX_LOW_SUN_MINUTES = 45;
 const ZENITH_MS = 10 * MINUTE_MS;
 
 /** Instants; `end` is exclusive. */
@@ -17,14 +19,23 @@ export interface DislikedPeriod extends Period {
   kind: 'sunrise' | 'zenith' | 'sunset';
 }
 
+/** The sun rises more slowly the further it is seen from the equator. */
+function estimateLowSunMinutes(lat: number): number {
+  const durationMs =
+    (LOW_SUN_DEGREES * DEGREE_MS) / Math.cos((lat * Math.PI) / 180);
+  return Math.min(MAX_LOW_SUN_MINUTES, Math.ceil(durationMs / MINUTE_MS));
+}
+
 /** Returns the three approximate periods in which voluntary prayer is disliked (Muslim 831). */
 export function getDislikedPeriods(
   location: ConfiguredLocation,
   date: IsoDate,
 ): [DislikedPeriod, DislikedPeriod, DislikedPeriod] {
   const { sunrise, dhuhr, asr, maghrib } = getDayTimes(location, date);
-  const { lowSunMinutes = DEFAULT_LOW_SUN_MINUTES, maghribAngle = 0 } =
-    getMethodParameters(location.settings);
+  const {
+    lowSunMinutes = estimateLowSunMinutes(location.lat),
+    maghribAngle = 0,
+  } = getMethodParameters(location.settings);
   const lowSunMs = lowSunMinutes * MINUTE_MS;
   // A very short morning still leaves its middle third to Duha.
   const maxMorningPeriodMs = (dhuhr - sunrise) / 3;

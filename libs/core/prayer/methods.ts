@@ -27,7 +27,7 @@ export interface MethodParameters {
     | { kind: 'moonsighting' }
     | { kind: 'diyanet' }
     | { kind: 'fixedInterval'; minutes: { fajr: number; isha: number } };
-  /** The length of the disliked times after sunrise and before sunset, if not the usual one. */
+  /** The length of the disliked times after sunrise and before sunset, if the authority fixes it. */
   lowSunMinutes?: number;
 }
 

@@ -40,7 +40,7 @@ export interface SolarDay {
 }
 
 /** Unrounded instants. A depression that the sun never reaches gives ±Infinity. */
-export type SolarEvents = DayTimes & { sunset: number };
+export type SolarEvents = Readonly<DayTimes & { sunset: number }>;
 
 export function createSolarDay(
   { lat, lng }: PrayerLocation,
@@ -141,12 +141,25 @@ function calculateDailyPositionEvents(
   };
 }
 
+/** A short night needs the following day too, which is usually the next one requested. */
+let lastCalculation: { inputs: unknown[]; events: SolarEvents } | undefined;
+
 export function calculateSolarEvents(
   day: SolarDay,
   method: MethodParameters,
   asrSchool: AsrSchool,
 ): SolarEvents {
-  return method.usesDailySunPosition
-    ? calculateDailyPositionEvents(day, method, asrSchool)
-    : calculateAdhanEvents(day, method, asrSchool);
+  const inputs = [day.epochDay, day.lat, day.lng, method, asrSchool];
+  if (
+    !lastCalculation?.inputs.every((input, index) => input === inputs[index])
+  ) {
+    const calculateEvents = method.usesDailySunPosition
+      ? calculateDailyPositionEvents
+      : calculateAdhanEvents;
+    lastCalculation = {
+      inputs,
+      events: calculateEvents(day, method, asrSchool),
+    };
+  }
+  return lastCalculation.events;
 }

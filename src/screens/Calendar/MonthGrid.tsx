@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Column, Row, Text } from '../../../libs/components';
 import { DAYS_PER_WEEK, listWeeks } from '../../../libs/core/calendar';
 import { WEEKDAY, type IsoDate } from '../../../libs/core/time';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../libs/styles';
+import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../../libs/styles';
 import type { MonthView } from '../../components/calendar/useMonthView';
 import { useContentSize } from '../../components/useContentSize';
 import { useFormatter } from '../../hooks';
@@ -41,6 +41,7 @@ export function MonthGrid({
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={spareWidth < MIN_TOUCH_SIZE && TYPOGRAPHY.caption}
               maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             >
               {formatDate(date, 'shortWeekday')}

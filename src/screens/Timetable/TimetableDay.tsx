@@ -49,8 +49,8 @@ export function TimetableDay({
   const isHijri = view.month.system === 'hijri';
   const isToday = date === view.today;
   const color = isToday ? 'onAccentSurface' : undefined;
-  const background =
-    getWeekday(date) === WEEKDAY.friday ? 'accentTint' : 'card';
+  const isFriday = getWeekday(date) === WEEKDAY.friday;
+  const dateColor = color ?? (isFriday ? 'accent' : 'text');
   const description = [
     ...(isToday ? [t('tabs.today')] : []),
     formatDate(date, 'weekdayDayMonth'),
@@ -68,12 +68,15 @@ export function TimetableDay({
       aria-label={description.join(', ')}
       onLayout={onLayout}
       style={{
-        backgroundColor: colors[isToday ? 'accentSurface' : background],
+        backgroundColor: colors[isToday ? 'accentSurface' : 'card'],
       }}
       dateLabels={
         <>
-          <Text variant="smallLabel" color={color}>
-            {`${(isHijri ? hijriDate : splitDate(date)).day} ${formatDate(date, 'shortWeekday')}`}
+          <Text variant="smallLabel" color={dateColor}>
+            {`${(isHijri ? hijriDate : splitDate(date)).day} `}
+            <Text variant="caption" color={dateColor}>
+              {formatDate(date, 'shortWeekday')}
+            </Text>
           </Text>
           <Text variant="caption" color={color ?? 'secondaryText'}>
             {isHijri

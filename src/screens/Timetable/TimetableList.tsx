@@ -1,10 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { Column, Icon, Text } from '../../../libs/components';
 import { isolateText } from '../../../libs/core/language';
 import {
@@ -28,18 +23,17 @@ const ROW_COUNT_ABOVE_TODAY = 2;
 function ColumnHeaders(): ReactElement {
   const { t } = useFormatter();
   return (
-    <View aria-hidden style={styles.header}>
-      <TimetableLine
-        cells={PRAYERS.map(prayer => (
-          <>
-            <Icon name={PRAYER_ICONS[prayer]} size={16} color="accent" />
-            <Text variant="caption" color="secondaryText" isCentered>
-              {getPrayerName(t, prayer)}
-            </Text>
-          </>
-        ))}
-      />
-    </View>
+    <TimetableLine
+      aria-hidden
+      cells={PRAYERS.map(prayer => (
+        <>
+          <Icon name={PRAYER_ICONS[prayer]} size={16} color="accent" />
+          <Text variant="caption" color="secondaryText" isCentered>
+            {getPrayerName(t, prayer)}
+          </Text>
+        </>
+      ))}
+    />
   );
 }
 
@@ -68,7 +62,10 @@ export function TimetableList({
 
   return (
     <>
-      <ColumnHeaders />
+      <Column gap="tiny" style={styles.header}>
+        <TimezoneNote location={location} dates={view.month.dates} />
+        <ColumnHeaders />
+      </Column>
       <ScrollView
         ref={scrollViewRef}
         tabIndex={0}
@@ -87,7 +84,6 @@ export function TimetableList({
         <TimesNote icon="map-marker-outline">
           {`${isolateText(getLocationName(location, language))} · ${t(`methods.${location.settings.method}`)}`}
         </TimesNote>
-        <TimezoneNote location={location} dates={view.month.dates} />
         {marks.size > 0 && (
           <TimesNote icon="information-outline">
             {[...marks]

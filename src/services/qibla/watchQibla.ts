@@ -9,6 +9,8 @@ import {
 import type { Platform } from '../../platform';
 
 const FIRST_READING_TIMEOUT_MS = 3000;
+/** A heading that only swings through the Qibla, as a disturbed one does, is not aligned. */
+const ALIGNMENT_DELAY_MS = 300;
 
 export type CompassStatus = QiblaGuidance | 'starting' | 'unavailable';
 
@@ -28,15 +30,18 @@ export function watchQibla(
   let status: CompassStatus | undefined;
   let isStopped = false;
   let isSensorConfirmed = false;
+  let alignmentTimer: ReturnType<typeof setTimeout> | undefined;
   let unwrappedHeading = 0;
   let samples: { heading: number; instant: number }[] = [];
   // A phone at rest may send nothing; the calibration prompt gets it moved.
-  let timer = setTimeout(
+  let silenceTimer = setTimeout(
     () => setStatus(isSensorConfirmed ? 'calibrate' : 'unavailable'),
     FIRST_READING_TIMEOUT_MS,
   );
 
   function setStatus(newStatus: CompassStatus): void {
+    clearTimeout(alignmentTimer);
+    alignmentTimer = undefined;
     if (isStopped || newStatus === status) return;
     status = newStatus;
     if (status === 'aligned') haptics.playEffect('completion');
@@ -47,14 +52,18 @@ export function watchQibla(
     reading: CompassReading,
     recentHeadings: number[],
   ): void {
-    setStatus(
-      getQiblaGuidance({
-        reading,
-        recentHeadings,
-        magneticBearing,
-        wasAligned: status === 'aligned',
-      }),
-    );
+    const guidance = getQiblaGuidance({
+      reading,
+      recentHeadings,
+      magneticBearing,
+      wasAligned: status === 'aligned',
+    });
+    if (guidance !== 'aligned') setStatus(guidance);
+    else
+      alignmentTimer ??= setTimeout(
+        () => setStatus(guidance),
+        ALIGNMENT_DELAY_MS,
+      );
   }
 
   function handleReading(reading: CompassReading): void {
@@ -70,12 +79,15 @@ export function watchQibla(
       samples.map(sample => sample.heading),
     );
     // A steady sensor is silent, so jitter has to expire without a further reading.
-    clearTimeout(timer);
-    timer = setTimeout(() => updateGuidance(reading, []), JITTER_WINDOW_MS);
+    clearTimeout(silenceTimer);
+    silenceTimer = setTimeout(
+      () => updateGuidance(reading, []),
+      JITTER_WINDOW_MS,
+    );
   }
 
   function handleMissingSensor(): void {
-    clearTimeout(timer);
+    clearTimeout(silenceTimer);
     setStatus('unavailable');
   }
 
@@ -88,7 +100,8 @@ export function watchQibla(
 
   return () => {
     isStopped = true;
-    clearTimeout(timer);
+    clearTimeout(alignmentTimer);
+    clearTimeout(silenceTimer);
     stopSensor();
   };
 }

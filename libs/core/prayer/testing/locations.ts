@@ -1,4 +1,4 @@
-import { getInstantInZone, MINUTE_MS } from '../../time';
+import { getUtcOffsetMinutes, MINUTE_MS } from '../../time';
 import { suggestPrayerSettings } from '..';
 
 const CITIES = {
@@ -40,7 +40,9 @@ export function createTestLocation(city: keyof typeof CITIES, settings = {}) {
 
 /** Returns `instant` minus `clockTime` on `date` at `location`, in minutes. */
 export function calculateErrorMinutes(instant, location, date, clockTime) {
+  const utcOffsetMinutes = getUtcOffsetMinutes(instant, location.timezone);
   return (
-    (instant - getInstantInZone(date, clockTime, location.timezone)) / MINUTE_MS
+    (instant - Date.parse(`${date}T${clockTime}Z`)) / MINUTE_MS +
+    utcOffsetMinutes
   );
 }
