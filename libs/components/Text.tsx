@@ -68,6 +68,7 @@ export function Text({
           textAlign: isCentered ? 'center' : undefined,
           fontVariant: isTabular ? ['tabular-nums'] : undefined,
           flexShrink: 1,
+          minWidth: 0,
         },
         style,
       ]}
