@@ -20,8 +20,11 @@ const IMPLIED_MARK_RULES: RewriteRule[] = [
     /(?<=\u0627\u0644|^\u0644\u0650)\u0644\u0651?(?=\u0647)/,
     '\u0644\u064e\u0651',
   ],
-  // Fatha before alif or alif maqsura.
-  [/([\u0628-\u064a]\u0651?)(?=[\u0627\u0649])(?<!\u064f\u0648)/g, '$1\u064e'],
+  // Fatha before alif or alif maqsura, except the silent alif after a plural waw.
+  [
+    /([\u0628-\u064a]\u0651?)(?=[\u0627\u0649])(?<!\u064f\u0651?\u0648)/g,
+    '$1\u064e',
+  ],
   // Kasra before an unmarked ya, and damma before an unmarked waw.
   [/([\u0628-\u0648]\u0651?)(?=\u064a(?!\p{M}))/gu, '$1\u0650'],
   [/([\u0628-\u064a]\u0651?)(?=\u0648(?!\p{M}))/gu, '$1\u064f'],

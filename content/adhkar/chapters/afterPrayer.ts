@@ -14,11 +14,11 @@ import {
 } from './recurring';
 
 const SAID_AFTER_EVERY_PRAYER: Annotation = {
-  ar: 'كان النبي ﷺ يقوله دبر كل صلاة مكتوبة.',
-  en: 'The Prophet ﷺ said this after every obligatory prayer.',
-  ru: 'Пророк ﷺ произносил это после каждого обязательного намаза.',
-  tr: 'Peygamber ﷺ bunu her farz namazın ardından söylerdi.',
-  ur: 'نبی ﷺ ہر فرض نماز کے بعد یہ پڑھتے تھے۔',
+  ar: 'كان النبي ﷺ يقوله دبر كل صلاة.',
+  en: 'The Prophet ﷺ said this after every prayer.',
+  ru: 'Пророк ﷺ произносил это после каждого намаза.',
+  tr: 'Peygamber ﷺ bunu her namazın ardından söylerdi.',
+  ur: 'نبی ﷺ ہر نماز کے بعد یہ پڑھتے تھے۔',
 };
 
 const TASBIH_VIRTUE: Annotation = {
@@ -128,11 +128,11 @@ export const AFTER_PRAYER_CHAPTERS: ChapterDefinition[] = [
         citations: ['muslim 594'],
         parts: [
           {
-            title: [28, 31],
+            title: [24, 31],
             text: [quoteRow(25, 2)],
             meaning: {
               en: 'There is no god but Allah alone, who has no partner. His is the dominion and His is the praise, and He has power over everything. There is no might or strength except through Allah. There is no god but Allah, and we worship Him only. His is every blessing, His is all grace, and His is the finest praise. There is no god but Allah; we devote our religion wholly to Him, though the disbelievers may hate it.',
-              ru: 'Нет божества, кроме Аллаха, Единственного, не имеющего сотоварища. Власть — Его, и хвала — Ему, и Он властен над всякой вещью. Сила и мощь — только от Аллаха. Нет божества, кроме Аллаха, и Ему одному мы поклоняемся. От Него блага, от Него милость, и Ему — прекрасная хвала. Нет божества, кроме Аллаха; Ему одному мы искренне служим, как бы это ни претило неверующим.',
+              ru: 'Нет божества, кроме Аллаха, Единственного, не имеющего сотоварища. Власть — Его, и хвала — Ему, и Он властен над всякой вещью. Сила и мощь — только от Аллаха. Нет божества, кроме Аллаха, и Ему одному мы поклоняемся. От Него блага, от Него милость, и Ему — прекрасная хвала. Нет божества, кроме Аллаха; Ему одному мы искренне посвящаем религию, как бы это ни претило неверующим.',
               tr: 'Allah’tan başka ilâh yoktur; O birdir, ortağı yoktur. Hükümranlık O’nun, hamd O’nundur. O her şeye kadirdir. Güç de kuvvet de ancak Allah iledir. Allah’tan başka ilâh yoktur; yalnız O’na kulluk ederiz. Nimet O’nun, lütuf O’nun, güzel övgü O’nundur. Allah’tan başka ilâh yoktur; inkârcılar hoşlanmasa da dini yalnız O’na has kılarız.',
               ur: 'اللہ کے سوا کوئی معبود نہیں، وہ اکیلا ہے، اس کا کوئی شریک نہیں۔ اسی کی بادشاہی ہے اور اسی کے لیے تعریف ہے، اور وہ ہر چیز پر قادر ہے۔ اللہ کی مدد کے بغیر نہ کوئی طاقت ہے نہ قوت۔ اللہ کے سوا کوئی معبود نہیں اور ہم صرف اسی کی عبادت کرتے ہیں۔ نعمت اسی کی ہے، فضل اسی کا ہے اور اچھی تعریف اسی کے لیے ہے۔ اللہ کے سوا کوئی معبود نہیں، ہم دین کو اسی کے لیے خالص کرتے ہیں، چاہے کافروں کو ناگوار ہو۔',
             },

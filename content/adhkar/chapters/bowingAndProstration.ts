@@ -84,7 +84,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, to You I bow, in You I believe and to You I submit. Humbled before You are my hearing and my sight, my marrow, my bones and my sinews, and all that my feet carry.',
               ru: 'О Аллах, перед Тобой я склонился, в Тебя уверовал и Тебе покорился. Тебе покорны мои слух и зрение, мозг, кости и жилы и всё, что держат мои стопы.',
-              tr: 'Allah’ım! Senin için eğildim, sana inandım, sana boyun eğdim. Kulağım ve gözüm, iliğim, kemiğim, sinirim ve ayaklarımın taşıdığı her şey senin huzurunda huşû içindedir.',
+              tr: 'Allah’ım! Senin için rükûa vardım, sana inandım, sana boyun eğdim. Kulağım ve gözüm, iliğim, kemiğim, sinirim ve ayaklarımın taşıdığı her şey senin huzurunda huşû içindedir.',
               ur: 'اے اللہ! میں تیرے ہی لیے جھکا، تجھ پر ایمان لایا اور تیرا فرماں بردار ہوا۔ میرے کان، میری آنکھیں، میرا مغز، میری ہڈیاں، میرے پٹھے اور جو کچھ میرے قدم اٹھائے ہوئے ہیں، سب تیرے آگے عاجز ہیں۔',
             },
           },
@@ -209,7 +209,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             title: [1, 3],
             text: [quoteRow(19, 3)],
             meaning: {
-              en: 'O Allah, to You I prostrate, in You I believe and to You I submit. My face bows down to Him who created it, shaped it and opened its hearing and its sight. Blessed is Allah, the finest of creators.',
+              en: 'O Allah, to You I prostrate, in You I believe and to You I submit. My face prostrates to Him who created it, shaped it and opened its hearing and its sight. Blessed is Allah, the finest of creators.',
               ru: 'О Аллах, перед Тобой я пал ниц, в Тебя уверовал и Тебе покорился. Моё лицо склонилось перед Тем, Кто создал его, дал ему облик и открыл ему слух и зрение. Благодатен Аллах, наилучший Творец.',
               tr: 'Allah’ım! Senin için secdeye vardım, sana inandım, sana boyun eğdim. Yüzüm; onu yaratıp biçim verene, kulağını ve gözünü açana secde etti. Yaratanların en güzeli Allah ne yücedir!',
               ur: 'اے اللہ! میں نے تیرے ہی لیے سجدہ کیا، تجھ پر ایمان لایا اور تیرا فرماں بردار ہوا۔ میرے چہرے نے اس ذات کو سجدہ کیا جس نے اسے پیدا کیا، صورت دی اور اس کے کان اور آنکھیں کھولیں۔ بڑی برکت والا ہے اللہ، سب سے بہتر بنانے والا۔',
@@ -282,7 +282,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, forgive me, show me mercy, guide me, mend me, keep me well, provide for me and raise me up.',
               ru: 'О Аллах, прости меня, смилуйся надо мной, направь меня, восполни мои нужды, дай мне благополучие, дай мне пропитание и возвысь меня.',
-              tr: 'Allah’ım! Beni affet, bana acı, beni doğruya ilet, eksiğimi gider, bana afiyet ve rızık ver, derecemi yükselt.',
+              tr: 'Allah’ım! Beni affet, bana merhamet et, beni doğruya ilet, eksiğimi gider, bana afiyet ve rızık ver, derecemi yükselt.',
               ur: 'اے اللہ! مجھے بخش دے، مجھ پر رحم فرما، مجھے ہدایت دے، میری کمی پوری کر، مجھے عافیت دے، مجھے رزق دے اور مجھے بلندی عطا فرما۔',
             },
           },
@@ -313,7 +313,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             title: [1, 2],
             text: [quoteRow(21, 0, [1, 9]), quoteAyat(23, 14, 14, [18, 21])],
             meaning: {
-              en: 'My face bows down to Him who created it and opened its hearing and its sight by His might and strength. So blessed is Allah, the finest of creators.',
+              en: 'My face prostrates to Him who created it and opened its hearing and its sight by His might and strength. So blessed is Allah, the finest of creators.',
               ru: 'Моё лицо склонилось перед Тем, Кто создал его и Своей мощью и силой открыл ему слух и зрение. Благодатен же Аллах, наилучший Творец.',
               tr: 'Yüzüm; onu yaratana, kudreti ve kuvvetiyle kulağını ve gözünü açana secde etti. Yaratanların en güzeli Allah ne yücedir!',
               ur: 'میرے چہرے نے اس ذات کو سجدہ کیا جس نے اسے پیدا کیا اور اپنی طاقت اور قوت سے اس کے کان اور آنکھیں کھولیں۔ سو بڑی برکت والا ہے اللہ، سب سے بہتر بنانے والا۔',

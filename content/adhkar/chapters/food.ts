@@ -99,7 +99,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(68, 0, [13, 17])],
             meaning: {
               en: 'In Allah’s name, at its start and at its finish.',
-              ru: 'С именем Аллаха — и в начале её, и в конце.',
+              ru: 'С именем Аллаха — и в начале еды, и в её конце.',
               tr: 'Başı için de sonu için de Allah’ın adıyla.',
               ur: 'اللہ کے نام سے، اس کے شروع میں بھی اور آخر میں بھی۔',
             },
@@ -240,7 +240,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, bless the provision You have given them, forgive them and show them mercy.',
               ru: 'О Аллах, сделай благодатным данное им пропитание, прости их и смилуйся над ними.',
-              tr: 'Allah’ım! Verdiğin rızkı onlara bereketli eyle, onları affet, onlara acı.',
+              tr: 'Allah’ım! Verdiğin rızkı onlara bereketli eyle, onları affet, onlara merhamet et.',
               ur: 'اے اللہ! جو رزق تو نے انہیں دیا اس میں برکت دے، انہیں بخش دے اور ان پر رحم فرما۔',
             },
           },

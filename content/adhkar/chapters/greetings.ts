@@ -29,7 +29,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'All praise belongs to Allah, through whose blessing good things are completed.',
               ru: 'Хвала Аллаху, по Чьей милости свершается всё доброе.',
-              tr: 'Güzel işler nimeti sayesinde tamama eren Allah’a hamdolsun.',
+              tr: 'Nimetiyle güzel işleri tamama erdiren Allah’a hamdolsun.',
               ur: 'سب تعریف اللہ کے لیے ہے جس کی نعمت سے اچھے کام پورے ہوتے ہیں۔',
             },
             instruction: {
@@ -82,7 +82,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
           text: [quoteRow(106, 0)],
           meaning: {
             en: 'The Prophet ﷺ said: “Whoever invokes one blessing on me, Allah blesses him ten times for it.”',
-            ru: 'Пророк ﷺ сказал: «За один салават мне Аллах благословляет человека десять раз».',
+            ru: 'Пророк ﷺ сказал: «Кто один раз призовёт на меня благословение, того Аллах благословит за это десять раз».',
             tr: 'Peygamber ﷺ şöyle buyurdu: “Bana bir salavat getirene Allah buna karşılık on defa rahmet eder.”',
             ur: 'نبی ﷺ نے فرمایا: «جو مجھ پر ایک بار درود بھیجے، اللہ اس کے بدلے اس پر دس رحمتیں بھیجتا ہے۔»',
           },
@@ -96,7 +96,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
           meaning: {
             en: 'The Prophet ﷺ said: “Do not turn my grave into a place of festival. Invoke blessings on me, for they reach me wherever you may be.”',
             ru: 'Пророк ﷺ сказал: «Не устраивайте из моей могилы места празднеств. Произносите салават мне: он доходит до меня отовсюду, где вы находитесь».',
-            tr: 'Peygamber ﷺ şöyle buyurdu: “Mezarımı bayram yeri edinmeyin. Bana salavat getirin; nerede bulunursanız bulunun salavatınız bana erişir.”',
+            tr: 'Peygamber ﷺ şöyle buyurdu: “Kabrimi bayram yeri edinmeyin. Bana salavat getirin; nerede bulunursanız bulunun salavatınız bana erişir.”',
             ur: 'نبی ﷺ نے فرمایا: «میری قبر کو میلہ گاہ نہ بناؤ، اور مجھ پر درود بھیجو، کیونکہ تم جہاں بھی ہو تمہارا درود مجھے پہنچتا ہے۔»',
           },
         },
@@ -135,7 +135,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
           meaning: {
             en: 'The Prophet ﷺ said: “Whenever anyone greets me, Allah restores my soul to me so that I return the greeting.”',
             ru: 'Пророк ﷺ сказал: «Всякий раз, когда кто-то приветствует меня, Аллах возвращает мне душу, чтобы я ответил на приветствие».',
-            tr: 'Peygamber ﷺ şöyle buyurdu: “Kim bana selâm verirse, selâmını almam için Allah ruhumu bana mutlaka geri verir.”',
+            tr: 'Peygamber ﷺ şöyle buyurdu: “Bana her selâm verildiğinde Allah, karşılık vereyim diye ruhumu mutlaka geri verir.”',
             ur: 'نبی ﷺ نے فرمایا: «جو بھی مجھے سلام کرتا ہے، اللہ میری روح مجھے لوٹا دیتا ہے تاکہ میں اس کے سلام کا جواب دوں۔»',
           },
         },
@@ -161,7 +161,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
           meaning: {
             en: 'Allah’s Messenger ﷺ said: “You will not enter Paradise until you have faith, and you will not have faith until you love each other. Shall I show you something that will make you love each other if you do it? Spread the salam among you.”',
             ru: 'Посланник Аллаха ﷺ сказал: «Вам не войти в Рай без веры, и не обрести веры без любви друг к другу. Подсказать ли вам дело, от которого между вами возникнет любовь? Распространяйте между собой салям».',
-            tr: 'Resûlullah ﷺ şöyle buyurdu: “İnanmadan cennete giremez, birbirinizi sevmeden de inanmış olamazsınız. Yapınca birbirinizi seveceğiniz bir işi size göstereyim mi? Selâmı aranızda yaygınlaştırın.”',
+            tr: 'Resûlullah ﷺ şöyle buyurdu: “İman etmeden cennete giremez, birbirinizi sevmeden de iman etmiş olamazsınız. Yapınca birbirinizi seveceğiniz bir işi size göstereyim mi? Selâmı aranızda yaygınlaştırın.”',
             ur: 'رسول اللہ ﷺ نے فرمایا: «تم جنت میں نہیں جاؤ گے جب تک ایمان نہ لاؤ، اور مومن نہیں ہو گے جب تک آپس میں محبت نہ کرو۔ کیا میں تمہیں ایسی چیز نہ بتاؤں جسے کرو تو آپس میں محبت ہو جائے؟ آپس میں سلام کو عام کرو۔»',
           },
         },
@@ -299,7 +299,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(111, 0, [7, 17])],
             meaning: {
-              en: 'O Allah, for any believer I have spoken harshly to, make that a way of drawing near to You on the Day of Resurrection.',
+              en: 'O Allah, for any believer I have insulted, make that a way of drawing near to You on the Day of Resurrection.',
               ru: 'О Аллах, какого бы верующего я ни обругал, обрати это для него в близость к Тебе в День воскресения.',
               tr: 'Allah’ım! Hangi mümine ağır söz söylediysem bunu kıyamet gününde onun sana yaklaşmasına vesile eyle.',
               ur: 'اے اللہ! میں نے جس مومن کو بھی برا بھلا کہا ہو، اسے قیامت کے دن اس کے لیے اپنے قرب کا ذریعہ بنا دے۔',

@@ -28,9 +28,9 @@ export const HAJJ_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(114, 0)],
             meaning: {
-              en: 'I am at Your call, O Allah, at Your call. I am at Your call; You have no partner; I am at Your call. Praise and blessing are Yours, and so is the dominion. You have no partner.',
-              ru: 'Я откликаюсь на Твой зов, о Аллах, откликаюсь. Откликаюсь — нет у Тебя сотоварища — откликаюсь. Тебе принадлежат хвала, блага и власть. Нет у Тебя сотоварища.',
-              tr: 'Emrine geldim Allah’ım, emrine geldim. Emrine geldim; ortağın yoktur, emrine geldim. Hamd de nimet de hükümranlık da senindir. Ortağın yoktur.',
+              en: 'Here I am at Your call, O Allah, here I am. Here I am at Your call; You have no partner; here I am. Praise and blessing are Yours, and so is the dominion. You have no partner.',
+              ru: 'Вот я пред Тобой по Твоему зову, о Аллах, вот я. Вот я пред Тобой — нет у Тебя сотоварища — вот я. Тебе принадлежат хвала, блага и власть. Нет у Тебя сотоварища.',
+              tr: 'Buyur Allah’ım, emrindeyim. Buyur; ortağın yoktur, emrindeyim. Hamd de nimet de hükümranlık da senindir. Ortağın yoktur.',
               ur: 'میں حاضر ہوں اے اللہ، میں حاضر ہوں۔ میں حاضر ہوں، تیرا کوئی شریک نہیں، میں حاضر ہوں۔ بے شک تعریف اور نعمت تیری ہے اور بادشاہی بھی۔ تیرا کوئی شریک نہیں۔',
             },
           },
@@ -105,7 +105,7 @@ export const HAJJ_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'Our Lord, give us good in this world and good in the next, and shield us from the torment of the Fire.',
               ru: 'Наш Господь, дай нам добро в этой жизни и добро в вечной и убереги нас от наказания в Огне.',
-              tr: 'Rabbimiz! Bize bu dünyada güzellik, âhirette de güzellik ihsan et; bizi ateşin azabından sakla.',
+              tr: 'Rabbimiz! Bize bu dünyada iyilik, âhirette de iyilik ihsan et; bizi ateşin azabından koru.',
               ur: 'اے ہمارے رب! ہمیں دنیا میں بھلائی دے اور آخرت میں بھی بھلائی دے، اور ہمیں آگ کے عذاب سے بچا۔',
             },
           },
@@ -178,7 +178,7 @@ export const HAJJ_CHAPTERS: ChapterDefinition[] = [
               ur: 'اللہ کے سوا کوئی معبود نہیں، وہ اکیلا ہے، اس کا کوئی شریک نہیں۔ اسی کی بادشاہی ہے اور اسی کے لیے تعریف ہے، اور وہ ہر چیز پر قادر ہے۔ اللہ کے سوا کوئی معبود نہیں، وہ اکیلا ہے۔ اس نے اپنا وعدہ پورا کیا، اپنے بندے کی مدد کی اور اکیلے ہی لشکروں کو شکست دی۔',
             },
             instruction: {
-              ar: 'بدأ النبي ﷺ سعيه، فبدأ بالصفا فرقي عليه حتى رأى البيت، فاستقبل القبلة، فوحّد الله وكبّره، وقال هذا الذكر، ثم دعا بين ذلك، قال مثل هذا ثلاث مرات، ففعل على المروة كما فعل على الصفا.',
+              ar: 'فبدأ بالصفا فرقي عليه حتى رأى البيت، فاستقبل القبلة، فوحّد الله وكبّره، وقال هذا الذكر، ثم دعا بين ذلك، قال مثل هذا ثلاث مرات… الحديث، وفيه: ففعل على المروة كما فعل على الصفا.',
               en: 'The Prophet ﷺ climbed Safa first, until he could see the Ka‘bah. He faced the Qibla, declared Allah’s oneness and greatness, and said this three times, supplicating in between. He did on Marwah as he had done on Safa.',
               ru: 'Пророк ﷺ сначала поднялся на Сафу, пока не увидел Каабу. Он повернулся к кибле, провозгласил единственность и величие Аллаха и трижды произнёс это, обращаясь в промежутках с мольбой. На Марве он сделал то же, что на Сафе.',
               tr: 'Peygamber ﷺ önce Kâbe’yi görene dek Safâ’ya çıktı. Kıbleye döndü, tevhid ve tekbir getirdi, aralarda dua ederek bunu üç defa söyledi. Merve’de de Safâ’daki gibi yaptı.',

@@ -32,7 +32,7 @@ export const ILLNESS_CHAPTERS: ChapterDefinition[] = [
               en: 'No harm; it is a purification, if Allah wills.',
               ru: 'Не страшно: это очищение, если пожелает Аллах.',
               tr: 'Zararı yok; Allah dilerse günahlardan arınmadır.',
-              ur: 'کوئی بات نہیں، اللہ نے چاہا تو یہ پاک کرنے والی ہے۔',
+              ur: 'کوئی بات نہیں، اللہ نے چاہا تو یہ بیماری پاک کرنے والی ہے۔',
             },
           },
         ],
@@ -47,7 +47,7 @@ export const ILLNESS_CHAPTERS: ChapterDefinition[] = [
             count: 7,
             meaning: {
               en: 'I ask Allah the Magnificent, Lord of the mighty Throne, to heal you.',
-              ru: 'Молю Великого Аллаха, Владыку великого Трона, дать тебе исцеление.',
+              ru: 'Молю Великого Аллаха, Господа великого Трона, дать тебе исцеление.',
               tr: 'Büyük arşın Rabbi, azamet sahibi Allah’tan seni iyileştirmesini isterim.',
               ur: 'میں عظمت والے اللہ، عرشِ عظیم کے رب سے سوال کرتا ہوں کہ وہ تمہیں شفا دے۔',
             },
@@ -110,7 +110,7 @@ export const ILLNESS_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, forgive me, show me mercy and unite me with the highest company.',
               ru: 'О Аллах, прости меня, смилуйся надо мной и введи меня в высшее собрание.',
-              tr: 'Allah’ım! Beni affet, bana acı ve beni Refîk-i A‘lâ’ya ulaştır.',
+              tr: 'Allah’ım! Beni affet, bana merhamet et ve beni Refîk-i A‘lâ’ya ulaştır.',
               ur: 'اے اللہ! مجھے بخش دے، مجھ پر رحم فرما اور مجھے رفیقِ اعلیٰ سے ملا دے۔',
             },
           },

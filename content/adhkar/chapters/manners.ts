@@ -355,7 +355,7 @@ export const MANNERS_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(91, 0)],
             meaning: {
-              en: 'O Allah, I seek refuge in You from setting up anything beside You knowingly, and I ask Your forgiveness for what I do not know.',
+              en: 'O Allah, I seek refuge in You from knowingly ascribing partners to You, and I ask Your forgiveness for what I do not know.',
               ru: 'О Аллах, ищу у Тебя защиты от того, чтобы сознательно приобщать к Тебе сотоварищей, и прошу Твоего прощения за то, чего не сознаю.',
               tr: 'Allah’ım! Bile bile sana ortak koşmaktan sana sığınır, farkında olmadıklarım için affını isterim.',
               ur: 'اے اللہ! میں تیری پناہ مانگتا ہوں کہ جانتے ہوئے تیرے ساتھ شرک کروں، اور جو میں نہیں جانتا اس کی تجھ سے بخشش مانگتا ہوں۔',

@@ -7,7 +7,6 @@ import {
   AYAT_AL_KURSI,
   BENEFICIAL_KNOWLEDGE,
   ISTIADHAH,
-  KNOWER_OF_THE_UNSEEN,
   PERFECT_WORDS,
   SAID_AFTER_FAJR,
   TAHLIL,
@@ -200,7 +199,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             count: 4,
             meaning: {
               en: 'O Allah, this morning I call You to witness, and I call to witness those who carry Your Throne, Your angels and all that You created, that You are Allah, there is no god but You alone, with no partner, and that Muhammad is Your servant and Your Messenger.',
-              ru: 'О Аллах, встретив утро, я беру в свидетели Тебя, несущих Твой Трон, Твоих ангелов и все Твои творения в том, что Ты — Аллах, нет божества, кроме Тебя, Единственного, не имеющего сотоварища, и что Мухаммад — Твой раб и Твой Посланник.',
+              ru: 'О Аллах, встретив утро, я беру в свидетели Тебя, несущих Твой Трон, Твоих ангелов и все Твои творения в том, что Ты — Аллах, нет божества, кроме Тебя, Единственного, не имеющего сотоварища, и что Мухаммад — раб Твой и Посланник.',
               tr: 'Allah’ım! Bu sabah seni, arşının taşıyıcılarını, meleklerini ve cümle mahlûkatını şahit tutuyorum: Sen Allah’sın, senden başka ilâh yoktur; birsin, ortağın yoktur. Muhammed de senin kulun ve resulündür.',
               ur: 'اے اللہ! میں نے اس حال میں صبح کی کہ تجھے، تیرا عرش اٹھانے والوں، تیرے فرشتوں اور تیری ساری مخلوق کو گواہ بناتا ہوں کہ تو ہی اللہ ہے، تیرے سوا کوئی معبود نہیں، تو اکیلا ہے، تیرا کوئی شریک نہیں، اور محمد ﷺ تیرے بندے اور رسول ہیں۔',
             },
@@ -212,7 +211,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             count: 4,
             meaning: {
               en: 'O Allah, this evening I call You to witness, and I call to witness those who carry Your Throne, Your angels and all that You created, that You are Allah, there is no god but You alone, with no partner, and that Muhammad is Your servant and Your Messenger.',
-              ru: 'О Аллах, встретив вечер, я беру в свидетели Тебя, несущих Твой Трон, Твоих ангелов и все Твои творения в том, что Ты — Аллах, нет божества, кроме Тебя, Единственного, не имеющего сотоварища, и что Мухаммад — Твой раб и Твой Посланник.',
+              ru: 'О Аллах, встретив вечер, я беру в свидетели Тебя, несущих Твой Трон, Твоих ангелов и все Твои творения в том, что Ты — Аллах, нет божества, кроме Тебя, Единственного, не имеющего сотоварища, и что Мухаммад — раб Твой и Посланник.',
               tr: 'Allah’ım! Bu akşam seni, arşının taşıyıcılarını, meleklerini ve cümle mahlûkatını şahit tutuyorum: Sen Allah’sın, senden başka ilâh yoktur; birsin, ortağın yoktur. Muhammed de senin kulun ve resulündür.',
               ur: 'اے اللہ! میں نے اس حال میں شام کی کہ تجھے، تیرا عرش اٹھانے والوں، تیرے فرشتوں اور تیری ساری مخلوق کو گواہ بناتا ہوں کہ تو ہی اللہ ہے، تیرے سوا کوئی معبود نہیں، تو اکیلا ہے، تیرا کوئی شریک نہیں، اور محمد ﷺ تیرے بندے اور رسول ہیں۔',
             },
@@ -311,7 +310,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(0, 6)],
             meaning: {
               en: 'O Allah, I ask Your pardon and well-being in this world and the next. O Allah, I ask Your pardon and well-being in my faith, my worldly life, my family and my property. O Allah, cover my faults and calm my fears. O Allah, guard me from before me and behind me, from my right and my left, and from above me; and I seek refuge in Your greatness from being seized unawares from beneath me.',
-              ru: 'О Аллах, прошу у Тебя прощения и благополучия в этой жизни и в вечной. О Аллах, прошу у Тебя прощения и благополучия в моей вере, земной жизни, семье и достатке. О Аллах, скрой мои изъяны и уйми мои страхи. О Аллах, храни меня спереди и сзади, справа, слева и сверху; и в Твоём величии я ищу защиты от внезапной гибели снизу.',
+              ru: 'О Аллах, прошу у Тебя прощения и благополучия в этой жизни и в вечной. О Аллах, прошу у Тебя прощения и благополучия в моей вере, земной жизни, семье и имуществе. О Аллах, скрой мои изъяны и уйми мои страхи. О Аллах, храни меня спереди и сзади, справа, слева и сверху; и в Твоём величии я ищу защиты от внезапной гибели снизу.',
               tr: 'Allah’ım! Senden dünyada da âhirette de af ve afiyet isterim. Allah’ım! Dinimde, dünyamda, ailemde ve malımda senden af ve afiyet isterim. Allah’ım! Kusurlarımı ört, korkularımı gider. Allah’ım! Önümden ve arkamdan, sağımdan ve solumdan, bir de üstümden beni muhafaza et. Altımdan ansızın helâk edilmekten de azametine sığınırım.',
               ur: 'اے اللہ! میں تجھ سے دنیا اور آخرت میں معافی اور عافیت مانگتا ہوں۔ اے اللہ! میں تجھ سے اپنے دین، دنیا، گھر والوں اور مال میں معافی اور عافیت مانگتا ہوں۔ اے اللہ! میرے عیب ڈھانپ دے اور میرے خوف کو امن میں بدل دے۔ اے اللہ! میرے آگے، پیچھے، دائیں، بائیں اور اوپر سے میری حفاظت فرما، اور میں تیری عظمت کی پناہ مانگتا ہوں کہ اپنے نیچے سے اچانک ہلاک کر دیا جاؤں۔',
             },
@@ -328,14 +327,36 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       {
         number: 85,
         citations: ['tirmidhi 3392', 'abuDawud 5067'],
-        parts: [{ ...KNOWER_OF_THE_UNSEEN, virtue: TAUGHT_TO_ABU_BAKR }],
+        parts: [
+          {
+            title: [1, 4],
+            text: [
+              quoteRow(27, 10, [1, 25]),
+              quoteRow(0, 9, [26, 26]),
+              quoteRow(27, 10, [27, 35]),
+            ],
+            meaning: {
+              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his snares, and from bringing harm on myself or drawing it onto any Muslim.',
+              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его сетей и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
+              tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve tuzaklarından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
+              ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے جال سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
+            },
+            virtue: TAUGHT_TO_ABU_BAKR,
+          },
+        ],
       },
       {
         number: 86,
         citations: ['abuDawud 5088', 'tirmidhi 3388', 'ibnMajah 3869'],
         parts: [
           {
-            title: [1, 5],
+            title: {
+              ar: 'الحفظ من كل ضرر',
+              en: 'Protection from all harm',
+              ru: 'Защита от всякого вреда',
+              tr: 'Her zarardan korunma duası',
+              ur: 'ہر نقصان سے حفاظت کی دعا',
+            },
             text: [quoteRow(0, 17)],
             count: 3,
             meaning: {
@@ -365,7 +386,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'I am content with Allah as my Lord, with Islam as my religion and with Muhammad ﷺ as my Prophet.',
               ru: 'Я доволен тем, что Аллах — мой Господь, ислам — моя религия, а Мухаммад ﷺ — мой Пророк.',
-              tr: 'Rabbim Allah, dinim İslâm, peygamberim Muhammed ﷺ olduğu için hoşnudum.',
+              tr: 'Rab olarak Allah’a, din olarak İslâm’a, peygamber olarak Muhammed’e ﷺ razıyım.',
               ur: 'میں اللہ کے رب ہونے، اسلام کے دین ہونے اور محمد ﷺ کے نبی ہونے پر راضی ہوں۔',
             },
             virtue: {
@@ -387,8 +408,8 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(0, 7)],
             meaning: {
               en: 'O Ever-Living, O Sustainer of all, by Your mercy I call for help. Set all my affairs right, and do not leave me to myself for the blink of an eye.',
-              ru: 'О Живой, о Вседержитель, взываю о помощи к Твоей милости. Устрой все мои дела и не оставляй меня наедине с собой даже на мгновение ока.',
-              tr: 'Ey Hay, ey Kayyûm! Rahmetine sığınarak yardım istiyorum. Her hâlimi düzelt; beni bir an bile nefsime bırakma.',
+              ru: 'О Живой, о Вседержитель, взываю о помощи к Твоей милости. Устрой все мои дела и не предоставляй меня самому себе даже на мгновение ока.',
+              tr: 'Ey Hay, ey Kayyûm! Rahmetine sığınarak yardım istiyorum. Her hâlimi düzelt; beni göz açıp yumacak kadar bile nefsime bırakma.',
               ur: 'اے ہمیشہ زندہ رہنے والے، اے سب کو قائم رکھنے والے! میں تیری رحمت کے وسیلے سے فریاد کرتا ہوں۔ میرے سب کام سنوار دے اور مجھے پلک جھپکنے کے برابر بھی میرے نفس کے حوالے نہ کر۔',
             },
             virtue: {
@@ -449,7 +470,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             title: [1, 4],
             text: [quoteRow(0, 2)],
             meaning: {
-              en: 'We begin the morning on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright, submitted to Allah and was no idolater.',
+              en: 'We begin the morning on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright in faith, submitted to Allah and ascribed no partners to Him.',
               ru: 'Мы встретили утро, держась естества ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
               tr: 'İslâm fıtratına, ihlâs kelimesine, Peygamberimiz Muhammed’in ﷺ dinine ve hanîf bir Müslüman olup asla müşriklerden olmayan atamız İbrâhim’in yoluna bağlı olarak sabaha erdik.',
               ur: 'ہم نے صبح کی فطرتِ اسلام پر، کلمۂ اخلاص پر، اپنے نبی محمد ﷺ کے دین پر اور اپنے باپ ابراہیم علیہ السلام کی ملت پر، جو یکسو اور فرماں بردار تھے اور مشرکوں میں سے نہ تھے۔',
@@ -460,7 +481,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             title: [1, 4],
             text: [quoteRow(1, 4)],
             meaning: {
-              en: 'We begin the evening on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright, submitted to Allah and was no idolater.',
+              en: 'We begin the evening on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright in faith, submitted to Allah and ascribed no partners to Him.',
               ru: 'Мы встретили вечер, держась естества ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
               tr: 'İslâm fıtratına, ihlâs kelimesine, Peygamberimiz Muhammed’in ﷺ dinine ve hanîf bir Müslüman olup asla müşriklerden olmayan atamız İbrâhim’in yoluna bağlı olarak akşama erdik.',
               ur: 'ہم نے شام کی فطرتِ اسلام پر، کلمۂ اخلاص پر، اپنے نبی محمد ﷺ کے دین پر اور اپنے باپ ابراہیم علیہ السلام کی ملت پر، جو یکسو اور فرماں بردار تھے اور مشرکوں میں سے نہ تھے۔',
@@ -650,7 +671,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, bless our Prophet Muhammad and grant him peace.',
               ru: 'О Аллах, ниспошли благословение и мир нашему Пророку Мухаммаду.',
-              tr: 'Allah’ım! Peygamberimiz Muhammed’e salât ve selâm et.',
+              tr: 'Allah’ım! Peygamberimiz Muhammed’e salât ve selâm eyle.',
               ur: 'اے اللہ! ہمارے نبی محمد ﷺ پر درود و سلام بھیج۔',
             },
             virtue: {

@@ -25,7 +25,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(12, 0)],
             meaning: {
-              en: 'O Allah, put light in my heart, light on my tongue, light in my hearing and light in my sight; light above me and light beneath me, light on my right and light on my left, light ahead of me and light behind me. Put light in my soul. Make my light great, and make it greater still. Give me a light, and make me a light. O Allah, grant me light, and put light in my sinews, light in my flesh, light in my blood, light in my hair and light in my skin. O Allah, give me light in my grave and light in my bones. Give me more light, give me more light, give me more light, and bestow on me light upon light.',
+              en: 'O Allah, put light in my heart, light on my tongue, light in my hearing and light in my sight; light above me and light beneath me, light on my right and light on my left, light ahead of me and light behind me. Put light in my soul. Make my light great, and make it greater still. Give me a light, and make me a light. O Allah, grant me light, and put light in my sinews, light in my flesh, light in my blood, light in my hair, light in my skin. O Allah, give me light in my grave and light in my bones. Give me more light, give me more light, give me more light, and bestow on me light upon light.',
               ru: 'О Аллах, вложи свет в моё сердце, свет в мой язык, свет в мой слух и свет в моё зрение. Пусть будет свет надо мной и свет подо мной, свет справа и свет слева, свет впереди и свет позади. Вложи свет в мою душу. Сделай мой свет великим и возвеличь его ещё. Дай мне свет и сделай меня светом. О Аллах, надели меня светом и вложи свет в мои жилы, свет в мою плоть, свет в мою кровь, свет в мои волосы и свет в мою кожу. О Аллах, дай мне свет в моей могиле и свет в моих костях. Умножь мой свет, умножь мой свет, умножь мой свет и одари меня светом поверх света.',
               tr: 'Allah’ım! Kalbime nur, dilime nur, kulağıma nur, gözüme nur ver. Üstüme nur, altıma nur, sağıma nur, soluma nur, önüme nur, arkama nur ver. Nefsime nur ver. Nurumu büyüt, nurumu daha da yücelt. Bana bir nur ver, beni nur eyle. Allah’ım! Bana nur ihsan et; sinirlerime nur, etime nur, kanıma nur, saçıma nur, tenime nur ver. Allah’ım! Kabrime nur, kemiklerime nur ver. Nurumu çoğalt, nurumu çoğalt, nurumu çoğalt. Bana nur üstüne nur lütfet.',
               ur: 'اے اللہ! میرے دل میں نور، میری زبان میں نور، میری سماعت میں نور اور میری نگاہ میں نور پیدا فرما۔ میرے اوپر نور، میرے نیچے نور، میرے دائیں نور، میرے بائیں نور، میرے آگے نور اور میرے پیچھے نور کر دے۔ میرے نفس میں نور رکھ دے، میرا نور بڑا کر اور اسے خوب بڑھا۔ میرے لیے نور بنا اور مجھے نور بنا دے۔ اے اللہ! مجھے نور عطا فرما، اور میرے پٹھوں میں نور، میرے گوشت میں نور، میرے خون میں نور، میرے بالوں میں نور اور میری جلد میں نور رکھ دے۔ اے اللہ! میری قبر میں نور اور میری ہڈیوں میں نور کر دے۔ میرا نور زیادہ کر، میرا نور زیادہ کر، میرا نور زیادہ کر، اور مجھے نور پر نور عطا فرما۔',
@@ -58,8 +58,8 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(13, 0, [5, 17]), quoteRow(13, 0, [18, 26])],
             meaning: {
               en: 'I seek refuge in Allah the Magnificent, in His noble Face and in His eternal authority, from Satan, the outcast. In Allah’s name; blessings and peace be on Allah’s Messenger. O Allah, open to me the doors of Your mercy.',
-              ru: 'Ищу защиты у Великого Аллаха, у Его благородного Лика и Его извечной власти от изгнанного шайтана. С именем Аллаха; да будут благословение и мир Его Посланнику. О Аллах, отвори мне двери Твоей милости.',
-              tr: 'Kovulmuş şeytandan azamet sahibi Allah’a, O’nun kerîm zâtına ve ezelî saltanatına sığınırım. Allah’ın adıyla; Resûlullah’a salât ve selâm olsun. Allah’ım! Rahmet kapılarını bana aç.',
+              ru: 'Ищу защиты у Великого Аллаха, у Его благородного Лика и Его извечной власти от проклятого шайтана. С именем Аллаха; да будут благословение и мир Его Посланнику. О Аллах, отвори мне двери Твоей милости.',
+              tr: 'Kovulmuş şeytandan azamet sahibi Allah’a, O’nun kerîm vechine ve ezelî saltanatına sığınırım. Allah’ın adıyla; Resûlullah’a salât ve selâm olsun. Allah’ım! Rahmet kapılarını bana aç.',
               ur: 'میں عظمت والے اللہ کی، اس کے کریم چہرے کی اور اس کی ازلی سلطنت کی پناہ مانگتا ہوں شیطان مردود سے۔ اللہ کے نام سے، اور درود و سلام ہو رسول اللہ پر۔ اے اللہ! میرے لیے اپنی رحمت کے دروازے کھول دے۔',
             },
             instruction: {
@@ -98,7 +98,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(14, 0, [5, 21])],
             meaning: {
               en: 'In Allah’s name; blessings and peace be on Allah’s Messenger. O Allah, I ask You for Your bounty. O Allah, keep me safe from Satan, the outcast.',
-              ru: 'С именем Аллаха; да будут благословение и мир Его Посланнику. О Аллах, прошу у Тебя Твоих щедрот. О Аллах, огради меня от изгнанного шайтана.',
+              ru: 'С именем Аллаха; да будут благословение и мир Его Посланнику. О Аллах, прошу у Тебя Твоих щедрот. О Аллах, огради меня от проклятого шайтана.',
               tr: 'Allah’ın adıyla; Resûlullah’a salât ve selâm olsun. Allah’ım! Senden lütfunu isterim. Allah’ım! Kovulmuş şeytana karşı beni muhafaza et.',
               ur: 'اللہ کے نام سے، اور درود و سلام ہو رسول اللہ پر۔ اے اللہ! میں تجھ سے تیرا فضل مانگتا ہوں۔ اے اللہ! مجھے شیطان مردود سے بچا۔',
             },
@@ -149,12 +149,18 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
         citations: ['muslim 386', 'ibnKhuzaymah'],
         parts: [
           {
-            title: [1, 2],
+            title: {
+              ar: 'التشهد مع المؤذن',
+              en: 'Testifying with the muezzin',
+              ru: 'Свидетельство вслед за муэдзином',
+              tr: 'Müezzinle birlikte şehâdet',
+              ur: 'مؤذن کے ساتھ شہادت',
+            },
             text: [quoteRow(15, 1, [2, 23])],
             meaning: {
               en: 'I too testify that there is no god but Allah alone, who has no partner, and that Muhammad is His servant and His Messenger. I am content with Allah as my Lord, with Muhammad as Messenger and with Islam as my religion.',
-              ru: 'Я тоже свидетельствую, что нет божества, кроме Аллаха, Единственного, не имеющего сотоварища, и что Мухаммад — Его раб и Его Посланник. Я доволен тем, что Аллах — мой Господь, Мухаммад — Посланник, а ислам — моя религия.',
-              tr: 'Ben de şahitlik ederim ki Allah’tan başka ilâh yoktur; O birdir, ortağı yoktur; Muhammed de O’nun kulu ve resulüdür. Rabbim Allah, peygamberim Muhammed, dinim İslâm olduğu için hoşnudum.',
+              ru: 'Я тоже свидетельствую, что нет божества, кроме Аллаха, Единственного, не имеющего сотоварища, и что Мухаммад — раб Его и Посланник. Я доволен тем, что Аллах — мой Господь, Мухаммад — Посланник, а ислам — моя религия.',
+              tr: 'Ben de şahitlik ederim ki Allah’tan başka ilâh yoktur; O birdir, ortağı yoktur; Muhammed de O’nun kulu ve resulüdür. Rab olarak Allah’a, resul olarak Muhammed’e, din olarak İslâm’a razıyım.',
               ur: 'اور میں بھی گواہی دیتا ہوں کہ اللہ کے سوا کوئی معبود نہیں، وہ اکیلا ہے، اس کا کوئی شریک نہیں، اور محمد ﷺ اس کے بندے اور رسول ہیں۔ میں اللہ کے رب ہونے، محمد ﷺ کے رسول ہونے اور اسلام کے دین ہونے پر راضی ہوں۔',
             },
             instruction: {
@@ -202,7 +208,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(15, 3, [2, 21])],
             meaning: {
               en: 'O Allah, Lord of this complete call and of the prayer about to begin, give Muhammad the Wasilah, the highest place in Paradise, and pre-eminence, and raise him to the praised station that You promised him. You never break a promise.',
-              ru: 'О Аллах, Господь этого полного призыва и наступающего намаза! Даруй Мухаммаду василю — высшее место в Раю — и превосходство, и возведи его на достохвальное место, обещанное ему Тобой. Ты ведь не отступаешь от обещанного.',
+              ru: 'О Аллах, Господь этого совершенного призыва и наступающего намаза! Даруй Мухаммаду василю — высшее место в Раю — и превосходство, и возведи его на достохвальное место, обещанное ему Тобой. Ты ведь не отступаешь от обещанного.',
               tr: 'Allah’ım! Ey bu eksiksiz çağrının ve kılınacak namazın Rabbi! Muhammed’e vesîle makamını ve üstünlüğü ihsan et; onu, kendisine söz verdiğin Makâm-ı Mahmûd’a ulaştır. Sen asla sözünden caymazsın.',
               ur: 'اے اللہ! اس کامل پکار اور قائم ہونے والی نماز کے رب! محمد ﷺ کو وسیلہ اور فضیلت عطا فرما، اور انہیں اس مقامِ محمود پر فائز فرما جس کا تو نے ان سے وعدہ کیا ہے۔ بے شک تو وعدہ خلافی نہیں کرتا۔',
             },

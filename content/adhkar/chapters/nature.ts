@@ -291,7 +291,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'Allah is the Greatest. O Allah, bring this moon over us with security and faith, with safety and Islam, and with success in what You love and approve, our Lord. O moon, Allah is our Lord and yours.',
               ru: 'Аллах превелик. О Аллах, пусть этот месяц взойдёт над нами с безопасностью и верой, благополучием и исламом, с успехом в том, что любимо Тобой, наш Господь, и угодно Тебе. О месяц, Аллах — Господь и наш, и твой.',
-              tr: 'Allah en büyüktür. Allah’ım! Bu hilâli üzerimize güven ve imanla, esenlik ve İslâm’la, ey Rabbimiz, sevip hoşnut olduğun işlerde başarıyla doğdur. Ey hilâl! Bizim de senin de Rabbin Allah’tır.',
+              tr: 'Allah en büyüktür. Allah’ım! Bu hilâli üzerimize güven ve imanla, esenlik ve İslâm’la, ey Rabbimiz, sevip hoşnut olduğun işlerde başarıyla doğdur. Ey hilâl! Bizim Rabbimiz de senin Rabbin de Allah’tır.',
               ur: 'اللہ سب سے بڑا ہے۔ اے اللہ! اسے ہم پر امن اور ایمان، سلامتی اور اسلام کے ساتھ طلوع فرما، اور اے ہمارے رب، ان کاموں کی توفیق کے ساتھ جو تجھے محبوب اور پسند ہیں۔ اے چاند! ہمارا اور تیرا رب اللہ ہے۔',
             },
           },

@@ -86,17 +86,6 @@ export const BENEFICIAL_KNOWLEDGE: PartDefinition = {
   },
 };
 
-export const KNOWER_OF_THE_UNSEEN: PartDefinition = {
-  title: [1, 3],
-  text: [quoteRow(27, 10)],
-  meaning: {
-    en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his call to shirk, and from bringing harm on myself or drawing it onto any Muslim.',
-    ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его призыва к многобожию и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
-    tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve şirke çağırmasından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
-    ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے شرک سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
-  },
-};
-
 export const AYAT_AL_KURSI: PartDefinition = {
   title: {
     ar: 'آية الكرسي',
@@ -146,7 +135,7 @@ export const ISTIADHAH: PartDefinition = {
   text: [quoteRow(81, 0)],
   meaning: {
     en: 'I seek refuge in Allah from Satan, the outcast.',
-    ru: 'Ищу у Аллаха защиты от изгнанного шайтана.',
+    ru: 'Ищу у Аллаха защиты от проклятого шайтана.',
     tr: 'Kovulmuş şeytandan Allah’a sığınırım.',
     ur: 'میں شیطان مردود سے اللہ کی پناہ مانگتا ہوں۔',
   },
@@ -200,10 +189,27 @@ export const REFUGE_IN_HIS_PLEASURE: PartDefinition = {
   title: [1, 4],
   text: [quoteRow(31, 1)],
   meaning: {
-    en: 'O Allah, I seek refuge in Your approval from Your anger, and in Your pardon from Your penalty; I seek refuge in You from You. I cannot praise You enough: You are just as You have praised Yourself.',
+    en: 'O Allah, I seek refuge in Your pleasure from Your anger, and in Your pardon from Your punishment; I seek refuge in You from You. I cannot praise You enough: You are just as You have praised Yourself.',
     ru: 'О Аллах, ищу защиты в Твоём довольстве от Твоего гнева, в Твоём помиловании — от Твоей кары, и у Тебя — от Тебя. Мне не воздать Тебе всей хвалы: Ты таков, каким Сам восхвалил Себя.',
     tr: 'Allah’ım! Gazabından hoşnutluğuna, cezalandırmandan affına, senden yine sana sığınırım. Seni lâyıkıyla övemem; sen kendini nasıl övdüysen öylesin.',
     ur: 'اے اللہ! میں تیری ناراضی سے تیری رضا کی، تیری سزا سے تیری معافی کی، اور تجھ سے تیری ہی پناہ مانگتا ہوں۔ میں تیری تعریف کا حق ادا نہیں کر سکتا، تو ویسا ہی ہے جیسی تو نے خود اپنی تعریف کی۔',
+  },
+};
+
+export const REFUGE_FROM_WORRY: PartDefinition = {
+  title: {
+    ar: 'الاستعاذة من الهم والدَّين',
+    en: 'Refuge from worry and debt',
+    ru: 'Защита от тревоги и долгов',
+    tr: 'Kaygı ve borçtan sığınma',
+    ur: 'فکر اور قرض سے پناہ',
+  },
+  text: [quoteRow(33, 1)],
+  meaning: {
+    en: 'O Allah, I seek refuge in You from worry and grief, from helplessness and idleness, from stinginess and cowardice, from crushing debt and from being overpowered by others.',
+    ru: 'О Аллах, ищу у Тебя защиты от тревоги и печали, от бессилия и лени, от скупости и трусости, от тяжести долга и людского гнёта.',
+    tr: 'Allah’ım! Kaygıdan ve üzüntüden, çaresizlikten ve tembellikten, cimrilikten ve korkaklıktan, bel büken borçtan ve insanların baskısından sana sığınırım.',
+    ur: 'اے اللہ! میں تیری پناہ مانگتا ہوں فکر اور غم سے، بے بسی اور سستی سے، بخل اور بزدلی سے، قرض کے بوجھ اور لوگوں کے غلبے سے۔',
   },
 };
 

@@ -5,8 +5,6 @@ import {
   AL_IKHLAS,
   AN_NAS,
   AYAT_AL_KURSI,
-  ISTIADHAH,
-  KNOWER_OF_THE_UNSEEN,
   TAHMID,
   TAKBIR,
   TASBIH,
@@ -248,8 +246,8 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(27, 8)],
             meaning: {
               en: 'O Allah, Lord of the seven heavens, Lord of the earth and Lord of the mighty Throne, our Lord and the Lord of everything, who splits the grain and the date stone, who sent down the Torah, the Gospel and the Criterion: I seek refuge in You from the evil of everything that You hold by its forelock. O Allah, You are the First, and nothing is before You. You are the Last, and nothing is after You. You are the Manifest, and nothing is above You. You are the Hidden, and nothing is nearer than You. Settle our debts and free us from poverty.',
-              ru: 'О Аллах, Господь семи небес, Господь земли и Господь великого Трона, наш Господь и Господь всего сущего, Раскалывающий зерно и косточку, Ниспославший Тору, Евангелие и Различение! Ищу у Тебя защиты от зла всего, что Ты держишь за хохол. О Аллах, Ты — Первый, и до Тебя нет ничего. Ты — Последний, и после Тебя нет ничего. Ты — Явный, и выше Тебя нет ничего. Ты — Сокровенный, и ближе Тебя нет ничего. Погаси наши долги и избавь нас от нужды.',
-              tr: 'Allah’ım! Ey yedi göğün Rabbi, yerin Rabbi, büyük arşın Rabbi; bizim ve her şeyin Rabbi; taneyi ve çekirdeği çatlatan; Tevrat’ı, İncil’i ve Furkan’ı indiren! Perçemi elinde olan her varlığın şerrinden sana sığınırım. Allah’ım! Evvel sensin, öncende hiçbir şey yok. Âhir sensin, sonranda hiçbir şey yok. Zâhir sensin, üstünde hiçbir şey yok. Bâtın sensin, senden yakın hiçbir şey yok. Borcumuzu ödet, bizi yoksulluktan kurtar.',
+              ru: 'О Аллах, Господь семи небес, Господь земли и Господь великого Трона, наш Господь и Господь всего сущего, Раскалывающий зерно и косточку, Ниспославший Тору, Евангелие и Различение! Ищу у Тебя защиты от зла всего, что всецело в Твоей власти. О Аллах, Ты — Первый, и до Тебя нет ничего. Ты — Последний, и после Тебя нет ничего. Ты — Явный, и выше Тебя нет ничего. Ты — Сокровенный, и ближе Тебя нет ничего. Погаси наши долги и избавь нас от нужды.',
+              tr: 'Allah’ım! Ey yedi göğün Rabbi, yerin Rabbi, büyük arşın Rabbi; bizim ve her şeyin Rabbi; taneyi ve çekirdeği çatlatan; Tevrat’ı, İncil’i ve Furkan’ı indiren! Perçemi elinde olan her varlığın şerrinden sana sığınırım. Allah’ım! Evvel sensin, senden önce bir şey yok. Âhir sensin, senden sonra bir şey yok. Zâhir sensin, senin üstünde bir şey yok. Bâtın sensin, senden yakın bir şey yok. Borcumuzu ödemeyi nasip et, bizi yoksulluktan kurtar.',
               ur: 'اے اللہ! ساتوں آسمانوں کے رب، زمین کے رب اور عرشِ عظیم کے رب، ہمارے اور ہر چیز کے رب، دانے اور گٹھلی کو پھاڑنے والے، تورات، انجیل اور فرقان نازل کرنے والے! میں ہر اس چیز کے شر سے تیری پناہ مانگتا ہوں جس کی پیشانی تیرے قبضے میں ہے۔ اے اللہ! تو اول ہے، تجھ سے پہلے کچھ نہیں۔ تو آخر ہے، تیرے بعد کچھ نہیں۔ تو ظاہر ہے، تجھ سے اوپر کچھ نہیں۔ تو باطن ہے، تجھ سے قریب تر کچھ نہیں۔ ہمارا قرض ادا کر دے اور ہمیں محتاجی سے بے نیاز کر دے۔',
             },
             virtue: TAUGHT_FOR_BEDTIME,
@@ -276,7 +274,19 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
       {
         number: 109,
         citations: ['abuDawud 5067', 'tirmidhi'],
-        parts: [{ ...KNOWER_OF_THE_UNSEEN, virtue: TAUGHT_TO_ABU_BAKR }],
+        parts: [
+          {
+            title: [1, 4],
+            text: [quoteRow(27, 10)],
+            meaning: {
+              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his call to shirk, and from bringing harm on myself or drawing it onto any Muslim.',
+              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его призыва к многобожию и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
+              tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve şirke çağırmasından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
+              ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے شرک سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
+            },
+            virtue: TAUGHT_TO_ABU_BAKR,
+          },
+        ],
       },
       {
         number: 110,
@@ -315,8 +325,8 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(27, 12)],
             meaning: {
               en: 'O Allah, I surrender myself to You, hand my affairs over to You, turn my face towards You and lean my back on You, in hope and in awe of You. There is no shelter or escape from You but with You. I believe in Your Book, which You sent down, and in Your Prophet, whom You sent.',
-              ru: 'О Аллах, я предал Тебе свою душу, вверил Тебе своё дело, обратил к Тебе своё лицо и нашёл в Тебе опору, с надеждой на Тебя и страхом перед Тобой. Негде укрыться и спастись от Тебя, кроме как у Тебя. Я верую в ниспосланное Тобой Писание и в посланного Тобой Пророка.',
-              tr: 'Allah’ım! Seni umarak ve senden korkarak kendimi sana teslim ettim, işimi sana bıraktım, yüzümü sana döndüm, sırtımı sana yasladım. Senden kaçıp sığınacak, kurtulacak yer yine ancak sensin. İndirdiğin kitabına ve gönderdiğin peygamberine inandım.',
+              ru: 'О Аллах, я покорился Тебе, вверил Тебе своё дело, обратил к Тебе своё лицо и нашёл в Тебе опору, с надеждой на Тебя и страхом перед Тобой. Негде укрыться и спастись от Тебя, кроме как у Тебя. Я верую в ниспосланное Тобой Писание и в посланного Тобой Пророка.',
+              tr: 'Allah’ım! Seni umarak ve senden korkarak kendimi sana teslim ettim, işimi sana bıraktım, yüzümü sana yönelttim, sırtımı sana yasladım. Senden kaçıp sığınacak, kurtulacak yer yine ancak sensin. İndirdiğin kitabına ve gönderdiğin peygamberine inandım.',
               ur: 'اے اللہ! میں نے اپنی جان تیرے سپرد کی، اپنا معاملہ تیرے حوالے کیا، اپنا رخ تیری طرف کیا اور تیرا سہارا لیا، تیری رغبت اور تیرے خوف سے۔ تجھ سے بچ کر پناہ اور نجات کی جگہ تیرے سوا کہیں نہیں۔ میں تیری نازل کی ہوئی کتاب اور تیرے بھیجے ہوئے نبی پر ایمان لایا۔',
             },
             instruction: {
@@ -335,115 +345,6 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
             },
           },
         ],
-      },
-    ],
-  },
-  {
-    number: 29,
-    groupId: 'sleep',
-    title: {
-      ar: 'الدعاء إذا تقلّب ليلًا',
-      en: 'Turning over at night',
-      ru: 'Когда ворочаешься ночью',
-      tr: 'Gece yatakta dönerken',
-      ur: 'رات کو کروٹ بدلتے وقت',
-    },
-    entries: [
-      {
-        number: 112,
-        citations: ['hakim', 'nasaiAmal', 'ibnSunni 757'],
-        parts: [
-          {
-            text: [quoteRow(28, 0)],
-            meaning: {
-              en: 'There is no god but Allah, the One, the All-Subduing, Lord of the heavens, the earth and what lies between them, the Almighty, the Ever-Forgiving.',
-              ru: 'Нет божества, кроме Аллаха, Единого, Всепокоряющего, Господа небес, земли и всего, что между ними, Всемогущего, Всепрощающего.',
-              tr: 'Allah’tan başka ilâh yoktur. O birdir, Kahhâr’dır; göklerin, yerin ve aralarındakilerin Rabbidir; mutlak güç sahibidir, çok bağışlayandır.',
-              ur: 'اللہ کے سوا کوئی معبود نہیں، جو اکیلا اور سب پر غالب ہے، آسمانوں، زمین اور ان کے درمیان کی ہر چیز کا رب ہے، زبردست اور بہت بخشنے والا ہے۔',
-            },
-          },
-        ],
-      },
-    ],
-  },
-  {
-    number: 30,
-    groupId: 'sleep',
-    title: {
-      ar: 'دعاء الفزع في النوم ومن بُلي بالوحشة',
-      en: 'Fright in sleep, or loneliness',
-      ru: 'При испуге во сне и чувстве одиночества',
-      tr: 'Uykuda korkunca ve yalnızlık çekince',
-      ur: 'نیند میں گھبراہٹ اور وحشت کی دعا',
-    },
-    keywords: {
-      ar: 'أرق',
-      en: 'insomnia fear',
-      ru: 'бессонница страх',
-      tr: 'uykusuzluk korku',
-      ur: 'بے خوابی ڈر',
-    },
-    entries: [
-      {
-        number: 113,
-        citations: ['abuDawud 3893', 'tirmidhi 3528'],
-        parts: [
-          {
-            text: [quoteRow(29, 0)],
-            meaning: {
-              en: 'I seek refuge in Allah’s perfect words from His wrath and His punishment, from the evil of His servants, and from the goading of the devils and their coming near me.',
-              ru: 'Ищу защиты в совершенных словах Аллаха от Его гнева и кары, от зла Его рабов, от подстрекательств шайтанов и от их приближения ко мне.',
-              tr: 'Allah’ın gazabından, cezasından, kullarının kötülüğünden, şeytanların kışkırtmalarından ve yanıma sokulmalarından O’nun eksiksiz kelimelerine sığınırım.',
-              ur: 'میں اللہ کے کامل کلمات کی پناہ لیتا ہوں اس کے غضب اور سزا سے، اس کے بندوں کے شر سے، شیطانوں کے وسوسوں سے اور اس سے کہ وہ میرے پاس آئیں۔',
-            },
-          },
-        ],
-      },
-    ],
-  },
-  {
-    number: 31,
-    groupId: 'sleep',
-    title: {
-      ar: 'ما يفعل من رأى الرؤيا أو الحلم',
-      en: 'After a bad dream',
-      ru: 'После дурного сна',
-      tr: 'Kötü rüya görünce',
-      ur: 'برا خواب دیکھنے پر',
-    },
-    keywords: {
-      ar: 'كابوس',
-      en: 'nightmare',
-      ru: 'кошмар сон',
-      tr: 'kâbus',
-    },
-    entries: [
-      {
-        number: 114,
-        citations: ['muslim 2261'],
-        narration: {
-          text: [quoteRow(30, 0)],
-          meaning: {
-            en: 'Spit lightly to your left three times. Seek refuge in Allah, three times, from Satan and from the evil of what you saw. Tell no one about it. Turn over from the side you were lying on.',
-            ru: 'Трижды слегка поплюйте влево. Трижды попросите у Аллаха защиты от шайтана и от зла увиденного. Никому не рассказывайте этот сон. Перевернитесь на другой бок.',
-            tr: 'Sol yanınıza üç defa hafifçe tükürün. Şeytandan ve gördüğünüzün şerrinden üç defa Allah’a sığının. Rüyayı kimseye anlatmayın. Yattığınız yandan öbür yana dönün.',
-            ur: 'بائیں طرف تین بار ہلکا سا تھتکاریں۔ شیطان سے اور جو دیکھا اس کے شر سے تین بار اللہ کی پناہ مانگیں۔ خواب کسی کو نہ بتائیں۔ جس کروٹ پر تھے اسے بدل لیں۔',
-          },
-        },
-        parts: [{ ...ISTIADHAH, count: 3 }],
-      },
-      {
-        number: 115,
-        citations: ['muslim 2263'],
-        narration: {
-          text: [quoteRow(30, 1)],
-          meaning: {
-            en: 'Get up and pray, if you wish.',
-            ru: 'При желании встаньте и совершите намаз.',
-            tr: 'Dilerseniz kalkıp namaz kılın.',
-            ur: 'چاہیں تو اٹھ کر نماز پڑھ لیں۔',
-          },
-        },
       },
     ],
   },

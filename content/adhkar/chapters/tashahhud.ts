@@ -35,7 +35,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(22, 0)],
             meaning: {
               en: 'All greetings, prayers and good things belong to Allah. Peace be on you, O Prophet, with Allah’s mercy and His blessings. Peace be on us and on Allah’s righteous servants. I testify that there is no god but Allah, and I testify that Muhammad is His servant and His Messenger.',
-              ru: 'Аллаху принадлежат приветствия, молитвы и всё благое. Мир тебе, Пророк, а также милость Аллаха и Его благодать. Мир нам и всем праведным Его рабам. Свидетельствую, что нет божества, кроме Аллаха, и свидетельствую, что Мухаммад — Его раб и Его Посланник.',
+              ru: 'Аллаху принадлежат приветствия, молитвы и всё благое. Мир тебе, Пророк, а также милость Аллаха и Его благодать. Мир нам и всем праведным Его рабам. Свидетельствую, что нет божества, кроме Аллаха, и свидетельствую, что Мухаммад — раб Его и Посланник.',
               tr: 'Bütün selâmlar, dualar ve güzellikler Allah’a aittir. Ey Peygamber! Selâm sana, Allah’ın rahmeti ve bereketleri de sana olsun. Bize ve Allah’ın sâlih kullarına da selâm olsun. Şahitlik ederim ki Allah’tan başka ilâh yoktur. Yine şahitlik ederim ki Muhammed O’nun kulu ve resulüdür.',
               ur: 'تمام قولی، بدنی اور مالی عبادتیں اللہ کے لیے ہیں۔ اے نبی! آپ پر سلام ہو اور اللہ کی رحمت اور اس کی برکتیں۔ سلام ہو ہم پر اور اللہ کے نیک بندوں پر۔ میں گواہی دیتا ہوں کہ اللہ کے سوا کوئی معبود نہیں، اور میں گواہی دیتا ہوں کہ محمد ﷺ اس کے بندے اور رسول ہیں۔',
             },
@@ -73,8 +73,8 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             },
             text: [quoteRow(23, 0)],
             meaning: {
-              en: 'O Allah, honour Muhammad and Muhammad’s family, as You honoured Ibrahim and Ibrahim’s family; You are Praiseworthy and Glorious. O Allah, bless Muhammad and Muhammad’s family, as You blessed Ibrahim and Ibrahim’s family; You are Praiseworthy and Glorious.',
-              ru: 'О Аллах, возвеличь Мухаммада и род Мухаммада, как Ты возвеличил Ибрахима и род Ибрахима, ведь Ты — Достохвальный, Преславный. О Аллах, ниспошли благодать Мухаммаду и роду Мухаммада, как Ты ниспослал её Ибрахиму и роду Ибрахима, ведь Ты — Достохвальный, Преславный.',
+              en: 'O Allah, bestow Your grace on Muhammad and Muhammad’s family, as You bestowed it on Ibrahim and Ibrahim’s family; You are Praiseworthy and Glorious. O Allah, bless Muhammad and Muhammad’s family, as You blessed Ibrahim and Ibrahim’s family; You are Praiseworthy and Glorious.',
+              ru: 'О Аллах, благослови Мухаммада и род Мухаммада, как Ты благословил Ибрахима и род Ибрахима, ведь Ты — Достохвальный, Преславный. О Аллах, ниспошли благодать Мухаммаду и роду Мухаммада, как Ты ниспослал её Ибрахиму и роду Ибрахима, ведь Ты — Достохвальный, Преславный.',
               tr: 'Allah’ım! İbrâhim’e ve İbrâhim’in âline nasıl rahmet ettiysen Muhammed’e ve Muhammed’in âline de rahmet et. Sen övgüye lâyıksın, şanın yücedir. Allah’ım! İbrâhim’e ve İbrâhim’in âline nasıl bereket verdiysen Muhammed’e ve Muhammed’in âline de bereket ver. Sen övgüye lâyıksın, şanın yücedir.',
               ur: 'اے اللہ! محمد ﷺ اور آلِ محمد پر رحمت بھیج، جیسے تو نے ابراہیم اور آلِ ابراہیم پر رحمت بھیجی، بے شک تو قابلِ تعریف اور بزرگی والا ہے۔ اے اللہ! محمد ﷺ اور آلِ محمد پر برکت نازل فرما، جیسے تو نے ابراہیم اور آلِ ابراہیم پر برکت نازل فرمائی، بے شک تو قابلِ تعریف اور بزرگی والا ہے۔',
             },
@@ -89,8 +89,8 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             title: [1, 4],
             text: [quoteRow(23, 1)],
             meaning: {
-              en: 'O Allah, honour Muhammad, his wives and his descendants, as You honoured Ibrahim’s family; and bless Muhammad, his wives and his descendants, as You blessed Ibrahim’s family. You are Praiseworthy and Glorious.',
-              ru: 'О Аллах, возвеличь Мухаммада, его жён и потомков, как Ты возвеличил род Ибрахима, и ниспошли благодать Мухаммаду, его жёнам и потомкам, как Ты ниспослал её роду Ибрахима, ведь Ты — Достохвальный, Преславный.',
+              en: 'O Allah, bestow Your grace on Muhammad, his wives and his descendants, as You bestowed it on Ibrahim’s family; and bless Muhammad, his wives and his descendants, as You blessed Ibrahim’s family. You are Praiseworthy and Glorious.',
+              ru: 'О Аллах, благослови Мухаммада, его жён и потомков, как Ты благословил род Ибрахима, и ниспошли благодать Мухаммаду, его жёнам и потомкам, как Ты ниспослал её роду Ибрахима, ведь Ты — Достохвальный, Преславный.',
               tr: 'Allah’ım! İbrâhim’in âline nasıl rahmet ettiysen Muhammed’e, eşlerine ve soyuna da rahmet et. İbrâhim’in âline nasıl bereket verdiysen Muhammed’e, eşlerine ve soyuna da bereket ver. Sen övgüye lâyıksın, şanın yücedir.',
               ur: 'اے اللہ! محمد ﷺ، ان کی ازواج اور ان کی اولاد پر رحمت بھیج، جیسے تو نے آلِ ابراہیم پر رحمت بھیجی، اور محمد ﷺ، ان کی ازواج اور ان کی اولاد پر برکت نازل فرما، جیسے تو نے آلِ ابراہیم پر برکت نازل فرمائی۔ بے شک تو قابلِ تعریف اور بزرگی والا ہے۔',
             },
@@ -164,7 +164,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, I have done myself much wrong, and no one forgives sins but You. So grant me forgiveness from You and show me mercy; You are the Forgiving, the Merciful.',
               ru: 'О Аллах, я много раз был несправедлив к себе, а грехи прощаешь только Ты. Даруй же мне Своё прощение и смилуйся надо мной, ведь Ты — Прощающий, Милующий.',
-              tr: 'Allah’ım! Kendime çok haksızlık ettim; günahları ise senden başkası bağışlayamaz. Katından bir mağfiretle beni affet, bana acı. Çok bağışlayan, çok merhamet eden sensin.',
+              tr: 'Allah’ım! Kendime çok haksızlık ettim; günahları ise senden başkası bağışlayamaz. Katından bir mağfiretle beni affet, bana merhamet et. Çok bağışlayan, çok merhamet eden sensin.',
               ur: 'اے اللہ! میں نے اپنی جان پر بہت ظلم کیا، اور تیرے سوا کوئی گناہ نہیں بخشتا۔ سو اپنی خاص مغفرت سے مجھے بخش دے اور مجھ پر رحم فرما۔ بے شک تو ہی بخشنے والا، مہربان ہے۔',
             },
           },
@@ -195,7 +195,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(24, 4)],
             meaning: {
               en: 'O Allah, help me in remembering You, thanking You and worshipping You well.',
-              ru: 'О Аллах, дай мне сил помнить о Тебе, быть Тебе благодарным и прекрасно Тебе поклоняться.',
+              ru: 'О Аллах, поддержи меня в поминании Тебя, в благодарности Тебе и в прекрасном поклонении Тебе.',
               tr: 'Allah’ım! Seni anmam, sana şükretmem ve sana güzel kulluk etmem için yardımını esirgeme.',
               ur: 'اے اللہ! اپنے ذکر، اپنے شکر اور اپنی اچھی عبادت پر میری مدد فرما۔',
             },
@@ -264,7 +264,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
             title: [1, 5],
             text: [quoteRow(24, 8)],
             meaning: {
-              en: 'O Allah, I ask You, Allah, because You are the One, the Only, the Self-Sufficient on whom all depend, who has not begotten, was not begotten and has no equal, to forgive my sins. You are the Forgiving, the Merciful.',
+              en: 'O Allah, I ask You, O Allah, because You are the One, the Only, the Self-Sufficient on whom all depend, who has not begotten, was not begotten and has no equal, to forgive my sins. You are the Forgiving, the Merciful.',
               ru: 'О Аллах, я прошу Тебя, Аллах, ибо Ты — Единый, Единственный, Самодостаточный, не родивший, не рождённый и не имеющий равных: прости мне мои грехи, ведь Ты — Прощающий, Милующий.',
               tr: 'Allah’ım! Ey Allah, sen birsin, teksin, Samed’sin; doğurmadın, doğmadın, hiçbir dengin de yok. Bunun hürmetine günahlarımı affetmeni isterim. Çok bağışlayan, çok merhamet eden sensin.',
               ur: 'اے اللہ! میں تجھ سے سوال کرتا ہوں، اے اللہ، اس واسطے سے کہ تو واحد، یکتا اور بے نیاز ہے، جس کی نہ کوئی اولاد ہے، نہ وہ کسی کی اولاد ہے اور نہ کوئی اس کا ہمسر ہے، کہ میرے گناہ بخش دے۔ بے شک تو ہی بخشنے والا، مہربان ہے۔',
@@ -294,7 +294,13 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
         citations: ['abuDawud 1493', 'tirmidhi 3475', 'ibnMajah 3857'],
         parts: [
           {
-            title: [3, 5],
+            title: {
+              ar: 'الدعاء باسم الله الأعظم',
+              en: 'By Allah’s greatest name',
+              ru: 'Величайшим именем Аллаха',
+              tr: 'İsm-i a‘zam duası',
+              ur: 'اسمِ اعظم کی دعا',
+            },
             text: [quoteRow(24, 10)],
             meaning: {
               en: 'O Allah, I ask You by my testimony that You are Allah and there is no god but You, the Only, the Self-Sufficient on whom all depend, who has not begotten, was not begotten and has no equal.',

@@ -8,7 +8,7 @@ interface Alphabet {
   letters: Record<string, string>;
 }
 
-const INITIAL_HAMZA_RULE: RewriteRule = [/(?<=[ ^-])ʾ/g, ''];
+const INITIAL_HAMZA_RULE: RewriteRule = [/(?<=[ ^-])ʾ(?=[aiuāīū])/g, ''];
 
 const ENGLISH: Alphabet = {
   rules: [
@@ -95,7 +95,7 @@ const TURKISH: Alphabet = {
     [/(?<![ḥḫṣḍṭẓʿġqr])a(?!llāh|r?[ṣḍṭẓ]|[ḥḫʿġq](?![aiuāīū]))/g, 'e'],
     [/(?<![ḥḫṣḍṭẓʿġqr])u(?!llāh|[ḥḫṣḍṭẓʿġq])/g, 'ü'],
     [/(?<=[ḫṣḍṭẓq])i/g, 'ı'],
-    [/(?<=[ ^-])ʿ/g, ''],
+    [/(?<=[ ^-])ʿ(?=[aiuāīū])/g, ''],
     [/(?<=[aeıiuüāīū])[ʾʿ](?=[aeıiuüāīū])/g, ''],
   ],
   letters: {

@@ -9,12 +9,14 @@ const PAUSE = '(?=$|[.;]|, _)';
 const RECITATION_RULES: RewriteRule[] = [
   [/[،:]/g, ','],
   [/؛/g, ';'],
-  // Pausal forms.
+  // Pausal forms. A pronoun after a consonant keeps its vowel, without which it is unreadable.
   [new RegExp(`T(?:[aiu]N?)?${PAUSE}|T(?![aiu])`, 'g'), 'h'],
   [new RegExp(`aN${PAUSE}`, 'g'), 'ā'],
-  [new RegExp(`[aiu]N?${PAUSE}`, 'g'), ''],
+  [new RegExp(`(?<![^aiuāīū]h)[aiu]N?${PAUSE}`, 'g'), ''],
   [new RegExp(`iy${PAUSE}`, 'g'), 'ī'],
   [new RegExp(`uw${PAUSE}`, 'g'), 'ū'],
+  // Helping vowels before hamzat al-wasl.
+  [/ min _/g, ' mina _'],
   [/N _/g, 'ni _'],
   [/N/g, 'n'],
   [/T/g, 't'],
@@ -26,11 +28,12 @@ const RECITATION_RULES: RewriteRule[] = [
   [/(?<=^|[.;,] )_/g, 'i'],
   // Elsewhere it is silent and joins two words. `=` joins a word in short a to the name of Allah.
   [/(?<![wy])a _(?=llāh)/g, 'a='],
-  [/ā _/g, 'a_'],
-  [/ī _/g, 'i_'],
-  [/ū _/g, 'u_'],
+  [/(?<=llāhu )_(?=llāh)/g, '^a'],
+  [/ā _/g, 'a _'],
+  [/ī _/g, 'i _'],
+  [/ū _/g, 'u _'],
   [/ _(?!llāh|.-)/g, '-'],
-  [/ ?_/g, ''],
+  [/ ?_| (?=ʾ[^aiuāīū])/g, ''],
   [/(?<=^|\. )(?!\^)/g, '^'],
 ];
 

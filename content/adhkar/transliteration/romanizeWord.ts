@@ -68,16 +68,22 @@ const ROOT_WAW_STEMS = [
 const WORD_RULES: RewriteRule[] = [
   // A shadda on the first letter marks assimilation of the previous word.
   [/^(.[aiu])~/, '$1'],
+  // An initial alif with a written vowel is voiced.
+  [/^A(?=i)/, 'ʾ'],
   // Hamzat al-wasl, written `_`: an alif at the start or after a prefix, before a cluster.
-  [/^((?:wa|fa)?(?:bi|ka)?)Ai?(?=[^aiu](?:[^aiu]|[aiu]~))/, '$1_'],
+  [/^((?:wa|fa)?(?:bi|ka)?)A(?=[^aiu](?:[^aiu]|[aiu]~))/, '$1_'],
   [/(.)([aiu]N?)?~/g, '$1$1$2'],
-  // The name of Allah, the relative pronouns, then the article before sun and moon letters.
+  // Dal assimilated to a doubled ta.
+  [/dtt/, 'tt'],
+  // The name of Allah, an article merged with lam, then the article before sun and moon letters.
   [/_lllah/, '_llāh'],
+  [/^ʾalllah/, '^allāh'],
   [/(?<=^(?:wa)?)lillah/, 'lillāh'],
-  [/_ll(?=a[ḏt]i)/, '_l-l'],
+  [/_ll(?=a)/, '_l-l'],
   [/_l(.)\1/, '_$1-$1'],
   [/_l(?![l-])/, '_l-'],
   [/^lil(.)\1/, 'li$1-$1'],
+  [/^lil(?=[^laiu-])/, 'lil-'],
   // Long vowels, and the silent alif after tanwin or a plural waw.
   [/aA/g, 'ā'],
   [/iy(?![aiuyā])/g, 'ī'],
@@ -94,7 +100,7 @@ const WORD_RULES: RewriteRule[] = [
     '^',
   ],
   [/bi(?=muḥammad)/, 'bi-^'],
-  [new RegExp(`^wa(?!_|${ROOT_WAW_STEMS.join('|')})`), 'wa '],
+  [new RegExp(`^wa(?!_|l[ty]|${ROOT_WAW_STEMS.join('|')})`), 'wa '],
 ];
 
 /** Romanizes a vowelled word in NFC. `_` stands for hamzat al-wasl and `^` precedes a proper name. */

@@ -1,8 +1,121 @@
 import type { ChapterDefinition } from '../definitions';
-import { quoteRow } from '../passages';
-import { ISTIADHAH } from './recurring';
+import { quoteAyat, quoteRow } from '../passages';
+import { ISTIADHAH, REFUGE_FROM_WORRY } from './recurring';
 
-export const REPENTANCE_AND_PROTECTION_CHAPTERS: ChapterDefinition[] = [
+export const DOUBTS_AND_SETBACKS_CHAPTERS: ChapterDefinition[] = [
+  {
+    number: 40,
+    groupId: 'protection',
+    title: {
+      ar: 'دعاء من أصابه وسوسة في الإيمان',
+      en: 'Doubts about faith',
+      ru: 'При сомнениях в вере',
+      tr: 'İmanda vesveseye düşünce',
+      ur: 'ایمان میں وسوسہ آنے پر',
+    },
+    keywords: {
+      ar: 'شك',
+      en: 'waswas whispers',
+      ru: 'васвас наущения',
+      tr: 'şüphe',
+      ur: 'شک',
+    },
+    entries: [
+      {
+        number: 133,
+        citations: ['bukhari 3276', 'muslim 134'],
+        narration: {
+          text: [quoteRow(39, 0, [1, 2]), quoteRow(39, 0, [4, 7])],
+          meaning: {
+            en: 'Seek refuge in Allah, and stop dwelling on the doubt.',
+            ru: 'Попросите у Аллаха защиты и оставьте мысли, вызвавшие сомнение.',
+            tr: 'Allah’a sığının ve şüphe veren düşünceyi bırakın.',
+            ur: 'اللہ کی پناہ مانگیں اور جس بات میں شک ہوا اس کا خیال چھوڑ دیں۔',
+          },
+        },
+      },
+      {
+        number: 134,
+        citations: ['muslim 134'],
+        parts: [
+          {
+            title: [1, 3],
+            text: [quoteRow(39, 1, [2, 4])],
+            meaning: {
+              en: 'I believe in Allah and His messengers.',
+              ru: 'Я верую в Аллаха и Его посланников.',
+              tr: 'Allah’a ve peygamberlerine inandım.',
+              ur: 'میں اللہ اور اس کے رسولوں پر ایمان لایا۔',
+            },
+          },
+        ],
+      },
+      {
+        number: 135,
+        citations: ['abuDawud 5110'],
+        parts: [
+          {
+            title: {
+              ar: 'الأول والآخر',
+              en: 'The First and the Last',
+              ru: 'Первый и Последний',
+              tr: 'Evvel ve Âhir',
+              ur: 'اول و آخر',
+            },
+            text: [quoteAyat(57, 3)],
+          },
+        ],
+      },
+    ],
+  },
+  {
+    number: 41,
+    groupId: 'hardship',
+    title: {
+      ar: 'دعاء قضاء الدين',
+      en: 'Paying off debt',
+      ru: 'Об уплате долга',
+      tr: 'Borçtan kurtulmak için',
+      ur: 'قرض کی ادائیگی کی دعائیں',
+    },
+    keywords: {
+      ar: 'رزق',
+      en: 'money loan provision rizq',
+      ru: 'деньги долги ризк',
+      tr: 'rızık para',
+      ur: 'رزق',
+    },
+    entries: [
+      {
+        number: 136,
+        citations: ['tirmidhi 3563'],
+        parts: [
+          {
+            title: [1, 3],
+            text: [quoteRow(40, 0)],
+            meaning: {
+              en: 'O Allah, let what You allow be enough for me, so that I avoid what You forbid, and by Your bounty free me from needing anyone but You.',
+              ru: 'О Аллах, дай мне довольно дозволенного, чтобы я обходился без запретного, и Своими щедротами избавь меня от нужды в ком-либо, кроме Тебя.',
+              tr: 'Allah’ım! Helâlini bana yeterli kıl da haramına düşmeyeyim; lütfunla beni senden başkasına muhtaç bırakma.',
+              ur: 'اے اللہ! اپنا حلال مجھے کافی کر کے اپنے حرام سے بچا، اور اپنے فضل سے مجھے اپنے سوا ہر ایک سے بے نیاز کر دے۔',
+            },
+            virtue: {
+              ar: 'علّمه عليّ رجلًا عن النبي ﷺ، وقال: لو كان عليك مثل الجبل دَينًا أدّاه الله عنك.',
+              en: 'Ali passed this on from the Prophet ﷺ, saying that even a debt the size of a mountain would be settled for you by Allah.',
+              ru: 'Али передал это от Пророка ﷺ и сказал: будь твой долг величиной с гору, Аллах погасит его за тебя.',
+              tr: 'Hz. Ali bunu Peygamber’den ﷺ nakledip, “Dağ kadar borcun olsa Allah onu ödetir” demiştir.',
+              ur: 'علی رضی اللہ عنہ نے یہ دعا نبی ﷺ سے نقل کر کے فرمایا: پہاڑ جتنا قرض بھی ہو تو اللہ ادا کرا دے گا۔',
+            },
+          },
+        ],
+      },
+      {
+        number: 137,
+        citations: ['bukhari 2893'],
+        parts: [REFUGE_FROM_WORRY],
+      },
+    ],
+  },
   {
     number: 42,
     groupId: 'prayer',
@@ -101,7 +214,7 @@ export const REPENTANCE_AND_PROTECTION_CHAPTERS: ChapterDefinition[] = [
           meaning: {
             en: 'Whenever a servant sins, then purifies themselves well, stands to pray two rak‘ahs and asks Allah’s forgiveness, Allah forgives them.',
             ru: 'Если раб согрешит, а затем тщательно очистится, встанет, совершит два ракаата и попросит у Аллаха прощения, Аллах непременно простит его.',
-            tr: 'Bir kul günah işler, ardından güzelce temizlenir, kalkıp iki rekât kılar ve Allah’tan af dilerse Allah onu mutlaka affeder.',
+            tr: 'Bir kul günah işler, ardından güzelce abdest alır, kalkıp iki rekât kılar ve Allah’tan af dilerse Allah onu mutlaka affeder.',
             ur: 'جو بندہ گناہ کر بیٹھے، پھر اچھی طرح وضو کرے، کھڑے ہو کر دو رکعت پڑھے اور اللہ سے بخشش مانگے، اللہ اسے ضرور بخش دیتا ہے۔',
           },
         },
@@ -182,8 +295,8 @@ export const REPENTANCE_AND_PROTECTION_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(45, 0)],
             meaning: {
-              en: 'This is Allah’s decree, and He does what He wills.',
-              ru: 'Так предопределил Аллах, и Он делает, что Ему угодно.',
+              en: 'This is Allah’s decree, and what He willed, He has done.',
+              ru: 'Так предопределил Аллах, и Он совершил то, что Ему было угодно.',
               tr: 'Bu Allah’ın takdiridir; O ne dilerse onu yapar.',
               ur: 'یہ اللہ کی تقدیر ہے، اور اس نے جو چاہا کیا۔',
             },
@@ -193,113 +306,6 @@ export const REPENTANCE_AND_PROTECTION_CHAPTERS: ChapterDefinition[] = [
               ru: 'Пророк ﷺ велел говорить это вместо «Если бы я…», потому что «если бы» открывает путь шайтану.',
               tr: 'Peygamber ﷺ “Keşke şöyle yapsaydım” yerine bunu söylemeyi emretti; çünkü “keşke” şeytana kapı açar.',
               ur: 'نبی ﷺ نے «اگر میں یوں کرتا» کی جگہ یہ کہنے کا حکم دیا، کیونکہ «اگر» شیطان کے لیے دروازہ کھولتا ہے۔',
-            },
-          },
-        ],
-      },
-    ],
-  },
-  {
-    number: 47,
-    groupId: 'family',
-    title: {
-      ar: 'تهنئة المولود له وجوابه',
-      en: 'Congratulating a new parent, and the reply',
-      ru: 'Поздравление с рождением ребёнка и ответ',
-      tr: 'Çocuğu olanı tebrik ve cevabı',
-      ur: 'بچے کی مبارک باد اور اس کا جواب',
-    },
-    keywords: {
-      ar: 'ولادة',
-      en: 'baby birth newborn child',
-      ru: 'новорождённый ребёнок',
-      tr: 'bebek doğum çocuk',
-      ur: 'پیدائش بچہ',
-    },
-    entries: [
-      {
-        number: 145,
-        citations: ['nawawi'],
-        parts: [
-          {
-            title: {
-              ar: 'تهنئة المولود له',
-              en: 'Congratulating a new parent',
-              ru: 'Поздравление с рождением ребёнка',
-              tr: 'Çocuğu olanı tebrik',
-              ur: 'بچے کی مبارک باد',
-            },
-            text: [quoteRow(46, 0, [1, 12])],
-            meaning: {
-              en: 'May Allah bless you in the child given to you. May you thank the Giver, may the child reach full strength, and may you enjoy their devotion.',
-              ru: 'Пусть Аллах сделает благодатным для тебя дарованное дитя. Будь благодарен Дарителю; пусть ребёнок достигнет зрелости и будет добр к тебе.',
-              tr: 'Sana bağışlanan yavruyu Allah mübarek etsin. Bağışlayana şükredesin; çocuğun olgunluk çağına ersin, sen de onun iyiliğini göresin.',
-              ur: 'اللہ تمہیں اس عطا کیے ہوئے بچے میں برکت دے، تم دینے والے کا شکر ادا کرو، یہ اپنی جوانی کو پہنچے اور تمہیں اس کا حسنِ سلوک نصیب ہو۔',
-            },
-          },
-          {
-            title: {
-              ar: 'جواب التهنئة',
-              en: 'The parent’s reply',
-              ru: 'Ответ на поздравление',
-              tr: 'Tebrike cevap',
-              ur: 'مبارک باد کا جواب',
-            },
-            text: [quoteRow(46, 0, [17, 29])],
-            meaning: {
-              en: 'May Allah bless you and send blessings down on you. May Allah repay you with good, grant you the same, and make your reward abundant.',
-              ru: 'Пусть Аллах дарует тебе благодать и осенит тебя ею, отплатит тебе добром, пошлёт тебе такой же дар и умножит твою награду.',
-              tr: 'Allah sana bereket versin, bereketini üzerinden eksik etmesin. Allah seni hayırla ödüllendirsin, sana da aynısını nasip etsin, sevabını bol eylesin.',
-              ur: 'اللہ تمہیں برکت دے اور تم پر برکت نازل کرے، اللہ تمہیں جزائے خیر دے، تمہیں بھی ایسا ہی عطا کرے اور تمہارا ثواب بڑھائے۔',
-            },
-            instruction: {
-              ar: [quoteRow(46, 0, [13, 16])],
-              en: 'The one congratulated replies:',
-              ru: 'Тот, кого поздравили, отвечает:',
-              tr: 'Tebrik edilen şöyle karşılık verir:',
-              ur: 'جسے مبارک باد دی جائے وہ جواب میں کہے:',
-            },
-          },
-        ],
-      },
-    ],
-  },
-  {
-    number: 48,
-    groupId: 'family',
-    title: {
-      ar: 'ما يعوَّذ به الأولاد',
-      en: 'Protection for children',
-      ru: 'Защита для детей',
-      tr: 'Çocukları korumak için',
-      ur: 'بچوں کی حفاظت کی دعا',
-    },
-    keywords: {
-      ar: 'رقية أطفال عين',
-      en: 'ruqyah evil eye kids',
-      ru: 'рукъя сглаз дети ребёнок',
-      tr: 'nazar rukye',
-      ur: 'نظر دم بچے',
-    },
-    entries: [
-      {
-        number: 146,
-        citations: ['bukhari 3371'],
-        parts: [
-          {
-            text: [quoteRow(47, 0, [14, 25])],
-            meaning: {
-              en: 'I place you both under the protection of Allah’s perfect words, from every devil and venomous creature, and from every harmful eye.',
-              ru: 'Вверяю вас обоих защите совершенных слов Аллаха от любого шайтана, любой ядовитой твари и любого вредящего взгляда.',
-              tr: 'İkinizi de bütün şeytanlara, zehirli hayvanlara ve kem gözlere karşı Allah’ın eksiksiz kelimelerine emanet ederim.',
-              ur: 'میں تم دونوں کو اللہ کے کامل کلمات کی پناہ میں دیتا ہوں، ہر شیطان اور زہریلے جانور سے اور ہر لگنے والی نظر سے۔',
-            },
-            virtue: {
-              ar: [quoteRow(47, 0, [1, 13])],
-              en: 'The Prophet ﷺ sought protection for al-Hasan and al-Husayn with these words.',
-              ru: 'Этими словами Пророк ﷺ просил защиты для аль-Хасана и аль-Хусейна.',
-              tr: 'Peygamber ﷺ, Hz. Hasan ile Hz. Hüseyin’in korunması için böyle dua ederdi.',
-              ur: 'نبی ﷺ حسن اور حسین رضی اللہ عنہما کو ان کلمات سے اللہ کی پناہ میں دیتے تھے۔',
             },
           },
         ],

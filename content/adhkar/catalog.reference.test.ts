@@ -1,0 +1,298 @@
+import { readReferenceJson } from '../../dev/testing/reference';
+import { BUILTIN_LISTS } from '../../libs/core/catalog';
+import { buildProse, readArabicSources, selectBasmala } from './arabic';
+import { buildCatalog } from './buildCatalog';
+import { CHAPTERS } from './chapters';
+import { getRowText } from './rows';
+import { findCopiedSentences, findLongestSharedRun } from './testing/overlap';
+import {
+  compareVowels,
+  createAyahPattern,
+  extractLetters,
+  findUnmatchedRuns,
+} from './testing/letters';
+
+const MAX_EXCEPTION_COUNT = 5;
+const MAX_SHARED_RUN_LENGTH = 10;
+
+const EXCEPTIONS = [
+  {
+    number: 18,
+    check: 'letters',
+    reason:
+      'One copy drops the name of Allah from the last clause; the other adds sentences before and after.',
+  },
+  {
+    number: 136,
+    check: 'vowels',
+    reason: 'Both copies misprint bifadlika with the feminine pronoun.',
+  },
+  {
+    number: 144,
+    check: 'vowels',
+    reason: 'Both copies misprint the genitive in qadarullahi as a nominative.',
+  },
+  {
+    number: 165,
+    check: 'letters',
+    reason: 'Both copies misprint the second hamza of as’alu as a bare alif.',
+  },
+  {
+    number: 226,
+    check: 'letters',
+    reason:
+      'Both copies name the narrator Ibn Umar; the cited hadith is from Ibn Amr.',
+  },
+];
+
+/** Entries that prescribe a formula without quoting it, and the entry that quotes it. */
+const QUOTING_ENTRY_NUMBERS = { 114: 193, 258: 240 };
+
+/** The entry that names two surahs, whose ayah references are in the daily lists. */
+const NAMED_SURAHS_ENTRY_NUMBER = 110;
+
+/** Counts of compound entries, and of those whose copies disagree. */
+const EXPECTED_COUNTS = {
+  31: [3, 3, 3, 1],
+  48: [1],
+  66: [3, 1],
+  67: [3, 1],
+  69: [33, 33, 33, 1],
+  70: [1, 1, 1],
+  83: [7],
+  88: [1],
+  104: [3],
+  106: [33, 33, 34],
+  114: [3],
+  119: [3, 1],
+  148: [7],
+  186: [1],
+  195: [100],
+  236: [1, 1, 3],
+  243: [3, 7],
+  258: [100],
+};
+
+/** Words of the book that become an item's target, or that only introduce or join its parts. */
+const CONNECTIVE_PATTERN = '(?:ثلاثا|أربعا|ثلاثين|و|يقول|يقرأقولهتعالى?)*';
+
+const reference = readReferenceJson('hisn-al-muslim.json');
+const dailyItems = readReferenceJson('daily-adhkar.json').items;
+const sources = readArabicSources();
+const catalog = buildCatalog('ar');
+
+const entries = CHAPTERS.flatMap(chapter => chapter.entries).map(
+  (definition, index) => ({
+    ...definition,
+    passages: [
+      ...(definition.narration?.text ?? []),
+      ...(definition.parts ?? []).flatMap(part => part.text),
+    ],
+    items: catalog.items.filter(item => item.entryNumber === definition.number),
+    expected: reference.entries[index],
+  }),
+);
+
+function getCopies({
+  number,
+  arabic,
+  arabicEvening = arabic,
+  arabicSecondCopy,
+}) {
+  if (number in QUOTING_ENTRY_NUMBERS) {
+    const formulas = getCopies(
+      reference.entries[QUOTING_ENTRY_NUMBERS[number] - 1],
+    );
+    return [`${arabic} ${formulas[0]}`, `${arabicSecondCopy} ${formulas[1]}`];
+  }
+  const hasEveningWording =
+    extractLetters(arabicEvening) !== extractLetters(arabic);
+  return [
+    hasEveningWording ? `${arabic} ${arabicEvening}` : arabic,
+    arabicSecondCopy,
+  ];
+}
+
+function createPassagePattern(passage) {
+  if (passage.kind === 'row')
+    return extractLetters(getRowText(sources.rows, passage));
+  return createAyahPattern(
+    selectBasmala(sources.simpleText, passage) + buildProse(sources, [passage]),
+  );
+}
+
+function hasMatchingLetters({ number, passages, items, expected }) {
+  if (number === NAMED_SURAHS_ENTRY_NUMBER) {
+    return passages.every(({ surah, firstAyah, lastAyah }) =>
+      dailyItems.some(
+        item =>
+          item.list === 'sleep' &&
+          item.arabic.includes(`(${surah}:${firstAyah}:${lastAyah})`),
+      ),
+    );
+  }
+  const annotations = extractLetters(
+    items.flatMap(item => [item.instruction, item.virtue]).join(),
+  );
+  return getCopies(expected).some(copy =>
+    findUnmatchedRuns(
+      extractLetters(copy),
+      passages.map(createPassagePattern),
+    )?.every(run =>
+      annotations.includes(
+        run.replace(
+          new RegExp(`^${CONNECTIVE_PATTERN}|${CONNECTIVE_PATTERN}$`, 'g'),
+          '',
+        ),
+      ),
+    ),
+  );
+}
+
+function compareEntryVowels({ passages, expected }) {
+  const copies = getCopies(expected);
+  // The second copy keeps its evening wordings in the daily lists.
+  if (expected.arabicEvening)
+    copies[1] += dailyItems
+      .filter(item => item.list === 'evening')
+      .map(item => item.arabic);
+  return passages
+    .filter(passage => passage.kind === 'row')
+    .map(passage => compareVowels(getRowText(sources.rows, passage), copies));
+}
+
+function hasExpectedCounts({ number, items, expected }) {
+  const counts = items.length > 0 ? items.map(item => item.defaultTarget) : [1];
+  return (
+    counts.join() ===
+    (EXPECTED_COUNTS[number] ?? counts.map(() => expected.count)).join()
+  );
+}
+
+function getHadithNumbers({ citations }) {
+  return citations.join().match(/\d+/g) ?? [];
+}
+
+function expectOnlyListedExceptions(check, isPassing, detail = '') {
+  const failedNumbers = entries
+    .filter(entry => !isPassing(entry))
+    .map(entry => entry.number);
+  const exceptions = EXCEPTIONS.filter(exception => exception.check === check);
+  console.log(
+    [
+      `${check}: ${entries.length - failedNumbers.length} of ${entries.length} entries ${detail}`,
+      ...exceptions.map(
+        ({ number, reason }) => `exception ${number}: ${reason}`,
+      ),
+    ].join('\n'),
+  );
+  expect(failedNumbers).toEqual(exceptions.map(({ number }) => number));
+}
+
+test('each of the 267 entries is in the same chapter as in the reference', () => {
+  expect(
+    catalog.entries.map(entry => [entry.number, entry.chapterNumber]),
+  ).toEqual(reference.entries.map(entry => [entry.number, entry.chapter]));
+});
+
+test(`there are at most ${MAX_EXCEPTION_COUNT} exceptions`, () => {
+  expect(EXCEPTIONS.length).toBeLessThanOrEqual(MAX_EXCEPTION_COUNT);
+});
+
+test('the recited and instruction parts, joined, have the letters of a reference copy', () => {
+  expectOnlyListedExceptions('letters', hasMatchingLetters);
+});
+
+test('no vowel mark contradicts both copies', () => {
+  const markCount = entries
+    .flatMap(compareEntryVowels)
+    .reduce((total, result) => total + result.comparedCount, 0);
+  expectOnlyListedExceptions(
+    'vowels',
+    entry =>
+      compareEntryVowels(entry).every(
+        result => result.contradictedWords.length === 0,
+      ),
+    `(${markCount} marks)`,
+  );
+});
+
+test('each count is the expected one', () => {
+  expectOnlyListedExceptions('counts', hasExpectedCounts);
+});
+
+test('each hadith number occurs in the reference', () => {
+  expectOnlyListedExceptions(
+    'hadith numbers',
+    entry =>
+      getHadithNumbers(entry).every(number =>
+        entry.expected.reference.match(/\d+/g).includes(number),
+      ),
+    `(${entries.flatMap(getHadithNumbers).length} numbers)`,
+  );
+});
+
+test('the built-in lists have the targets of the reference lists', () => {
+  const listTargets = listId =>
+    BUILTIN_LISTS[listId]
+      .filter(item => !item.label)
+      .map(item => item.targetsByPrayer?.fajr ?? item.target);
+  // One reference row may hold three surahs.
+  const listExpectedTargets = (...lists) =>
+    dailyItems
+      .filter(item => lists.includes(item.list))
+      .flatMap(item =>
+        (item.arabic.match(/\(\d+:/g) ?? ['']).map(() => item.count),
+      );
+
+  expect(listTargets('afterPrayer')).toEqual(
+    listExpectedTargets('afterPrayer'),
+  );
+  expect(listTargets('sleep')).toEqual(listExpectedTargets('sleep'));
+  // The reference reorders these and adds the book's preface and, in the evening, 2:285-286, once each.
+  expect([1, ...listTargets('morning')].sort()).toEqual(
+    listExpectedTargets('morning', 'morningAndEvening').sort(),
+  );
+  expect([1, 1, ...listTargets('evening')].sort()).toEqual(
+    listExpectedTargets('evening', 'morningAndEvening').sort(),
+  );
+});
+
+test.each(['en', 'ru', 'tr'])(
+  'no sentence in %s is copied from the published translation',
+  language => {
+    const pairs = entries.flatMap(
+      ({ number, narration, parts = [], expected }) =>
+        [
+          narration?.meaning,
+          ...parts.flatMap(part => [
+            part.meaning,
+            part.instruction,
+            part.virtue,
+          ]),
+        ]
+          .filter(Boolean)
+          .map(translations => ({
+            number,
+            text: translations[language],
+            published: expected.translations[language] ?? '',
+          })),
+    );
+    const longestRunLength = Math.max(
+      ...pairs.map(
+        ({ text, published }) => findLongestSharedRun(text, published).length,
+      ),
+    );
+    const copiedSentences = pairs.flatMap(({ number, text, published }) =>
+      findCopiedSentences(text, published).map(
+        sentence => `${number}: ${sentence}`,
+      ),
+    );
+    console.log(
+      `${language}: ${pairs.length} texts, ${copiedSentences.length} copied sentences, longest shared run ${longestRunLength} words`,
+    );
+
+    expect(copiedSentences).toEqual([]);
+    expect(longestRunLength).toBeLessThanOrEqual(MAX_SHARED_RUN_LENGTH);
+  },
+);

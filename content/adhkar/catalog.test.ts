@@ -1,0 +1,305 @@
+import { BUILTIN_LISTS, getCatalogFile } from '../../libs/core/catalog';
+import { LANGUAGES } from '../../libs/core/language';
+import { getAyahIndex } from '../../libs/core/quran';
+import { readTranslation, readUthmaniText } from '../sources/quran';
+import { buildCatalog } from './buildCatalog';
+import { removeMarks } from './orthography';
+
+const catalogs = Object.fromEntries(
+  LANGUAGES.map(language => [language, buildCatalog(language)]),
+);
+const builtinItems = Object.values(BUILTIN_LISTS).flat();
+
+/** Matches a letter that the language's alphabet lacks. */
+const FOREIGN_LETTER_PATTERNS = {
+  ar: /[^\P{L}\u0621-\u063a\u0641-\u064aﷺ]/u,
+  en: /[^\P{L}a-zA-Zﷺ]/u,
+  ru: /[^\P{L}а-яёА-ЯЁﷺ]/u,
+  tr: /[^\P{L}a-zA-ZâçğıîöşûüÂÇĞİÎÖŞÛÜﷺ]/u,
+  ur: /[^\P{L}\p{Script=Arabic}]/u,
+};
+
+function getItem(language, itemId) {
+  return catalogs[language].items.find(item => item.id === itemId);
+}
+
+function listNumbers(count) {
+  return Array.from({ length: count }, (_, index) => index + 1);
+}
+
+function listSegmentTexts(kind) {
+  return catalogs.ar.items
+    .flatMap(item => item.arabic)
+    .filter(segment => segment.kind === kind)
+    .map(segment => segment.text);
+}
+
+describe.each(LANGUAGES)('the catalog in %s', language => {
+  const { groups, chapters, entries, items } = catalogs[language];
+  const narrations = entries.flatMap(entry => entry.narration ?? []);
+
+  test('reaches each of the 132 chapters, 267 entries and their items once', () => {
+    expect(groups.filter(group => group.chapterNumbers.length === 0)).toEqual(
+      [],
+    );
+    expect(
+      groups.flatMap(group => group.chapterNumbers).sort((a, b) => a - b),
+    ).toEqual(listNumbers(132));
+    expect(chapters.map(chapter => chapter.number)).toEqual(listNumbers(132));
+    expect(chapters.flatMap(chapter => chapter.entryNumbers)).toEqual(
+      listNumbers(267),
+    );
+    expect(entries.flatMap(entry => entry.itemIds)).toEqual(
+      items.map(item => item.id),
+    );
+    expect(
+      entries.filter(entry => !entry.narration && entry.itemIds.length === 0),
+    ).toEqual([]);
+  });
+
+  test('has a title, source, meaning and transliteration wherever the language uses one', () => {
+    expect(
+      [...groups, ...chapters, ...items].filter(row => !row.title),
+    ).toEqual([]);
+    expect([...entries, ...items].filter(row => !row.source)).toEqual([]);
+    expect(
+      [...narrations, ...items].filter(
+        row => Boolean(row.meaning) !== (language !== 'ar'),
+      ),
+    ).toEqual([]);
+    expect(
+      items.filter(
+        item =>
+          Boolean(item.transliteration) !==
+          ['en', 'ru', 'tr'].includes(language),
+      ),
+    ).toEqual([]);
+  });
+
+  test('has a virtue for each item of a built-in list', () => {
+    expect(
+      builtinItems.filter(({ itemId }) => !getItem(language, itemId)?.virtue),
+    ).toEqual([]);
+  });
+
+  test.each(Object.keys(BUILTIN_LISTS))(
+    'has distinct titles for distinct texts of the %s list',
+    listId => {
+      const listItems = BUILTIN_LISTS[listId].map(({ itemId }) =>
+        getItem(language, itemId),
+      );
+      const conflicts = listItems.filter(item =>
+        listItems.some(
+          other =>
+            other.title === item.title &&
+            other.arabic.at(-1).text !== item.arabic.at(-1).text,
+        ),
+      );
+      expect(conflicts).toEqual([]);
+    },
+  );
+
+  test('uses only the letters of the language', () => {
+    const texts = [...groups, ...chapters, ...narrations, ...items].flatMap(
+      row => [
+        row.title,
+        row.transliteration,
+        row.meaning,
+        row.instruction,
+        row.virtue,
+        row.source,
+      ],
+    );
+    expect(
+      texts.filter(
+        text => text && FOREIGN_LETTER_PATTERNS[language].test(text),
+      ),
+    ).toEqual([]);
+    expect(
+      items.filter(item => /[_^=~]/.test(item.transliteration ?? '')),
+    ).toEqual([]);
+  });
+
+  test('is parsed from its file, unless the file is truncated', () => {
+    const text = JSON.stringify(catalogs[language]);
+    expect(getCatalogFile(language).parse(text)).toEqual(catalogs[language]);
+    expect(() => getCatalogFile(language).parse(text.slice(0, -1))).toThrow();
+  });
+});
+
+describe('recited text', () => {
+  const dhikrTexts = listSegmentTexts('dhikr');
+
+  test('has only letters, marks and punctuation: no bracket or tatweel', () => {
+    expect(
+      dhikrTexts.filter(text =>
+        /[^\u0621-\u063a\u0641-\u0652 .:،؛]| {2}| [.:،؛]/.test(text),
+      ),
+    ).toEqual([]);
+  });
+
+  test('has no instruction', () => {
+    const instructionPattern =
+      /(?<!\p{L})[وف]?(ثلاثا?|ثلاثين|مرات|مرة|مائة|ليقل|يقول|يقرأ|يبدأ|يسمي|باسمه|أو قال)(?!\p{L})/u;
+    expect(
+      dhikrTexts.filter(text => instructionPattern.test(removeMarks(text))),
+    ).toEqual([]);
+  });
+
+  test('has one vowel or sukun on each pronounced consonant inside a word, as narrations have', () => {
+    const narrationTexts = catalogs.ar.entries.flatMap(
+      entry => entry.narration?.arabic ?? [],
+    );
+    const words = [...dhikrTexts, ...narrationTexts]
+      .join(' ')
+      .match(/[\p{L}\p{M}]+/gu);
+    // Long vowels, and the lam of the article before a doubled letter.
+    const unmarkedLetterPattern =
+      /(?<=\u0650\u0651?)\u064a(?!\p{M})|(?<=\u064f\u0651?)\u0648(?!\p{M})|\u0644(?=\p{L}\p{M}\u0651)/gu;
+    const faultPattern =
+      /[^\p{M}اآ]\u0651?\p{L}|[\u064b-\u0650\u0652]{2}|\u064f\u0651\u0648\u064e\u0627$/u;
+    expect(
+      words.filter(word =>
+        faultPattern.test(word.replace(unmarkedLetterPattern, '')),
+      ),
+    ).toEqual([]);
+  });
+
+  test('quotes the Uthmani text unchanged', () => {
+    const mushaf = readUthmaniText().join(' ');
+    expect(
+      listSegmentTexts('quran').filter(
+        text => !mushaf.includes(text.replace(/\u00a0[٠-٩]+/g, '')),
+      ),
+    ).toEqual([]);
+  });
+});
+
+test('a whole surah has its basmala, ayah markers, reference and translation', () => {
+  const uthmaniText = readUthmaniText();
+  const ayahIndex = getAyahIndex({ surah: 112, ayah: 1 });
+  const item = getItem('en', 'hisn-76-1');
+
+  expect(item.arabic).toEqual([
+    { kind: 'quran', text: uthmaniText[0] },
+    {
+      kind: 'quran',
+      text: [...'١٢٣٤']
+        .map(
+          (marker, index) => `${uthmaniText[ayahIndex + index]}\u00a0${marker}`,
+        )
+        .join(' '),
+      reference: '112:1-4',
+    },
+  ]);
+  expect(item.meaning).toContain(`(4) ${readTranslation('en')[ayahIndex + 3]}`);
+  expect(item.source).toMatch(/112:1-4 · Abu Dawud 5082 · at-Tirmidhi 3575$/);
+});
+
+test('Ayat al-Kursi in the morning follows the words of refuge, without a basmala', () => {
+  const { arabic, meaning } = getItem('en', 'hisn-75-1');
+  expect(arabic.map(({ kind, reference }) => [kind, reference])).toEqual([
+    ['dhikr', undefined],
+    ['quran', '2:255'],
+  ]);
+  expect(meaning.split('\n')).toEqual([
+    expect.stringContaining('I seek refuge'),
+    readTranslation('en')[getAyahIndex({ surah: 2, ayah: 255 })],
+  ]);
+});
+
+test.each([77, 78, 80, 81, 89, 90])(
+  'entry %i has its own wording in the evening list',
+  entryNumber => {
+    const getTransliteration = listId =>
+      BUILTIN_LISTS[listId]
+        .map(({ itemId }) => getItem('en', itemId))
+        .find(item => item.entryNumber === entryNumber)
+        .transliteration.toLowerCase();
+    expect(/asbah|amsa/.exec(getTransliteration('morning'))[0]).toBe('asbah');
+    expect(/asbah|amsa/.exec(getTransliteration('evening'))[0]).toBe('amsa');
+  },
+);
+
+test('the built-in lists use the targets of the catalog', () => {
+  expect(
+    builtinItems.filter(
+      ({ itemId, target }) => getItem('en', itemId).defaultTarget !== target,
+    ),
+  ).toEqual([]);
+});
+
+test('the morning list closes with the tasbih after Fajr', () => {
+  expect(
+    BUILTIN_LISTS.morning
+      .slice(-4)
+      .map(({ itemId, target, label }) => [
+        getItem('en', itemId).title,
+        target,
+        label,
+      ]),
+  ).toEqual([
+    ['Subhan Allah', 33, 'afterFajr'],
+    ['Alhamdu lillah', 33, 'afterFajr'],
+    ['Allahu akbar', 33, 'afterFajr'],
+    ['La ilaha illallahu wahdah', 1, 'afterFajr'],
+  ]);
+});
+
+// Users' lists store these ids. Extend the tables for a new item; never change a value.
+describe('item ids are stable', () => {
+  const { entries } = catalogs.ar;
+
+  test('only narrations lack a first item', () => {
+    expect(
+      entries
+        .filter(entry => entry.itemIds[0] !== `hisn-${entry.number}-1`)
+        .map(entry => entry.number),
+    ).toEqual([
+      24, 26, 115, 133, 140, 141, 142, 143, 149, 185, 199, 214, 219, 220, 221,
+      222, 223, 224, 225, 226, 228, 229, 231, 234, 238, 239, 242, 244, 248, 249,
+      251, 252, 253, 266, 267,
+    ]);
+  });
+
+  test('the parts of a compound entry keep their order, as their letter counts show', () => {
+    const countLetters = itemId =>
+      getItem('ar', itemId).arabic.at(-1).text.match(/\p{L}/gu).length;
+    expect(
+      Object.fromEntries(
+        entries
+          .filter(entry => entry.itemIds.length > 1)
+          .map(entry => [entry.number, entry.itemIds.map(countLetters)]),
+      ),
+    ).toEqual({
+      31: [13, 14, 20, 34],
+      66: [10, 48],
+      67: [54, 53],
+      69: [9, 8, 8, 54],
+      70: [48, 71, 80],
+      76: [48, 71, 80],
+      77: [203, 207],
+      78: [47, 47],
+      80: [99, 99],
+      81: [63, 63],
+      89: [103, 111],
+      90: [111, 111],
+      99: [48, 71, 80],
+      106: [9, 8, 8],
+      110: [1550, 1338],
+      119: [16, 16],
+      145: [48, 55],
+      160: [20, 204],
+      162: [50, 31],
+      178: [7, 18],
+      179: [29, 23],
+      188: [8, 9, 20],
+      207: [177, 28],
+      218: [29, 16],
+      236: [25, 16, 101],
+      243: [7, 30],
+      262: [101, 31],
+      264: [8, 12],
+    });
+  });
+});
