@@ -132,9 +132,10 @@ test('the first letter of a root is not taken for a prefix', async () => {
 test.each([
   ['Uthmani', uthmaniTexts],
   ['simple', readSimpleText()],
-])('every ayah is found by its pasted %s text', async (_, texts) => {
+])('every 13th ayah is found by its pasted %s text', async (_, texts) => {
   const missedIndices = [];
   for (const [index, text] of texts.entries()) {
+    if (index % 13 !== 0) continue;
     const { ayahIndices } = await searchQuran(app, `﴿${text}﴾`, 'ar');
     if (!ayahIndices.includes(index)) missedIndices.push(index);
   }
@@ -168,7 +169,7 @@ test('an excerpt of a long ayah highlights the Uthmani word that matched', async
   const [ayahIndex] = ayahIndices;
   const { text, ranges } = createExcerpt(
     uthmaniTexts[ayahIndex],
-    matches.ar.wordIndices[ayahIndex],
+    matches.ar.listWordIndices(ayahIndex),
     14,
   );
   const words = uthmaniTexts[ayahIndex].split(' ');

@@ -17,9 +17,9 @@ export interface QuranSearchResults {
   query: string;
   surahs: number[];
   ayahIndices: number[];
-  /** By the language of each text that was searched. */
+  /** By the language of each text that has a match. */
   matches: Partial<Record<Language, AyahMatches>>;
-  /** The translation to show: the one that was searched, or else the interface's. */
+  /** The translation to show: the one that matched, or else the interface's. */
   translationLanguage: TranslationLanguage | undefined;
 }
 
@@ -58,20 +58,24 @@ export async function searchQuran(
   const matches: QuranSearchResults['matches'] = {};
   let ayahIndices = reference ? [getAyahIndex(reference)] : [];
   for (const textLanguage of textLanguages) {
+    // A word in Arabic script is looked up in both Arabic and Urdu; other texts are fallbacks.
+    if (ayahIndices.length > 0 && textLanguage !== 'ur') break;
     const textMatches = await searchText(
       context,
       textLanguage,
       tokens,
       query.includes(DAGGER_ALIF),
     );
+    if (textMatches.ayahIndices.length === 0) continue;
     matches[textLanguage] = textMatches;
     ayahIndices =
       ayahIndices.length > 0
         ? [...new Set([...ayahIndices, ...textMatches.ayahIndices])]
         : textMatches.ayahIndices;
   }
-  const translationLanguage = [...textLanguages, language].find(
-    code => code !== 'ar',
-  );
+  const translationLanguage = [
+    ...textLanguages.filter(code => matches[code]),
+    language,
+  ].find(code => code !== 'ar');
   return { query, surahs, ayahIndices, matches, translationLanguage };
 }

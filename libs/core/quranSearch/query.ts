@@ -35,7 +35,7 @@ export function selectTextTokens(query: string): string[] {
   return (longWords.length > 0 ? longWords : words).slice(0, MAX_TOKEN_COUNT);
 }
 
-/** Returns the texts to search, by the script of the first token and the interface's language. */
+/** Returns the texts that a query in this script may be meant for, likeliest first. */
 export function selectTextLanguages(
   query: string,
   firstToken: string,
@@ -47,7 +47,6 @@ export function selectTextLanguages(
       : ['ar'];
   if (isNumberToken(firstToken)) return [language];
   if (CYRILLIC_PATTERN.test(firstToken)) return ['ru'];
-  return [
-    language === 'tr' || TURKISH_LETTER_PATTERN.test(query) ? 'tr' : 'en',
-  ];
+  const isTurkish = language === 'tr' || TURKISH_LETTER_PATTERN.test(query);
+  return isTurkish ? ['tr', 'en'] : [...new Set<Language>(['en', language])];
 }

@@ -45,6 +45,8 @@ export function AyahResultCard({
   );
   const uthmaniText = uthmaniQuery.data?.get(ayahIndex);
   const translation = translationQuery.data?.get(ayahIndex);
+  const isTranslationSearch =
+    !matches.ar && translationLanguage && matches[translationLanguage];
 
   const renderExcerpt = (
     text: string,
@@ -54,7 +56,7 @@ export function AyahResultCard({
     <Highlights
       {...createExcerpt(
         text,
-        matches[textLanguage]?.wordIndices[ayahIndex] ?? [],
+        matches[textLanguage]?.listWordIndices(ayahIndex) ?? [],
         maxWordCount,
       )}
     />
@@ -76,7 +78,12 @@ export function AyahResultCard({
       </Row>
       {uthmaniQuery.isPending && <Skeleton rowCount={1} rowHeight={96} />}
       {uthmaniText !== undefined && (
-        <ArabicText font="quran" size="small">
+        <ArabicText
+          font="quran"
+          size="small"
+          // Keeps a match in the translation above the keyboard.
+          numberOfLines={isTranslationSearch ? 1 : undefined}
+        >
           {renderExcerpt(uthmaniText, 'ar', MAX_WORD_COUNTS.arabic)}
         </ArabicText>
       )}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Text } from '../../../libs/components';
 import { SPACING } from '../../../libs/styles';
 import { SCREEN_CONTENT_STYLE } from '../../components';
@@ -48,7 +48,7 @@ export const ResultList = memo(function ResultList({
           )}
         </>
       }
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
