@@ -36,7 +36,7 @@ export function ProgressRing({
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.arc}>
         <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.accentTint} />
+          <Circle {...circle} stroke={colors.accentTrack} />
           {fraction > 0 && (
             <Circle
               {...circle}
@@ -84,7 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     height: 6,
     flexDirection: 'row',
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.accentTrack,
   },
   fill: { borderRadius: RADIUS.pill, backgroundColor: colors.brightAccent },
 }));

@@ -21,6 +21,8 @@ export interface Colors {
   onAccent: string;
   /** Rings and bars, which carry no text. */
   brightAccent: string;
+  /** The unfilled part of a ring or bar. */
+  accentTrack: string;
   accentTint: string;
   /** Large fills: a deep tint on the dark theme, since the app is used before dawn. */
   accentSurface: string;
@@ -82,6 +84,7 @@ export function createColors(accent: Accent, isDark: boolean): Colors {
     accent: pickColor(strong, dark),
     onAccent: pickColor('#FFFFFF', '#0C1015'),
     brightAccent: pickColor(bright, dark),
+    accentTrack: blendColors(pickColor(bright, dark), card, 0.22),
     accentTint: blendColors(pickColor(bright, dark), card, 0.14),
     accentSurface: pickColor(strong, blendColors(dark, '#000000', 0.34)),
     onAccentSurface: '#FFFFFF',
