@@ -47,7 +47,7 @@ export function PreviewButton({
 
   return (
     <IconButton
-      variant={isPlaying ? 'primary' : 'neutral'}
+      variant={isPlaying ? 'primary' : 'tinted'}
       icon={isPlaying ? 'stop' : 'play'}
       label={t(isPlaying ? 'alerts.preview.stop' : 'alerts.preview.play', {
         name,

@@ -15,6 +15,8 @@ import type { AlertId } from '../../../libs/core/alerts';
 import { SPACING } from '../../../libs/styles';
 import { ModeControl } from './ModeControl';
 
+const TITLE_LINE_STYLE = { columnGap: SPACING.small };
+
 interface AlertCardProps {
   id: AlertId;
   icon: IconName;
@@ -56,7 +58,7 @@ export function AlertCard({
         >
           <IconBox name={icon} />
           <Column gap="none" isFlexible>
-            <Row gap="none" align="baseline" canWrap style={styles.titleLine}>
+            <Row gap="none" align="baseline" canWrap style={TITLE_LINE_STYLE}>
               <Text variant="title">{title}</Text>
               {time !== undefined && (
                 <Text variant="secondary" isTabular>
@@ -97,5 +99,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
   },
-  titleLine: { columnGap: SPACING.small },
 });

@@ -6,17 +6,18 @@ import {
   SUHOOR_LEAD_MINUTES,
   type AlertId,
 } from '../../../libs/core/alerts';
+import { isolateText } from '../../../libs/core/language';
 import { useFormatter } from '../../hooks';
 import { useAlertSetting } from './useAlertSetting';
 
 /** A prayer's own alert moves by single minutes. */
 export const COARSE_STEP_MINUTES = 5;
 
-export function formatOffset(t: TFunction, offsetMin: number): string {
+/** Short, so that the stepper's buttons do not move under the thumb. */
+function formatOffset(t: TFunction, offsetMin: number): string {
   if (offsetMin === 0) return t('alerts.onTime');
-  return t(offsetMin < 0 ? 'alerts.minutesEarly' : 'alerts.minutesLate', {
-    minutes: Math.abs(offsetMin),
-  });
+  const signedMinutes = `${offsetMin < 0 ? '−' : '+'}${Math.abs(offsetMin)}`;
+  return t('alerts.minutes', { minutes: isolateText(signedMinutes) });
 }
 
 export function StepperRow(

@@ -8,12 +8,7 @@ import { useActiveLocation, useFormatter, useToday } from '../../hooks';
 import { AlertCard } from './AlertCard';
 import { HadithPanel } from './HadithPanel';
 import { ModeControl } from './ModeControl';
-import {
-  COARSE_STEP_MINUTES,
-  formatOffset,
-  OffsetRow,
-  StepperRow,
-} from './OffsetRow';
+import { COARSE_STEP_MINUTES, OffsetRow, StepperRow } from './OffsetRow';
 import { useAlertSetting } from './useAlertSetting';
 import { VoiceRow } from './VoiceRow';
 
@@ -74,7 +69,10 @@ export function PrayerAlertCard({ prayer }: { prayer: Prayer }): ReactElement {
   const jumuahMode =
     prayer === 'dhuhr' && jumuah.enabled ? jumuah.mode : undefined;
   const summaryParts = [
-    offsetMin !== 0 && formatOffset(t, offsetMin),
+    offsetMin !== 0 &&
+      t(offsetMin < 0 ? 'alerts.minutesEarly' : 'alerts.minutesLate', {
+        minutes: Math.abs(offsetMin),
+      }),
     advanceMin > 0 && t('alerts.advanceSummary', { minutes: advanceMin }),
     jumuahMode && `${t('prayers.jumuah')}: ${t(`alerts.modes.${jumuahMode}`)}`,
   ];

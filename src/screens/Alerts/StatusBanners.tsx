@@ -1,32 +1,24 @@
 import type { ReactElement } from 'react';
 import { Banner } from '../../../libs/components';
 import { muteAlerts } from '../../../libs/redux/alerts';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useSettings,
-} from '../../../libs/redux/hooks';
-import { endPause, selectPauseEndDate } from '../../../libs/redux/pause';
+import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
 import {
   AlertPermissionBanner,
   RestrictionBanner,
 } from '../../components/alerts/AlertPermissionBanner';
 import { useObservable } from '../../components/alerts/useObservable';
-import { useFormatter, useServices, useToday } from '../../hooks';
+import { PauseBanner } from '../../components/pause/PauseBanner';
+import { useFormatter, useServices } from '../../hooks';
 import { useMuteStatus } from './useMuteStatus';
 
 /** Names everything that currently keeps alerts from arriving, each with its remedy. */
 export function StatusBanners(): ReactElement {
-  const { t, formatDate } = useFormatter();
+  const { t } = useFormatter();
   const { alerts } = useServices();
   const dispatch = useAppDispatch();
-  const today = useToday();
   const { isEnabled } = useSettings('deviceAlerts');
   const muteStatus = useMuteStatus();
-  const pauseEndDate = useAppSelector(state =>
-    selectPauseEndDate(state, today),
-  );
   const hasFailure = useObservable(
     alerts.scheduleStatus,
     status => status.hasFailure,
@@ -70,19 +62,7 @@ export function StatusBanners(): ReactElement {
           }}
         />
       )}
-      {pauseEndDate !== undefined && (
-        <Banner
-          tone="accent"
-          icon="pause-circle-outline"
-          message={t('pause.status', {
-            date: formatDate(pauseEndDate, 'dayMonth'),
-          })}
-          action={{
-            label: t('pause.end'),
-            onPress: () => dispatch(endPause(today)),
-          }}
-        />
-      )}
+      <PauseBanner />
     </>
   );
 }

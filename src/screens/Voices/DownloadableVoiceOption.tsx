@@ -71,7 +71,6 @@ export function DownloadableVoiceOption({
       );
     return (
       <IconButton
-        variant="tinted"
         icon="download"
         label={t('voices.download', { name })}
         onPress={() => void alerts.downloadVoice(voice)}

@@ -10,8 +10,8 @@ import {
 import type { HadithByKey } from '../../../libs/core/hadith';
 import type { Language } from '../../../libs/core/language';
 import { OBLIGATORY_PRAYERS } from '../../../libs/core/prayer';
-import { getDateInZone } from '../../../libs/core/time';
-import { createFormatter } from '../../../libs/localization';
+import { DAY_MS, getDateInZone } from '../../../libs/core/time';
+import { createFormatter, type Formatter } from '../../../libs/localization';
 import { selectIsListCompleteAt } from '../../../libs/redux/adhkar';
 import {
   selectAlertRules,
@@ -53,6 +53,19 @@ function createTestAlert(
   };
 }
 
+/** Translation is over half of a refill's cost, and most texts recur each day. */
+function memoizeTranslations(formatter: Formatter): Formatter {
+  const translate = formatter.t as (key: string, options?: object) => string;
+  const textByCall = new Map<string, string>();
+  const t = (key: string, options?: object): string => {
+    const call = options ? key + JSON.stringify(options) : key;
+    const text = textByCall.get(call) ?? translate(key, options);
+    textByCall.set(call, text);
+    return text;
+  };
+  return { ...formatter, t: t as Formatter['t'] };
+}
+
 /** Returns the notifications that should be pending, in chronological order. */
 export function planNotifications(
   { store, platform }: ServiceContext,
@@ -87,14 +100,18 @@ export function planNotifications(
       Math.min(MAX_PENDING_COUNT, platform.notifications.maxPendingCount) -
       overdueCount -
       testAlerts.length,
+    // Counting for a period cannot begin more than a day before its prayer.
     isListComplete: (listId, instant) =>
+      instant < now + DAY_MS &&
       selectIsListCompleteAt(state, listId, instant, timezone),
   });
   const environment = {
     ...snapshot,
     timezone,
     os: platform.os,
-    formatter: createFormatter(language, platform.locale.uses24HourClock()),
+    formatter: memoizeTranslations(
+      createFormatter(language, platform.locale.uses24HourClock()),
+    ),
     voiceChoices: selectVoiceChoices(state),
   };
   return [...testAlerts, ...alerts].map(alert =>
