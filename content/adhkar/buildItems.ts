@@ -94,6 +94,7 @@ export function buildItems(
       title: Array.isArray(title)
         ? buildTitleFromWords(arabic, title, language)
         : title[language],
+      keywords: part.keywords?.[language],
       arabic,
       transliteration: transliterateSegments(arabic, language),
       meaning: buildMeaning(context, part),

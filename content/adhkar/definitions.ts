@@ -13,6 +13,7 @@ export interface Annotation extends Translations {
 export interface PartDefinition {
   /** A range takes those words of `text`. Defaults to the chapter's title. */
   title?: LocalizedText | WordRange;
+  keywords?: Partial<LocalizedText>;
   text: Passage[];
   /** Translates all of `text` but its whole ayat, whose published translation follows. */
   meaning?: Translations;

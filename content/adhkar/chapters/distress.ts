@@ -117,6 +117,11 @@ export const DISTRESS_CHAPTERS: ChapterDefinition[] = [
               tr: 'Hz. Yûnus’un duası',
               ur: 'آیتِ کریمہ',
             },
+            keywords: {
+              ar: 'يونس',
+              en: 'Jonah',
+              ur: 'یونس',
+            },
             text: [quoteRow(34, 2)],
             meaning: {
               en: 'There is no god but You. Glory be to You; I have been one of the wrongdoers.',

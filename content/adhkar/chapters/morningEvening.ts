@@ -83,6 +83,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
         parts: [
           {
             title: AYAT_AL_KURSI.title,
+            keywords: AYAT_AL_KURSI.keywords,
             text: [quoteRow(81, 0), quoteAyat(2, 255)],
             meaning: ISTIADHAH.meaning,
             virtue: {
@@ -171,6 +172,10 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
               ru: 'Саййид аль-истигфар',
               tr: 'Seyyidü’l-istiğfâr',
               ur: 'سید الاستغفار',
+            },
+            keywords: {
+              en: 'sayyidul syedul',
+              ru: 'саййидуль сайидуль',
             },
             text: [quoteRow(0, 25)],
             meaning: {
@@ -665,6 +670,9 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
               ru: 'Салават Пророку ﷺ',
               tr: 'Salavât-ı şerife',
               ur: 'درود شریف',
+            },
+            keywords: {
+              en: 'salawat durood',
             },
             text: [quoteRow(0, 28, [1, 3]), quoteRow(0, 28, [5, 7])],
             count: 10,

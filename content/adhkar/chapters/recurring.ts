@@ -94,6 +94,11 @@ export const AYAT_AL_KURSI: PartDefinition = {
     tr: 'Âyetü’l-Kürsî',
     ur: 'آیت الکرسی',
   },
+  keywords: {
+    en: 'ayatul throne verse',
+    ru: 'аятуль аятул',
+    tr: 'ayetel',
+  },
   text: [quoteAyat(2, 255)],
 };
 

@@ -129,6 +129,11 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
               tr: 'Âmenerresûlü',
               ur: 'سورۃ البقرہ کی آخری دو آیات',
             },
+            keywords: {
+              en: 'amana rasul rasool',
+              ru: 'амана расулю',
+              tr: 'amenerrasulü bakara',
+            },
             text: [quoteAyat(2, 285, 286)],
             virtue: {
               ar: 'من قرأ هاتين الآيتين في ليلة كفتاه.',

@@ -37,6 +37,8 @@ export interface CatalogItem {
   id: string;
   entryNumber: number;
   title: string;
+  /** Other spellings of the title, for search only. */
+  keywords?: string;
   arabic: ArabicSegment[];
   /** Absent in Arabic and Urdu. */
   transliteration?: string;
