@@ -45,9 +45,14 @@ export function selectConnection(
   return selectSettings(state, 'syncConnection', provider);
 }
 
-/** Returns the providers that may hold a copy of this device's records. It is not memoised. */
-export function selectUsedProviders(state: RootState): SyncProvider[] {
+/** Returns the providers that may hold a remote copy of the records. It is not memoised. */
+export function selectUsedProviders(
+  state: RootState,
+  os: 'android' | 'ios',
+): SyncProvider[] {
   return SYNC_PROVIDERS.filter(provider => {
+    // Android's backup mirrors a local file, which is erased with the device.
+    if (provider === 'deviceCloud' && os === 'android') return false;
     const { login, remote } = selectConnection(state, provider);
     return login ?? remote ?? provider === selectSyncState(state).provider;
   });

@@ -10,7 +10,7 @@ import {
   useToast,
 } from '../../../libs/components';
 import type { LoginProvider } from '../../../libs/core/sync';
-import { useAppSelector } from '../../../libs/redux/hooks';
+import { useAppSelector, useSettings } from '../../../libs/redux/hooks';
 import { selectUsedProviders } from '../../../libs/redux/sync';
 import { useFormatter, useServices } from '../../hooks';
 import { getProviderName } from './messages';
@@ -25,7 +25,13 @@ export function DeleteAllDataSheet({
   const { t } = useFormatter();
   const { sync, platform } = useServices();
   const showToast = useToast();
-  const usedProviders = useAppSelector(selectUsedProviders, shallowEqual);
+  const usedProviders = useAppSelector(
+    state => selectUsedProviders(state, platform.os),
+    shallowEqual,
+  );
+  const hasAndroidBackup =
+    useSettings('syncState').provider === 'deviceCloud' &&
+    platform.os === 'android';
   const [includesRemote, setIncludesRemote] = useState(false);
   const [signInProvider, setSignInProvider] = useState<LoginProvider>();
   const {
@@ -92,6 +98,9 @@ export function DeleteAllDataSheet({
       <Text>
         {t(failures.length > 0 ? 'deletion.retryMessage' : 'deletion.message')}
       </Text>
+      {hasAndroidBackup && (
+        <Text color="secondaryText">{t('deletion.androidBackup')}</Text>
+      )}
       {usedProviders.length > 0 && (
         <SwitchRow
           icon="cloud-remove-outline"

@@ -104,7 +104,9 @@ export function createConnections({
       await saveCredential('drive', login, password);
     },
     disconnectProvider: async provider => {
-      const secret = await platform.secureStorage.getSecret(provider);
+      const secret = await platform.secureStorage
+        .getSecret(provider)
+        .catch(() => undefined);
       await platform.secureStorage.deleteSecret(provider);
       store.dispatch(updateConnection(provider, { login: undefined }));
       cachedTransport = undefined;

@@ -7,6 +7,7 @@ import {
 import { selectUsedProviders, setSyncProvider } from '../../../libs/redux/sync';
 import type { AlertService } from '../alerts';
 import type { ServiceContext } from '../context';
+import { clearAndroidBackup } from './clearAndroidBackup';
 import type { Connections } from './createConnections';
 
 export interface ErasureFailure {
@@ -16,11 +17,11 @@ export interface ErasureFailure {
 
 /** Tries every provider that the device has used, and returns those that still hold a copy. */
 export async function eraseRemoteCopies(
-  { store }: ServiceContext,
+  { store, platform }: ServiceContext,
   connections: Connections,
 ): Promise<ErasureFailure[]> {
   const failures: ErasureFailure[] = [];
-  for (const provider of selectUsedProviders(store.getState())) {
+  for (const provider of selectUsedProviders(store.getState(), platform.os)) {
     try {
       await (await connections.openTransport(provider)).eraseRecords();
     } catch (error) {
@@ -37,15 +38,17 @@ export async function eraseRemoteCopies(
 
 /** Wipes the records, credentials, downloads and pending alerts, and leaves sync off. */
 export async function eraseDevice(
-  { store, persistence, platform, queryClient }: ServiceContext,
+  context: ServiceContext,
   connections: Connections,
   alerts: Pick<AlertService, 'eraseDeviceData'>,
 ): Promise<void> {
+  const { store, persistence, platform, queryClient } = context;
   store.dispatch(setSyncProvider('none'));
   // Full storage must not prevent the erasure that frees it.
   await persistence.flushWrites().catch(() => undefined);
   for (const provider of LOGIN_PROVIDERS)
     await connections.disconnectProvider(provider);
+  await clearAndroidBackup(context);
   await platform.documents.deleteCachedFiles();
   queryClient.getMutationCache().clear();
 

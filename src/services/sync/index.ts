@@ -14,6 +14,7 @@ import type { AlertService } from '../alerts';
 import type { Service, ServiceContext } from '../context';
 import { createTaskQueue } from '../createTaskQueue';
 import { resolveLanguage } from '../resolveLocale';
+import { clearAndroidBackup } from './clearAndroidBackup';
 import { createConnections, type Connections } from './createConnections';
 import { createSyncScheduler } from './createSyncScheduler';
 import {
@@ -59,20 +60,13 @@ export function createSyncService(
     }));
   }
 
-  /** Auto Backup would go on uploading the file after the user has switched backup off. */
-  async function clearAndroidBackup(): Promise<void> {
-    for (const { name } of await platform.deviceCloud.listFiles())
-      await platform.deviceCloud.deleteFile(name);
-    store.dispatch(updateConnection('deviceCloud', { remote: undefined }));
-  }
-
   async function activateProvider(
     provider: SyncState['provider'],
   ): Promise<void> {
     const isLeavingCloud =
       selectSyncState(store.getState()).provider === 'deviceCloud' &&
       provider !== 'deviceCloud';
-    if (isLeavingCloud && platform.os === 'android') await clearAndroidBackup();
+    if (isLeavingCloud) await clearAndroidBackup(context);
     store.dispatch(setSyncProvider(provider));
     void requestSync();
     await persistence.flushWrites();

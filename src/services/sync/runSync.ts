@@ -1,10 +1,23 @@
-import { getSyncErrorCode } from '../../../libs/core/sync';
+import {
+  getSyncErrorCode,
+  isSuspensionCode,
+  type SyncErrorCode,
+} from '../../../libs/core/sync';
 import { selectIsOnboarded } from '../../../libs/redux/installation';
 import { updateSettings } from '../../../libs/redux/records';
 import { selectSyncState, type SyncState } from '../../../libs/redux/sync';
 import type { ServiceContext } from '../context';
 import type { Connections } from './createConnections';
 import { synchronizeRecords } from './synchronizeRecords';
+
+/** A retry that gets no reply cannot tell that a suspension has ended. */
+function resolveErrorCode(
+  code: SyncErrorCode,
+  previousCode: SyncErrorCode | undefined,
+): SyncErrorCode {
+  const hasNoReply = code === 'unreachable' || code === 'timeout';
+  return hasNoReply && isSuspensionCode(previousCode) ? previousCode : code;
+}
 
 /** Syncs with the active provider and reports the outcome in `SyncState`. It never rejects. */
 export async function runSync(
@@ -13,7 +26,7 @@ export async function runSync(
   onMerge: () => void,
 ): Promise<void> {
   const { store, platform } = context;
-  const { provider } = selectSyncState(store.getState());
+  const { provider, errorMessage } = selectSyncState(store.getState());
   // A pull before the end of onboarding would let its answers overwrite earlier choices.
   if (provider === 'none' || !selectIsOnboarded(store.getState())) return;
   const updateState = (changedFields: Partial<SyncState>): void =>
@@ -34,7 +47,7 @@ export async function runSync(
       skippedRecordCount,
     });
   } catch (error) {
-    const code = getSyncErrorCode(error);
+    const code = resolveErrorCode(getSyncErrorCode(error), errorMessage);
     updateState({
       status: code === 'unauthorized' ? 'needsReauth' : 'error',
       errorMessage: code,

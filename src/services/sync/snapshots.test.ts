@@ -127,6 +127,9 @@ describe('drive', () => {
     const records = phone.getRecords();
     phone.controls.driveState.set('expired');
     expect(await phone.runSync()).toMatchObject({ status: 'needsReauth' });
+    phone.controls.isOnline.set(false);
+    expect(await phone.runSync()).toMatchObject({ status: 'needsReauth' });
+    phone.controls.isOnline.set(true);
     await phone.sync.connectDrive({
       ...DRIVE_TEST_CREDENTIAL,
       password: getDrivePassword('expired'),
@@ -166,11 +169,15 @@ test('a full iCloud quota sets error, until an idle snapshot can make room', asy
   ]);
 });
 
-test('switching Android backup off empties the file that the system uploads', async () => {
+test.each([
+  ['switching backup off', sync => sync.activateProvider('none')],
+  ['erasing the device', sync => sync.deleteAllData('device')],
+])('%s empties the file that Android uploads', async (_name, runOperation) => {
   const phone = await startDevice(createNetwork('deviceCloud'), 'android');
   addCounterList(phone, 'Friday');
   await phone.runSync();
   expect(phone.network.disk.size).toBe(1);
-  await phone.sync.activateProvider('none');
+  phone.controls.isKeystoreLocked.set(true);
+  await runOperation(phone.sync);
   expect(phone.network.disk.size).toBe(0);
 });
