@@ -4,7 +4,10 @@ import { Text, type TextProps } from './Text';
 
 const LABEL_STYLE = { maxWidth: '100%' } as const;
 
-interface RowLabelsProps extends Pick<TextProps, 'variant' | 'color'> {
+interface RowLabelsProps extends Pick<
+  TextProps,
+  'variant' | 'color' | 'numberOfLines'
+> {
   title: string;
   subtitle?: string;
   children?: ReactNode;
@@ -16,6 +19,7 @@ export function RowLabels({
   subtitle,
   variant = 'label',
   color,
+  numberOfLines,
   children,
 }: RowLabelsProps): ReactElement {
   return (
@@ -24,13 +28,17 @@ export function RowLabels({
         variant={variant}
         color={color}
         direction="auto"
-        numberOfLines={2}
+        numberOfLines={numberOfLines ?? 2}
         style={LABEL_STYLE}
       >
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text variant="secondary" style={LABEL_STYLE}>
+        <Text
+          variant="secondary"
+          numberOfLines={numberOfLines}
+          style={LABEL_STYLE}
+        >
           {subtitle}
         </Text>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
+  type SwipeableProps,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStyles, RADIUS, SPACING, useTheme } from '../styles';
 import {
@@ -15,6 +16,8 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 const DELETE_DISTANCE = 96;
+/** Leaves a swipe in the opposite direction to the navigator's back gesture. */
+const UNREACHABLE_DISTANCE = 10_000;
 const SPRING_OPTIONS = { mass: 1, stiffness: 1500 };
 
 export interface SwipeableControlProps extends AccessibilityActionProps {
@@ -57,6 +60,18 @@ export function SwipeableRow({
       <Icon name="trash-can-outline" color="danger" />
     </Row>
   );
+  const sideProps: SwipeableProps =
+    direction === 'ltr'
+      ? {
+          renderRightActions: renderBackground,
+          rightThreshold: DELETE_DISTANCE,
+          dragOffsetFromLeftEdge: UNREACHABLE_DISTANCE,
+        }
+      : {
+          renderLeftActions: renderBackground,
+          leftThreshold: DELETE_DISTANCE,
+          dragOffsetFromRightEdge: UNREACHABLE_DISTANCE,
+        };
   const handleOpen = (): void => {
     onDelete();
     // The row stays mounted if its list recycles it or the deletion is declined.
@@ -70,10 +85,7 @@ export function SwipeableRow({
         ref={swipeableRef}
         containerStyle={styles.container}
         animationOptions={SPRING_OPTIONS}
-        leftThreshold={DELETE_DISTANCE}
-        rightThreshold={DELETE_DISTANCE}
-        renderLeftActions={direction === 'rtl' ? renderBackground : undefined}
-        renderRightActions={direction === 'ltr' ? renderBackground : undefined}
+        {...sideProps}
         onSwipeableOpenStartDrag={() => setIsSwiping(true)}
         onSwipeableOpen={handleOpen}
         onSwipeableClose={() => setIsSwiping(false)}

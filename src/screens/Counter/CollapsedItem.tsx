@@ -8,15 +8,19 @@ import { describeCount, formatCount } from '../../components/adhkar/labels';
 import { RowLabels } from '../../../libs/components/RowLabels';
 import { useFormatter } from '../../hooks';
 import { UndoButton } from './CountButton';
-import type { ItemProps } from './itemProps';
+import type { ItemProps, PressHandlers } from './itemProps';
 
 export const COLLAPSED_ITEM_HEIGHT = 52;
 
 export function CollapsedItem({
   isPremature,
+  pressHandlers,
   ...itemProps
-}: ItemProps & { isPremature: boolean }): ReactElement {
-  const { scope, item, dhikr, actions } = itemProps;
+}: ItemProps & {
+  isPremature: boolean;
+  pressHandlers: PressHandlers;
+}): ReactElement {
+  const { scope, item, dhikr } = itemProps;
   const { t } = useFormatter();
   const count = useAppSelector(state => selectItemCount(state, scope, item));
   const isDone = count === item.target;
@@ -30,8 +34,7 @@ export function CollapsedItem({
           .filter(Boolean)
           .join(', ')}
         aria-expanded={false}
-        onPress={() => actions.expandItem(item)}
-        onLongPress={() => actions.undoCount(item)}
+        {...pressHandlers}
         style={[styles.control, count === 0 && styles.soleControl]}
       >
         <Icon

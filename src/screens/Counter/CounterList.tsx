@@ -16,8 +16,8 @@ import { SPACING } from '../../../libs/styles';
 import { SCREEN_CONTENT_STYLE } from '../../components';
 import { useFormatter, usePlatform } from '../../hooks';
 import { COLLAPSED_ITEM_HEIGHT } from './CollapsedItem';
+import { CountBar } from './CountBar';
 import { CounterItem } from './CounterItem';
-import { FloatingCount } from './FloatingCount';
 import { useCounter } from './useCounter';
 import { useRingVisibility } from './useRingVisibility';
 
@@ -162,7 +162,12 @@ export function CounterList({
         />
       )}
       {activeItem && !isRingVisible && (
-        <FloatingCount scope={scope} item={activeItem} actions={actions} />
+        <CountBar
+          library={library}
+          scope={scope}
+          item={activeItem}
+          actions={actions}
+        />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import { createStyles, RADIUS, SPACING } from '../../../libs/styles';
 import { DhikrNotes, DhikrText } from '../../components/adhkar/DhikrText';
 import { useFormatter } from '../../hooks';
 import { CountButton, UndoButton } from './CountButton';
-import type { ItemProps } from './itemProps';
+import type { ItemProps, PressHandlers } from './itemProps';
 
 /** Only the content moves: the card is in place at once, so that it misses no tap. */
 const ENTRY_ANIMATION = {
@@ -23,21 +23,27 @@ interface ExpandedItemProps extends ItemProps {
   ringRef: Ref<View> | undefined;
   minHeight: number | undefined;
   isPremature: boolean;
+  pressHandlers: PressHandlers;
 }
 
 export function ExpandedItem({
   ringRef,
   minHeight,
   isPremature,
+  pressHandlers,
   ...itemProps
 }: ExpandedItemProps): ReactElement {
-  const { scope, item, dhikr, actions } = itemProps;
+  const { scope, item, dhikr } = itemProps;
   const { t } = useFormatter();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const isDone = useAppSelector(
     state => selectItemCount(state, scope, item) === item.target,
   );
+  // Any other title only repeats the first words of the text.
+  const passageTitle =
+    dhikr.arabic.some(({ kind }) => kind === 'quran') && dhikr.title;
+  const caption = item.label ? t(`counter.labels.${item.label}`) : passageTitle;
   const testID = ringRef ? 'active-dhikr' : 'open-dhikr';
   return (
     // Not an accessibility element, so that a screen reader reaches each text and button in it.
@@ -45,8 +51,7 @@ export function ExpandedItem({
       accessible={false}
       tabIndex={-1}
       testID={testID}
-      onPress={() => actions.countItem(item)}
-      onLongPress={() => actions.undoCount(item)}
+      {...pressHandlers}
       style={({ pressed }) => [
         styles.card,
         { minHeight },
@@ -63,9 +68,9 @@ export function ExpandedItem({
       <Animated.View
         style={[styles.content, !isMotionReduced && ENTRY_ANIMATION]}
       >
-        {item.label && (
+        {caption && (
           <Text variant="smallLabel" color="accent" isCentered>
-            {t(`counter.labels.${item.label}`)}
+            {caption}
           </Text>
         )}
         <DhikrText {...dhikr} />

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.small,
-    paddingHorizontal: SPACING.tiny,
+    paddingHorizontal: SPACING.small,
   },
 });

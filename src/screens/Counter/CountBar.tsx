@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row, Touchable } from '../../../libs/components';
+import { RowLabels } from '../../../libs/components/RowLabels';
+import type { Library } from '../../../libs/core/library';
+import { selectItemCount } from '../../../libs/redux/adhkar';
+import { useAppSelector } from '../../../libs/redux/hooks';
+import {
+  createStyles,
+  MAX_CONTENT_WIDTH,
+  RADIUS,
+  SPACING,
+} from '../../../libs/styles';
+import { CountRing } from '../../components/adhkar/CountRing';
+import { useDhikrItem } from '../../components/adhkar/useLibrary';
+import { useFormatter } from '../../hooks';
+import { UndoButton } from './CountButton';
+import type { ItemProps } from './itemProps';
+
+const RING_SIZE = 56;
+
+/** Repeats the active item's ring while that is out of view. A screen reader uses the original. */
+export function CountBar({
+  library,
+  ...itemProps
+}: Omit<ItemProps, 'dhikr'> & { library: Library }): ReactElement {
+  const { scope, item, actions } = itemProps;
+  const { t } = useFormatter();
+  const styles = useStyles();
+  const dhikr = useDhikrItem(library, item.itemId);
+  const count = useAppSelector(state => selectItemCount(state, scope, item));
+  return (
+    <View style={styles.overlay}>
+      <Row gap="small" style={styles.bar}>
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => actions.countItem(item)}
+          onLongPress={() => actions.undoCount(item)}
+          style={styles.control}
+        >
+          <CountRing
+            size={RING_SIZE}
+            count={count}
+            target={item.target}
+            testID="count-bar-count"
+          />
+          <RowLabels
+            title={dhikr.title}
+            subtitle={t(
+              count === item.target ? 'counter.continueHint' : 'counter.hint',
+            )}
+            numberOfLines={1}
+          />
+        </Touchable>
+        <UndoButton {...itemProps} dhikr={dhikr} variant="neutral" />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, cardShadow }) => ({
+  overlay: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.small,
+    paddingBottom: SPACING.small,
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
+  bar: {
+    paddingEnd: SPACING.gap,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: cardShadow,
+  },
+  control: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.small,
+  },
+}));
