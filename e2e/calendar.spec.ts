@@ -39,6 +39,20 @@ test('the adjustment moves the date and its marker', async ({ page }) => {
   );
 });
 
+test('the adjustment keeps the month that is being viewed', async ({
+  page,
+}) => {
+  await openApp(page, '/prayer/calendar', { now: '2027-02-01T09:00Z' });
+  await page.getByRole('button', { name: 'Next month' }).click();
+  await page.getByRole('radio', { name: '−1 day' }).click();
+  await expect(page.getByTestId('calendar-legend')).toContainText(
+    '9 Feb – 9 Mar',
+  );
+  await expect(page.getByTestId('month-selector')).toContainText(
+    'February – March 2027',
+  );
+});
+
 test('the eve-of-fast switch reveals its time, and both are kept', async ({
   page,
 }) => {

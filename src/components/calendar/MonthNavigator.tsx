@@ -8,6 +8,19 @@ import { useFormatter } from '../../hooks';
 import { PeriodNavigator } from './PeriodNavigator';
 import type { MonthView } from './useMonthView';
 
+const YEAR_SUFFIX_PATTERN = /\s\d{4}.*$/;
+
+/** Joins names such as `Rajab 1448` into a range that gives each year once. */
+function joinMonthNames(names: readonly string[]): string {
+  return [...new Set(names)]
+    .map((name, index, uniqueNames) =>
+      name.replace(YEAR_SUFFIX_PATTERN, suffix =>
+        uniqueNames[index + 1]?.endsWith(suffix) ? '' : suffix,
+      ),
+    )
+    .join(' – ');
+}
+
 /** Names the month, and below it the months of the other calendar that it overlaps. */
 export function MonthNavigator({
   view: { month, adjustmentDays, showMonth },
@@ -30,7 +43,7 @@ export function MonthNavigator({
     <PeriodNavigator
       unit="month"
       title={formatMonth(month.firstDate, month.system)}
-      subtitle={[...new Set(otherNames)].join(' – ')}
+      subtitle={joinMonthNames(otherNames)}
       range={month}
       onChange={showMonth}
     />

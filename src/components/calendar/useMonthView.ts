@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import {
   getCalendarMonth,
   type CalendarMonth,
@@ -7,6 +7,8 @@ import {
 import type { IsoDate } from '../../../libs/core/time';
 import { useSettings } from '../../../libs/redux/hooks';
 import { useToday } from '../../hooks';
+
+const MID_MONTH_INDEX = 14;
 
 export interface MonthView {
   month: CalendarMonth;
@@ -20,15 +22,20 @@ export interface MonthView {
 export function useMonthView(system: CalendarSystem): MonthView {
   const today = useToday();
   const { adjustmentDays } = useSettings('calendarSettings');
-  const [anchorDate = today, showMonth] = useState<IsoDate>();
-  return useMemo(() => {
-    const month = getCalendarMonth(anchorDate, system, adjustmentDays);
-    return {
-      month,
-      today,
-      adjustmentDays,
-      isCurrentMonth: month.dates.includes(today),
-      showMonth,
-    };
-  }, [anchorDate, system, adjustmentDays, today]);
+  const [anchorDate = today, setAnchorDate] = useState<IsoDate>();
+  const month = getCalendarMonth(anchorDate, system, adjustmentDays);
+
+  function showMonth(date = today): void {
+    const { dates } = getCalendarMonth(date, system, adjustmentDays);
+    // A date in mid-month stays in that month when the adjustment changes.
+    setAnchorDate(dates.includes(today) ? undefined : dates[MID_MONTH_INDEX]);
+  }
+
+  return {
+    month,
+    today,
+    adjustmentDays,
+    isCurrentMonth: month.dates.includes(today),
+    showMonth,
+  };
 }
