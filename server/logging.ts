@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
 
 /** Omits messages: those of Drizzle, PostgreSQL and SMTP servers quote parameters and recipients. */
@@ -17,7 +17,7 @@ function serializeError(error: unknown): object | undefined {
 /** Log a failure as `{ error }`, with a constant message. */
 export function createLogger(
   level: Config['LOG_LEVEL'],
-  destination?: DestinationStream,
+  destination: DestinationStream = pino.destination({ sync: false }),
 ): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

@@ -5,6 +5,7 @@ import {
   type Hadith,
 } from '../../libs/core/hadith';
 import { LANGUAGES, type Language } from '../../libs/core/language';
+import { formatSource } from '../adhkar/citations';
 import {
   decodeRecording,
   encodeNotificationSound,
@@ -15,7 +16,6 @@ import {
 } from '../audio/pcm';
 import type { Downloads } from '../downloads';
 import { writeDataFile, writeGeneratedFile } from '../output';
-import { formatSource } from './formatSource';
 import { NARRATIONS } from './narrations';
 import { synthesizeSpeech } from './synthesizeSpeech';
 
@@ -57,7 +57,7 @@ async function buildLanguage(
     const soundName = getHadithSoundName(key, language);
     hadithByKey[key] = {
       text: NARRATIONS[key][language],
-      source: formatSource(NARRATIONS[key].reference, language),
+      source: formatSource([], NARRATIONS[key].citations, language),
       ...(await writeSound(soundName, speeches[index] as Pcm, downloads)),
     };
   }

@@ -10,9 +10,10 @@ import {
 } from '../../libs/core/api';
 import { LANGUAGES, type Language } from '../../libs/core/language';
 import type { ServerContext } from '../context';
-import { accounts, sessions } from '../database/schema';
+import { sessions } from '../database/schema';
 import { createAddressList, getClientKey } from '../http/clientAddress';
 import { limitBodySize, rejectInvalidInput } from '../http/validation';
+import { deleteAccount } from './deleteAccount';
 import { consumeRateLimit, type RateLimitName } from './rateLimits';
 import { requireSession } from './sessions';
 import { issueCode, redeemCode } from './signIn';
@@ -76,8 +77,7 @@ export function createAuthRoutes(context: ServerContext): Hono {
   });
 
   routes.delete('/account', requireSession(context), async http => {
-    const { accountId } = http.get('session');
-    await database.delete(accounts).where(eq(accounts.id, accountId));
+    await deleteAccount(context, http.get('session').accountId);
     return http.body(null, 204);
   });
 

@@ -4,7 +4,12 @@ import type { MiddlewareHandler } from 'hono';
 import { DAY_MS } from '../../libs/core/time/dates';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
-import { accounts, sessions } from '../database/schema';
+import {
+  accounts,
+  accountStateColumns,
+  sessions,
+  type AccountState,
+} from '../database/schema';
 import { ApiError } from '../http/errors';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -13,16 +18,9 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 const AUTHORIZATION_PATTERN = /^Bearer +(\S+)$/i;
 
-/** Includes the account's sync state, so that an unchanged pull needs no second query. */
-export interface Session {
-  tokenHash: string;
-  accountId: string;
-  generationId: string;
-  lastReceivedAt: number;
-}
-
+/** The account's state is read with the session, so an unchanged pull needs no second query. */
 export interface SessionEnv {
-  Variables: { session: Session };
+  Variables: { session: AccountState & { tokenHash: string } };
 }
 
 function hashToken(token: string): string {
@@ -63,9 +61,7 @@ export function requireSession({
   const sessionQuery = database
     .select({
       expiresAt: sessions.expiresAt,
-      accountId: accounts.id,
-      generationId: accounts.generationId,
-      lastReceivedAt: accounts.lastReceivedAt,
+      ...accountStateColumns,
     })
     .from(sessions)
     .innerJoin(accounts, eq(accounts.id, sessions.accountId))

@@ -200,8 +200,10 @@ describe('tokens', () => {
     const otherToken = await server.signIn(email);
     const unrelatedToken = await server.signIn();
     const { body } = await server.pushRecords(token, [createRecord(email)]);
+    const unusedCode = await server.requestCode(email);
     await server.sendRequest('DELETE /account', { token });
 
+    expect((await verifyCode(unusedCode)).status).toBe(401);
     expect(
       await Promise.all([token, otherToken, unrelatedToken].map(getPullStatus)),
     ).toEqual([401, 401, 200]);

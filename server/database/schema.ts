@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-/** Every change to an account's records first locks its row here. */
+/** Every change to an account's records first locks its row here, and changes it. */
 export const accounts = pgTable('accounts', {
   id: uuid('id').primaryKey().defaultRandom(),
   email: text('email').notNull().unique(),
@@ -24,7 +24,19 @@ export const accounts = pgTable('accounts', {
   usedBytes: bigint('used_bytes', { mode: 'number' }).notNull().default(0),
 });
 
-const accountColumns = {
+export type AccountState = { accountId: string } & Omit<
+  typeof accounts.$inferSelect,
+  'id' | 'email'
+>;
+
+export const accountStateColumns = {
+  accountId: accounts.id,
+  generationId: accounts.generationId,
+  lastReceivedAt: accounts.lastReceivedAt,
+  usedBytes: accounts.usedBytes,
+};
+
+const ownerColumns = {
   accountId: uuid('account_id')
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' }),
@@ -37,7 +49,7 @@ const expiryColumns = {
 export const records = pgTable(
   'records',
   {
-    ...accountColumns,
+    ...ownerColumns,
     type: text('type').notNull(),
     id: text('id').notNull(),
     /** Epoch milliseconds, strictly increasing per account in commit order. */
@@ -58,7 +70,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
-    ...accountColumns,
+    ...ownerColumns,
     ...expiryColumns,
   },
   table => [index().on(table.accountId), index().on(table.expiresAt)],

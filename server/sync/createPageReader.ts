@@ -1,11 +1,10 @@
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, max, sql } from 'drizzle-orm';
 import { MAX_SYNC_BYTES, MAX_SYNC_RECORD_COUNT } from '../../libs/core/api';
-import type { Session } from '../auth/sessions';
 import type { Database } from '../database/connection';
-import { records } from '../database/schema';
+import { records, type AccountState } from '../database/schema';
 
 /** Returns the JSON of a `PullResponse` with the records received after `since` (epoch ms). */
-type PageReader = (session: Session, since: number) => Promise<string>;
+type PageReader = (account: AccountState, since: number) => Promise<string>;
 
 export function createPageReader(database: Database): PageReader {
   const size = sql`octet_length(${records.json})`;
@@ -31,19 +30,23 @@ export function createPageReader(database: Database): PageReader {
     .limit(MAX_SYNC_RECORD_COUNT)
     .as('candidates');
   const pageQuery = database
-    .select({ json: candidates.json, receivedAt: candidates.receivedAt })
+    .select({
+      json: sql<
+        string | null
+      >`string_agg(${candidates.json}, ',' order by ${candidates.receivedAt})`,
+      cursor: max(candidates.receivedAt),
+    })
     .from(candidates)
     .where(lt(candidates.offsetBytes, MAX_SYNC_BYTES))
-    .orderBy(candidates.receivedAt)
     .prepare('read_page');
 
   return async ({ accountId, generationId, lastReceivedAt }, since) => {
-    const rows =
+    const [page] =
       since < lastReceivedAt
         ? await pageQuery.execute({ accountId, since, lastReceivedAt })
         : [];
-    const cursor = rows.at(-1)?.receivedAt ?? lastReceivedAt;
-    // The stored JSON is joined as text; parsing it only to serialise it again would cost more than the query.
-    return `{"records":[${rows.map(row => row.json).join()}],"nextCursor":"${new Date(cursor).toISOString()}","hasMore":${cursor < lastReceivedAt},"generationId":"${generationId}"}`;
+    const cursor = page?.cursor ?? lastReceivedAt;
+    // The records stay text: parsing them only to serialise them again costs more than the query.
+    return `{"records":[${page?.json ?? ''}],"nextCursor":"${new Date(cursor).toISOString()}","hasMore":${cursor < lastReceivedAt},"generationId":"${generationId}"}`;
   };
 }

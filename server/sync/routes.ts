@@ -6,8 +6,8 @@ import { requireSession, type SessionEnv } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { limitBodySize, rejectInvalidInput } from '../http/validation';
 import { createPageReader } from './createPageReader';
+import { createRecordWriter } from './createRecordWriter';
 import { eraseRecords } from './eraseRecords';
-import { pushRecords } from './pushRecords';
 
 const pullQuerySchema = z.object({
   since: z
@@ -20,6 +20,7 @@ const pullQuerySchema = z.object({
 
 export function createSyncRoutes(context: ServerContext): Hono<SessionEnv> {
   const readPage = createPageReader(context.database);
+  const pushRecords = createRecordWriter(context);
   const routes = new Hono<SessionEnv>();
   routes.use('/sync', requireSession(context));
 
@@ -40,12 +41,8 @@ export function createSyncRoutes(context: ServerContext): Hono<SessionEnv> {
     '/sync',
     limitBodySize(MAX_SYNC_BYTES),
     zValidator('json', pushRequestSchema, rejectInvalidInput),
-    async http => {
-      const { accountId } = http.get('session');
-      return http.json(
-        await pushRecords(context, accountId, http.req.valid('json')),
-      );
-    },
+    async http =>
+      http.json(await pushRecords(http.get('session'), http.req.valid('json'))),
   );
 
   routes.delete('/sync', async http => {
