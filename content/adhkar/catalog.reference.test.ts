@@ -76,6 +76,9 @@ const EXPECTED_COUNTS = {
 /** Words of the book that become an item's target, or that only introduce or join its parts. */
 const CONNECTIVE_PATTERN = '(?:ثلاثا|أربعا|ثلاثين|و|يقول|يقرأقولهتعالى?)*';
 
+/** A hadith number, or a volume and page. */
+const HADITH_NUMBER_PATTERN = /\d+(?:\/\d+)?/g;
+
 const reference = readReferenceJson('hisn-al-muslim.json');
 const dailyItems = readReferenceJson('daily-adhkar.json').items;
 const sources = readArabicSources();
@@ -170,7 +173,7 @@ function hasExpectedCounts({ number, items, expected }) {
 }
 
 function getHadithNumbers({ citations }) {
-  return citations.join().match(/\d+/g) ?? [];
+  return citations.join().match(HADITH_NUMBER_PATTERN) ?? [];
 }
 
 function expectOnlyListedExceptions(check, isPassing, detail = '') {
@@ -226,7 +229,10 @@ test('each hadith number occurs in the reference', () => {
     'hadith numbers',
     entry =>
       getHadithNumbers(entry).every(number =>
-        entry.expected.reference.match(/\d+/g).includes(number),
+        entry.expected.reference
+          .replaceAll('/ ', '/')
+          .match(HADITH_NUMBER_PATTERN)
+          .includes(number),
       ),
     `(${entries.flatMap(getHadithNumbers).length} numbers)`,
   );

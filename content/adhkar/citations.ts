@@ -9,8 +9,9 @@ import { formatPassageReference } from './arabic';
 import { COLLECTION_NAMES, type Collection } from './collections';
 import type { Passage, QuranPassage } from './passages';
 
-/** The hadith number is omitted where the book's footnote has none or misprints it. */
-export type Citation = Collection | `${Collection} ${number}`;
+/** A hadith number; else a volume and page, where the book's footnote lacks or misprints the number. */
+export type Citation =
+  Collection | `${Collection} ${number}` | `${Collection} ${number}/${number}`;
 
 /** `%` stands for the name. */
 const SURAH_TEMPLATES: LocalizedText = {

@@ -78,12 +78,12 @@ export const COLLECTION_NAMES = {
     tr: 'Beyhakî',
     ur: 'بیہقی',
   },
-  tabarani: {
-    ar: 'الطبراني',
-    en: 'at-Tabarani',
-    ru: 'ат-Табарани',
-    tr: 'Taberânî',
-    ur: 'طبرانی',
+  tabaraniMajma: {
+    ar: 'الطبراني، كما في مجمع الزوائد',
+    en: 'at-Tabarani, in Majma‘ az-Zawa’id',
+    ru: 'ат-Табарани, по «Маджма аз-заваид»',
+    tr: 'Taberânî (Mecmau’z-zevâid)',
+    ur: 'طبرانی، بحوالہ مجمع الزوائد',
   },
   daraqutni: {
     ar: 'الدارقطني',
@@ -140,6 +140,20 @@ export const COLLECTION_NAMES = {
     ru: 'ан-Насаи, «ас-Сунан аль-кубра»',
     tr: 'Nesâî, es-Sünenü’l-kübrâ',
     ur: 'نسائی، السنن الکبریٰ',
+  },
+  fathBari: {
+    ar: 'البخاري مع فتح الباري',
+    en: 'al-Bukhari, in Fath al-Bari',
+    ru: 'аль-Бухари, по «Фатх аль-Бари»',
+    tr: 'Buhârî (Fethu’l-bârî)',
+    ur: 'بخاری مع فتح الباری',
+  },
+  bayhaqiShuab: {
+    ar: 'البيهقي في شعب الإيمان',
+    en: 'al-Bayhaqi, Shu‘ab al-Iman',
+    ru: 'аль-Байхаки, «Шуаб аль-иман»',
+    tr: 'Beyhakî, Şuabü’l-îmân',
+    ur: 'بیہقی، شعب الایمان',
   },
   nawawi: {
     ar: 'النووي في الأذكار',

@@ -126,7 +126,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 39,
-        citations: ['bukhari'],
+        citations: ['fathBari 2/284'],
         parts: [
           {
             title: [1, 3],
@@ -307,7 +307,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 50,
-        citations: ['tirmidhi 3425', 'ahmad 24022', 'hakim'],
+        citations: ['tirmidhi 3425', 'ahmad 24022', 'hakim 1/220'],
         parts: [
           {
             title: [1, 2],
@@ -323,7 +323,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 51,
-        citations: ['tirmidhi 579', 'hakim'],
+        citations: ['tirmidhi 579'],
         parts: [
           {
             title: [1, 3],

@@ -107,7 +107,7 @@ export const DISTRESS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 124,
-        citations: ['tirmidhi 3505', 'hakim'],
+        citations: ['tirmidhi 3505'],
         parts: [
           {
             title: {

@@ -238,7 +238,7 @@ export const DOUBTS_AND_SETBACKS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 141,
-        citations: ['abuDawud', 'ibnMajah 807'],
+        citations: ['ibnMajah 807'],
         narration: {
           text: [quoteRow(44, 0)],
           meaning: {

@@ -16,7 +16,7 @@ export const ENEMIES_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 126,
-        citations: ['abuDawud 1537', 'hakim'],
+        citations: ['abuDawud 1537'],
         parts: [
           {
             title: [1, 5],

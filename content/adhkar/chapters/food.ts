@@ -324,7 +324,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 185,
-        citations: ['muslim'],
+        citations: ['muslim 2/1054'],
         narration: {
           text: [quoteRow(73, 0)],
           meaning: {

@@ -16,7 +16,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 155,
-        citations: ['muslim'],
+        citations: ['muslim 2/634'],
         parts: [
           {
             text: [quoteRow(53, 0, [1, 3]), quoteRow(53, 0, [5, 26])],
@@ -101,7 +101,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 159,
-        citations: ['hakim'],
+        citations: ['hakim 1/359'],
         parts: [
           {
             title: [1, 4],
@@ -135,7 +135,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 160,
-        citations: ['malik', 'ibnQudamah'],
+        citations: ['ibnQudamah 3/416'],
         parts: [
           {
             title: [1, 5],
@@ -282,7 +282,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 164,
-        citations: ['abuDawud 3223', 'hakim'],
+        citations: ['abuDawud 3223'],
         parts: [
           {
             text: [quoteRow(58, 0)],

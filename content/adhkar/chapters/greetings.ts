@@ -15,7 +15,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 218,
-        citations: ['ibnSunni 377', 'hakim'],
+        citations: ['ibnSunni 377', 'hakim 1/499'],
         parts: [
           {
             title: {
@@ -116,7 +116,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 222,
-        citations: ['nasai 1282', 'hakim'],
+        citations: ['nasai 1282'],
         narration: {
           text: [quoteRow(106, 3)],
           meaning: {
@@ -168,7 +168,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 225,
-        citations: ['bukhari'],
+        citations: ['fathBari 1/82'],
         narration: {
           text: [quoteRow(107, 1)],
           meaning: {
@@ -294,7 +294,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 230,
-        citations: ['bukhari 6361', 'muslim'],
+        citations: ['bukhari 6361'],
         parts: [
           {
             text: [quoteRow(111, 0, [7, 17])],
@@ -355,7 +355,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 232,
-        citations: ['adab 761', 'bayhaqi'],
+        citations: ['adab 761', 'bayhaqiShuab 4/228'],
         parts: [
           {
             text: [quoteRow(113, 0)],

@@ -102,7 +102,7 @@ export const ILLNESS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 150,
-        citations: ['bukhari', 'muslim 2444'],
+        citations: ['muslim 2444'],
         parts: [
           {
             title: [5, 7],

@@ -16,7 +16,7 @@ export const JOY_AND_FEAR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 240,
-        citations: ['bukhari 115', 'muslim'],
+        citations: ['bukhari 115'],
         parts: [TASBIH],
       },
       {
@@ -129,7 +129,7 @@ export const JOY_AND_FEAR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 244,
-        citations: ['ahmad 15700', 'ibnMajah 3508', 'malik'],
+        citations: ['ahmad 15700', 'ibnMajah 3508'],
         narration: {
           text: [quoteRow(124, 0)],
           meaning: {
@@ -185,7 +185,7 @@ export const JOY_AND_FEAR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 246,
-        citations: ['muslim 1967', 'bayhaqi'],
+        citations: ['muslim 1967', 'bayhaqi 9/287'],
         parts: [
           {
             text: [quoteRow(126, 0)],

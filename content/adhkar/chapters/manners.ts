@@ -322,7 +322,7 @@ export const MANNERS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 202,
-        citations: ['nasaiAmal', 'ibnMajah 2424'],
+        citations: ['ibnMajah 2424'],
         parts: [
           {
             text: [quoteRow(90, 0)],

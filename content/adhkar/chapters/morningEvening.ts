@@ -79,7 +79,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 75,
-        citations: ['hakim', 'nasaiAmal', 'tabarani'],
+        citations: ['hakim 1/562'],
         parts: [
           {
             title: AYAT_AL_KURSI.title,
@@ -406,7 +406,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 88,
-        citations: ['hakim'],
+        citations: ['hakim 1/545'],
         parts: [
           {
             title: [1, 4],
@@ -661,7 +661,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 98,
-        citations: ['tabarani'],
+        citations: ['tabaraniMajma 10/120'],
         parts: [
           {
             title: {

@@ -146,7 +146,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 23,
-        citations: ['muslim 386', 'ibnKhuzaymah'],
+        citations: ['muslim 386', 'ibnKhuzaymah 1/220'],
         parts: [
           {
             title: {
@@ -195,7 +195,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 25,
-        citations: ['bukhari 614', 'bayhaqi'],
+        citations: ['bukhari 614', 'bayhaqi 1/410'],
         parts: [
           {
             title: {

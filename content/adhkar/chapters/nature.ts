@@ -80,7 +80,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 168,
-        citations: ['malik'],
+        citations: ['malik 2/992'],
         parts: [
           {
             text: [quoteRow(61, 0)],
@@ -183,7 +183,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 172,
-        citations: ['bukhari'],
+        citations: ['fathBari 2/518'],
         parts: [
           {
             text: [quoteRow(63, 0)],
@@ -214,7 +214,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 173,
-        citations: ['bukhari', 'muslim'],
+        citations: ['bukhari 1/205', 'muslim 1/83'],
         parts: [
           {
             text: [quoteRow(64, 0)],
@@ -284,7 +284,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 175,
-        citations: ['tirmidhi 3451', 'darimi'],
+        citations: ['tirmidhi 3451', 'darimi 1/336'],
         parts: [
           {
             text: [quoteRow(66, 0)],

@@ -16,7 +16,7 @@ export const NIGHT_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 112,
-        citations: ['hakim', 'nasaiAmal', 'ibnSunni 757'],
+        citations: ['hakim 1/540', 'ibnSunni 757'],
         parts: [
           {
             text: [quoteRow(28, 0)],

@@ -74,7 +74,7 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 256,
-        citations: ['bukhari', 'muslim 2694'],
+        citations: ['muslim 2694'],
         parts: [
           {
             title: {
@@ -136,7 +136,7 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 259,
-        citations: ['tirmidhi 3464', 'hakim'],
+        citations: ['tirmidhi 3464'],
         parts: [
           {
             title: [1, 4],
@@ -231,7 +231,7 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 263,
-        citations: ['muslim'],
+        citations: ['muslim 4/2073'],
         parts: [
           {
             title: {

@@ -235,7 +235,7 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 106,
-        citations: ['bukhari 3705', 'muslim'],
+        citations: ['bukhari 3705'],
         parts: [
           { ...TASBIH, count: 33, virtue: BEDTIME_TASBIH_VIRTUE },
           { ...TAHMID, count: 33, virtue: BEDTIME_TASBIH_VIRTUE },
@@ -278,7 +278,7 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 109,
-        citations: ['abuDawud 5067', 'tirmidhi'],
+        citations: ['abuDawud 5067'],
         parts: [
           {
             title: [1, 4],

@@ -32,7 +32,7 @@ export const SNEEZING_AND_MARRIAGE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 188,
-        citations: ['bukhari'],
+        citations: ['bukhari 7/125'],
         parts: [
           {
             ...TAHMID,

@@ -188,7 +188,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 59,
-        citations: ['abuDawud 1522', 'nasai'],
+        citations: ['abuDawud 1522'],
         parts: [
           {
             title: [1, 4],
@@ -242,7 +242,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 62,
-        citations: ['nasai 1304', 'ahmad'],
+        citations: ['nasai 1304'],
         parts: [
           {
             title: [1, 3],

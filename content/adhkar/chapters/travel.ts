@@ -60,7 +60,7 @@ export const TRAVEL_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 207,
-        citations: ['muslim'],
+        citations: ['muslim 2/978'],
         parts: [
           {
             text: [
@@ -116,7 +116,7 @@ export const TRAVEL_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 208,
-        citations: ['hakim', 'ibnSunni 524'],
+        citations: ['hakim 2/100', 'ibnSunni 524'],
         parts: [
           {
             text: [quoteRow(96, 0)],
@@ -149,7 +149,7 @@ export const TRAVEL_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 209,
-        citations: ['tirmidhi 3428', 'ibnMajah', 'hakim'],
+        citations: ['tirmidhi 3428', 'hakim 1/538'],
         parts: [
           {
             text: [quoteRow(97, 0)],
@@ -349,7 +349,7 @@ export const TRAVEL_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 216,
-        citations: ['muslim'],
+        citations: ['muslim 4/2080'],
         parts: [
           {
             ...PERFECT_WORDS,
@@ -382,7 +382,7 @@ export const TRAVEL_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 217,
-        citations: ['bukhari 1797', 'muslim'],
+        citations: ['bukhari 1797'],
         parts: [
           {
             text: [quoteRow(104, 0, [9, 38])],

@@ -16,7 +16,12 @@ export const WITR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 116,
-        citations: ['abuDawud 1425', 'tirmidhi 464', 'nasai 1744', 'bayhaqi'],
+        citations: [
+          'abuDawud 1425',
+          'tirmidhi 464',
+          'nasai 1744',
+          'bayhaqi 2/209',
+        ],
         parts: [
           {
             title: [1, 4],
@@ -37,7 +42,7 @@ export const WITR_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 118,
-        citations: ['bayhaqi'],
+        citations: ['bayhaqi 2/211'],
         parts: [
           {
             title: [1, 3],
@@ -73,7 +78,7 @@ export const WITR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 119,
-        citations: ['nasai 1734', 'daraqutni'],
+        citations: ['nasai 1734', 'daraqutni 2/31'],
         parts: [
           {
             title: [1, 3],

@@ -56,6 +56,7 @@ const ROOT_WAW_STEMS = [
   'ʿd',
   'ʿṯ',
   'ʿad',
+  'ʿatt',
   'ḍaʿt',
   'dāʾiʿ',
   'laǧn',
@@ -90,7 +91,9 @@ const WORD_RULES: RewriteRule[] = [
   [/uw(?![aiuwāī])/g, 'ū'],
   [/(?<=[Nūw])A$/, ''],
   // Long vowels that the spelling omits, and the short one that it lengthens.
-  [/(?<=^(?:wa|fa|bi)*(?:ʾil|h|ḏ))a(?=h[aiuī]|ḏ[āi]|ʾulāʾ|lik)/, 'ā'],
+  [/ʾilah/, 'ʾilāh'],
+  [/^haḏ(?=ā$|ihi$)/, 'hāḏ'],
+  [/ḏalika$/, 'ḏālika'],
   [/raḥman(?=[aiu]$)/, 'raḥmān'],
   [/samawāt/, 'samāwāt'],
   [/dāwud/, 'dāwūd'],

@@ -36,6 +36,13 @@ test.each([
     'Инна лилляхи ва инна иляйхи раджи‘ун',
     'İnnâ lillâhi ve innâ ileyhi râciûn',
   ],
+  [quoteRow(67, 0, [1, 2]), 'Dhahabaz-zama’', 'Захабаз-зама’', 'Zehebaz-zame’'],
+  [
+    quoteRow(0, 0, [28, 30]),
+    'Fi hadhal-yawm',
+    'Фи хазаль-йавм',
+    'Fî hâzel-yevm',
+  ],
 ])('row passage %# is spelt in each alphabet', (passage, ...expected) => {
   expect(
     ['en', 'ru', 'tr'].map(language => transliteratePassage(passage, language)),
@@ -88,6 +95,7 @@ test.each([
     quoteRow(58, 0, [4, 5]),
     'Allahumma thabbit-hu',
   ],
+  ['dal assimilated to ta', quoteAyat(3, 194, 194, [3, 4]), 'Ma wa‘attana'],
   ['disjoined letters', quoteAyat(32, 1), 'Alif lam mim'],
   [
     'the end of an ayah',
