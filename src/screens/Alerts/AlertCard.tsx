@@ -22,6 +22,8 @@ interface AlertCardProps {
   icon: IconName;
   title: string;
   time?: string;
+  hint?: string;
+  /** Restates the rows while they are hidden. */
   summary?: string;
   isOn: boolean;
   onToggle: (isOn: boolean) => void;
@@ -36,6 +38,7 @@ export function AlertCard({
   icon,
   title,
   time,
+  hint,
   summary,
   isOn,
   onToggle,
@@ -43,6 +46,7 @@ export function AlertCard({
   children,
 }: AlertCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded && isOn);
+  const subtitle = hint ?? (isExpanded ? undefined : summary);
   const toggleAlert = (isNowOn: boolean): void => {
     onToggle(isNowOn);
     setIsExpanded(isNowOn);
@@ -66,7 +70,7 @@ export function AlertCard({
                 </Text>
               )}
             </Row>
-            {summary ? <Text variant="secondary">{summary}</Text> : null}
+            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </Column>
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}

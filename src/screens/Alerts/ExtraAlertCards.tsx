@@ -26,7 +26,7 @@ function PeriodCard({ id }: { id: 'tahajjud' | 'fridayHour' }): ReactElement {
     <ReminderCard
       id={id}
       time={useNextAlertTime(id)}
-      summary={t(`alerts.hints.${id}`)}
+      hint={t(`alerts.hints.${id}`)}
     >
       <OffsetRow id={id} step={COARSE_STEP_MINUTES} />
       <HadithPanel audioKey={id} />
@@ -42,7 +42,7 @@ function SuhoorCard(): ReactElement {
     <ReminderCard
       id="suhoor"
       time={useNextAlertTime('suhoor')}
-      summary={t(`alerts.suhoorDays.${suhoorDays}`)}
+      hint={t(`alerts.suhoorDays.${suhoorDays}`)}
     >
       <SuhoorLeadRow />
       <ChoiceRow

@@ -37,7 +37,7 @@ function AdhkarCard(): ReactElement {
   return (
     <ReminderCard
       id="adhkar"
-      summary={t(`alerts.frequency.${frequency}`)}
+      hint={t(`alerts.frequency.${frequency}`)}
       isOn={frequency !== 'off'}
       onToggle={isOn => setFrequency(isOn ? 'twiceDaily' : 'off')}
     >
@@ -82,7 +82,7 @@ function ReadingPlanReminderCard(): ReactElement {
   return (
     <ReminderCard
       id="readingPlan"
-      summary={t('alerts.hints.readingPlan')}
+      hint={t('alerts.hints.readingPlan')}
       isOn={plan.isReminderOn}
       onToggle={isReminderOn => dispatch(updatePlan({ isReminderOn }))}
       clockTime={{
@@ -106,7 +106,7 @@ function FastEveCard(): ReactElement {
   return (
     <ReminderCard
       id="fastEve"
-      summary={t('fasts.eveReminderHint')}
+      hint={t('fasts.eveReminderHint')}
       isOn={fastEveReminder}
       onToggle={isOn =>
         dispatch(updateSettings('fastEve', { fastEveReminder: isOn }))
@@ -132,7 +132,7 @@ function KahfCard(): ReactElement {
   return (
     <ReminderCard
       id="kahf"
-      summary={t('alerts.hints.kahf')}
+      hint={t('alerts.hints.kahf')}
       clockTime={{
         value: kahfTime,
         onChange: value =>

@@ -54,7 +54,27 @@ export function createPlayback({
     try {
       await playSounds(signal);
     } finally {
-      if (!signal.aborted) activePlayback.setValue(undefined);
+      if (!signal.aborted) {
+        activeController = undefined;
+        activePlayback.setValue(undefined);
+      }
+    }
+  }
+
+  async function playAlertSound(
+    sound: Sound,
+    isAthan: boolean,
+    signal: AbortSignal,
+  ): Promise<void> {
+    // Android starts the service even when it hides the notification and its Stop action.
+    const { areNotificationsAllowed, blockedModes } =
+      await notifications.getPermissions();
+    if (!areNotificationsAllowed || blockedModes.includes('athan')) return;
+    const options = { signal, playsInSilentMode: false };
+    try {
+      await audio.playSound(sound, options);
+    } catch {
+      if (isAthan) await audio.playSound(BUNDLED_TAKBEER, options);
     }
   }
 
@@ -70,19 +90,10 @@ export function createPlayback({
     const { sound, isAthan } = notification.playback;
     if (!isAthan && activePlayback.getValue()?.notification?.playback?.isAthan)
       return;
-    lastAlertEnd = playExclusively({ notification }, async signal => {
-      // Android starts the service even when it hides the notification and its Stop action.
-      const { areNotificationsAllowed, blockedModes } =
-        await notifications.getPermissions();
-      if (!areNotificationsAllowed || blockedModes.includes('athan')) return;
-      const options = { signal, playsInSilentMode: false };
-      await audio
-        .playSound(sound, options)
-        .catch(() =>
-          isAthan ? audio.playSound(BUNDLED_TAKBEER, options) : undefined,
-        );
-      // The notification has vibrated, and a background task has nowhere to report a failure.
-    }).catch(() => undefined);
+    // A failure is not reported: the notification has vibrated, and there may be no interface.
+    lastAlertEnd = playExclusively({ notification }, signal =>
+      playAlertSound(sound, isAthan, signal),
+    ).catch(() => undefined);
     for (let awaitedEnd; awaitedEnd !== lastAlertEnd;) {
       awaitedEnd = lastAlertEnd;
       await awaitedEnd;

@@ -94,7 +94,10 @@ export async function startTestPhone({ city = 'Istanbul', ...options } = {}) {
       while (clock.getTime() < endTime) {
         const nextTime = Math.min(endTime, getNextAlarmTime());
         // The first stop lets a sound that has ended release the foreground service.
-        for (const instant of [nextTime - 1, nextTime]) {
+        const isPlaying = phone.alerts.activePlayback.getValue() !== undefined;
+        for (const instant of isPlaying
+          ? [nextTime - 1, nextTime]
+          : [nextTime]) {
           clock.setTime(instant);
           await flushTasks();
         }
