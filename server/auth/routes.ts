@@ -12,7 +12,7 @@ import { LANGUAGES, type Language } from '../../libs/core/language';
 import type { ServerContext } from '../context';
 import { sessions } from '../database/schema';
 import { createAddressList, getClientKey } from '../http/clientAddress';
-import { limitBodySize, rejectInvalidInput } from '../http/validation';
+import { rejectInvalidInput, requireJsonBody } from '../http/validation';
 import { deleteAccount } from './deleteAccount';
 import { consumeRateLimit, type RateLimitName } from './rateLimits';
 import { requireSession } from './sessions';
@@ -42,7 +42,7 @@ export function createAuthRoutes(context: ServerContext): Hono {
 
   routes.post(
     '/auth/request-code',
-    limitBodySize(MAX_BODY_BYTES),
+    requireJsonBody(MAX_BODY_BYTES),
     zValidator('json', codeRequestSchema, rejectInvalidInput),
     limitClientRate(context, 'ADDRESS_CODES_PER_HOUR'),
     languageDetector({
@@ -61,7 +61,7 @@ export function createAuthRoutes(context: ServerContext): Hono {
 
   routes.post(
     '/auth/verify',
-    limitBodySize(MAX_BODY_BYTES),
+    requireJsonBody(MAX_BODY_BYTES),
     zValidator('json', verifyRequestSchema, rejectInvalidInput),
     limitClientRate(context, 'ADDRESS_ATTEMPTS_PER_HOUR'),
     async http => {

@@ -1,7 +1,7 @@
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { z } from 'zod';
-import { ApiError } from './errors';
+import { ApiError, createErrorResponse } from './errors';
 
 type ValidationResult =
   { success: true } | { success: false; error: { issues: z.core.$ZodIssue[] } };
@@ -18,28 +18,41 @@ export function rejectInvalidInput(result: ValidationResult): void {
   );
 }
 
+function createSizeError(maxBytes: number): ApiError {
+  return new ApiError('requestTooLarge', `expected at most ${maxBytes} bytes`, {
+    field: 'body',
+  });
+}
+
 /**
  * `bodyLimit` opens the body's stream, after which the Node adapter cannot drain a refused body
- * and drops the connection. So it handles only bodies of unknown length, and announces the close.
+ * and drops the connection. So it serves only bodies of unknown length, and announces the close.
  */
-export function limitBodySize(maxBytes: number): MiddlewareHandler {
-  const rejectBody = (): never => {
-    throw new ApiError(
-      'requestTooLarge',
-      `expected at most ${maxBytes} bytes`,
-      { field: 'body' },
-    );
-  };
-  const limitChunkedBody = bodyLimit({
+function limitChunkedBody(maxBytes: number): MiddlewareHandler {
+  const limitBody = bodyLimit({
     maxSize: maxBytes,
     onError: http => {
       http.header('Connection', 'close');
-      return rejectBody();
+      return createErrorResponse(http, createSizeError(maxBytes));
     },
   });
+  // Hono handles the errors of later handlers inside `next`, so this catches only a failed read.
+  return (http, next) =>
+    limitBody(http, next).catch(() => {
+      throw new ApiError('invalidRequest', 'incomplete', { field: 'body' });
+    });
+}
+
+export function requireJsonBody(maxBytes: number): MiddlewareHandler {
+  const limitChunks = limitChunkedBody(maxBytes);
   return (http, next) => {
     const contentLength = http.req.header('Content-Length');
-    if (contentLength === undefined) return limitChunkedBody(http, next);
-    return Number(contentLength) > maxBytes ? rejectBody() : next();
+    if (Number(contentLength) > maxBytes) throw createSizeError(maxBytes);
+    if (!/json/i.test(http.req.header('Content-Type') ?? '')) {
+      throw new ApiError('invalidRequest', 'expected application/json', {
+        field: 'Content-Type',
+      });
+    }
+    return contentLength === undefined ? limitChunks(http, next) : next();
   };
 }

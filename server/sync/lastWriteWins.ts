@@ -2,16 +2,29 @@ import { compareRecordVersions } from '../../libs/core/api';
 import type { StoredRecord } from '../../libs/core/records/envelope';
 import type { RecordRow } from './pushQueries';
 
+/** A tie serialises both sides. Going from small to large keeps the total cost linear. */
+function selectWinner(versions: StoredRecord[]): StoredRecord {
+  return versions
+    .map(version => ({ version, size: JSON.stringify(version).length }))
+    .sort((first, second) => first.size - second.size)
+    .map(({ version }) => version)
+    .reduce((winner, version) =>
+      compareRecordVersions(version, winner) > 0 ? version : winner,
+    );
+}
+
 /** Keeps the winning version of each record that occurs more than once. */
 export function removeDuplicates(uploads: StoredRecord[]): StoredRecord[] {
-  const winners = new Map<string, StoredRecord>();
+  const versionsByKey = new Map<string, StoredRecord[]>();
   for (const record of uploads) {
     const key = `${record.type}/${record.id}`;
-    const duplicate = winners.get(key);
-    if (!duplicate || compareRecordVersions(record, duplicate) > 0)
-      winners.set(key, record);
+    const versions = versionsByKey.get(key);
+    if (versions) versions.push(record);
+    else versionsByKey.set(key, [record]);
   }
-  return [...winners.values()];
+  return [...versionsByKey.values()].flatMap(versions =>
+    versions.length === 1 ? versions : selectWinner(versions),
+  );
 }
 
 /** Returns the uploads that beat the stored version at their index, and the change in size. */

@@ -84,6 +84,15 @@ test.each([
   );
 });
 
+test('a body of another media type is refused, naming the header', async () => {
+  const response = await server.sendRequest('PUT /sync', {
+    token,
+    body: { records: [] },
+    headers: { 'Content-Type': 'text/plain' },
+  });
+  expectError(response, 400, 'invalidRequest', 'Content-Type');
+});
+
 test('a record may be two days ahead, and no more', async () => {
   const pushAhead = leadMs =>
     server.pushRecords(token, [

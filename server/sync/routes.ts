@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MAX_SYNC_BYTES, pushRequestSchema } from '../../libs/core/api';
 import { requireSession, type SessionEnv } from '../auth/sessions';
 import type { ServerContext } from '../context';
-import { limitBodySize, rejectInvalidInput } from '../http/validation';
+import { rejectInvalidInput, requireJsonBody } from '../http/validation';
 import { createPageReader } from './createPageReader';
 import { createRecordWriter } from './createRecordWriter';
 import { eraseRecords } from './eraseRecords';
@@ -39,7 +39,7 @@ export function createSyncRoutes(context: ServerContext): Hono<SessionEnv> {
 
   routes.put(
     '/sync',
-    limitBodySize(MAX_SYNC_BYTES),
+    requireJsonBody(MAX_SYNC_BYTES),
     zValidator('json', pushRequestSchema, rejectInvalidInput),
     async http =>
       http.json(await pushRecords(http.get('session'), http.req.valid('json'))),
