@@ -50,6 +50,12 @@ module.exports = {
       ],
       modulePathIgnorePatterns: ignoredPaths,
       resolver: 'react-native-worklets/jest/resolver',
+      // Metro takes the source, as here. The CommonJS build's gestures cannot become worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: [
         `/node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify|@reduxjs|immer|react-redux|expo[^/]*|${esModulePackages.join('|')})/)`,

@@ -90,7 +90,12 @@ export const CONTENT_STEPS: ContentStep[] = [
   },
   {
     name: 'hadith',
-    inputDirectories: ['content/hadith', 'content/audio', 'libs/core/hadith'],
+    inputDirectories: [
+      'content/hadith',
+      'content/adhkar',
+      'content/audio',
+      'libs/core/hadith',
+    ],
     outputDirectories: ['assets/data/hadith', 'sounds/hadith'],
     load: () => import('./hadith/step'),
   },

@@ -11,7 +11,7 @@ const SAMPLE_PARAMETERS = {
 };
 
 /** Every route's path, read from the source because the route tables import React Native. */
-const ROUTE_PATHS = readdirSync(ROUTE_DIRECTORY)
+export const ROUTE_PATHS = readdirSync(ROUTE_DIRECTORY)
   .flatMap(fileName => [
     ...readFileSync(path.join(ROUTE_DIRECTORY, fileName), 'utf8').matchAll(
       /path: '([^']+)'/g,

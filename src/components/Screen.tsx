@@ -63,7 +63,7 @@ function Header({ title, actions }: HeaderProps): ReactElement {
         isCentered={!isTabRoot}
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}
-        style={styles.title}
+        style={[styles.title, isTabRoot && styles.rootTitle]}
       >
         {title}
       </Text>
@@ -130,7 +130,8 @@ const styles = StyleSheet.create({
   },
   // As wide as the actions, to centre the title, and the first to give way to a long one.
   backSide: { minWidth: MIN_TOUCH_SIZE, flexShrink: 10_000 },
-  title: { flexGrow: 1, paddingHorizontal: SPACING.gap },
+  title: { flexGrow: 1 },
+  rootTitle: { paddingHorizontal: SPACING.gap },
   actions: { minWidth: MIN_TOUCH_SIZE },
   toolbar: {
     ...SCREEN_CONTENT_STYLE,
