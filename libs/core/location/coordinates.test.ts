@@ -40,3 +40,7 @@ test.each([
 ])('latitude text %# is refused', latText => {
   expect(parsePosition(latText, '39')).toEqual({ lat: undefined, lng: 39 });
 });
+
+test('a pair that can be split in two ways is refused', () => {
+  expect(parsePosition('21 25 39 49', '')).toEqual({});
+});

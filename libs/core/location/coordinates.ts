@@ -5,11 +5,19 @@ const MAX_DEGREES: Position = { lat: 90, lng: 180 };
 
 /** The positive and the negative hemisphere, in English, Turkish, Russian, Arabic and Urdu. */
 const HEMISPHERE_PATTERNS = {
-  lat: { positive: /^(n|k|с|شمال)/i, negative: /^(s|g|ю|جنوب)/i },
-  lng: { positive: /^(e|d|в|م?شرق)/i, negative: /^(w|b|з|م?غرب)/i },
+  lat: {
+    positive: /^((n|north|k|kuzey)$|с|شمال)/i,
+    negative: /^((s|south|g|güney)$|ю|جنوب)/i,
+  },
+  lng: {
+    positive: /^((e|east|d|doğu)$|в|م?شرق)/i,
+    negative: /^((w|west|b|batı)$|з|م?غرب)/i,
+  },
 };
 const COORDINATE_PATTERN = /^([NSEW]?)(.*\d)[\s°º'′’"″”]*(\D*)$/i;
 const UNIT_SEPARATOR_PATTERN = /[\s°º'′’]+/;
+/** A comma with no space comes last, since it may be a decimal separator. */
+const PAIR_SEPARATOR_PATTERNS = [/[,،]\s|;/g, /\s+/g, /[,،]/g];
 const MAX_TEXT_LENGTH = 100;
 
 /** Parses decimal degrees, or degrees, minutes and seconds, with a sign or a hemisphere. */
@@ -69,12 +77,17 @@ export function parsePosition(
   )
     return position;
   const pairText = latText.replace(/[()]/g, '');
-  const splitPositions = [...pairText.matchAll(/[,،;]\s*|\s+/g)].map(
-    ({ 0: separator, index }) =>
-      parseFields(
-        pairText.slice(0, index),
-        pairText.slice(index + separator.length),
-      ),
-  );
-  return splitPositions.find(isPosition) ?? position;
+  for (const pattern of PAIR_SEPARATOR_PATTERNS) {
+    const [splitPosition, ...otherPositions] = [...pairText.matchAll(pattern)]
+      .map(({ 0: separator, index }) =>
+        parseFields(
+          pairText.slice(0, index),
+          pairText.slice(index + separator.length),
+        ),
+      )
+      .filter(isPosition);
+    if (splitPosition)
+      return otherPositions.length === 0 ? splitPosition : position;
+  }
+  return position;
 }
