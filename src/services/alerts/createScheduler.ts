@@ -129,6 +129,8 @@ export function createScheduler(context: ServiceContext): Scheduler {
   }
 
   function refillNotifications(): Promise<void> {
+    // A background process has no interface that would repeat a failed read.
+    persistence.retryRead();
     if (isRunQueued) return lastRun;
     isRunQueued = true;
     lastRun = lastRun

@@ -109,10 +109,13 @@ describe('on Android', () => {
     const { disk, controls: previousControls } = await startAthanPhone();
     previousControls.storageState.set('unreadable');
     const { platform, controls } = createTestPlatform({ disk, now: DHUHR });
-    startServices(platform);
+    const { alerts } = startServices(platform);
     await flushTasks();
     expect(controls.playbacks).toHaveLength(1);
     expect(controls.getPendingNotifications()).toHaveLength(49);
+    controls.storageState.set('working');
+    await alerts.refillNotifications();
+    expect(controls.getPendingNotifications()).toHaveLength(50);
   });
 
   test('an Athan replaces a preview', async () => {

@@ -95,7 +95,7 @@ async function simulateYear(city, os) {
   for (let cycle = 0; cycle < CYCLE_COUNT; cycle += 1) {
     const startTime = START_TIME + cycle * CYCLE_MS;
     const endTime = startTime + CYCLE_MS;
-    phone.controls.isBackgroundRestricted.set(cycle % 31 !== 0);
+    phone.controls.isBackgroundRestricted.set(cycle % 62 !== 0);
     await applyUserEvents(cycle, startTime);
     await phone.alerts.refillNotifications();
     maxPendingCount = Math.max(maxPendingCount, phone.listPendingIds().length);
