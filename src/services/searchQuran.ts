@@ -1,5 +1,12 @@
 import type { Language } from '../../libs/core/language';
-import { getAyahIndex, type TranslationLanguage } from '../../libs/core/quran';
+import {
+  getAyahIndex,
+  getPageOfAyah,
+  getTranslationFile,
+  getUthmaniFile,
+  type AyahTextFile,
+  type TranslationLanguage,
+} from '../../libs/core/quran';
 import {
   findNamedTargets,
   getTermBlockFile,
@@ -11,7 +18,10 @@ import {
 } from '../../libs/core/quranSearch';
 import { DAGGER_ALIF, listBlockIndices } from '../../libs/core/search';
 import type { ServiceContext } from './context';
-import { loadContent } from './loadContent';
+import { getContentQuery, loadContent } from './loadContent';
+
+/** The rows on a phone's first screen. */
+const PRELOADED_RESULT_COUNT = 6;
 
 export interface QuranSearchResults {
   query: string;
@@ -78,4 +88,37 @@ export async function searchQuran(
     language,
   ].find(code => code !== 'ar');
   return { query, surahs, ayahIndices, matches, translationLanguage };
+}
+
+/** Without a translation both files are the Uthmani one, which is read once. */
+export function getResultFiles(
+  ayahIndex: number,
+  language: TranslationLanguage | undefined,
+): [uthmani: AyahTextFile, translation: AyahTextFile] {
+  const page = getPageOfAyah(ayahIndex);
+  const uthmaniFile = getUthmaniFile(page);
+  return [
+    uthmaniFile,
+    language ? getTranslationFile(language, page) : uthmaniFile,
+  ];
+}
+
+/** Also reads the texts of the first results, so that they replace the previous ones in one frame. */
+export async function searchQuranAndPreload(
+  context: ServiceContext,
+  query: string,
+  language: Language,
+): Promise<QuranSearchResults> {
+  const results = await searchQuran(context, query, language);
+  await Promise.all(
+    results.ayahIndices
+      .slice(0, PRELOADED_RESULT_COUNT)
+      .flatMap(ayahIndex =>
+        getResultFiles(ayahIndex, results.translationLanguage),
+      )
+      .map(file =>
+        context.queryClient.prefetchQuery(getContentQuery(context, file)),
+      ),
+  );
+  return results;
 }

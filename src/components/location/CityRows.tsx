@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Highlights, Section, Text, Touchable } from '../../../libs/components';
 import type { CityResult } from '../../../libs/core/cities';
@@ -11,7 +11,11 @@ interface CityRowsProps {
   onSelect: (cityIndex: number) => void;
 }
 
-export function CityRows({ results, onSelect }: CityRowsProps): ReactElement {
+/** Memoised, so that a keystroke renders the rows once, when its results are ready. */
+export const CityRows = memo(function CityRows({
+  results,
+  onSelect,
+}: CityRowsProps): ReactElement {
   const separator = useFormatter().t('location.detailSeparator');
   return (
     <Section>
@@ -33,7 +37,7 @@ export function CityRows({ results, onSelect }: CityRowsProps): ReactElement {
       ))}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

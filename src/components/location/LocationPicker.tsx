@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Button, useToast } from '../../../libs/components';
 import { getCityDirectoryFile } from '../../../libs/core/cities';
 import {
@@ -38,18 +38,24 @@ export function LocationPicker({
   useContent(getCityDirectoryFile(language));
   const search = useSearch('cities', query, findCities);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { mutate: readCity } = useMutation({
-    mutationFn: (cityIndex: number) =>
-      loadCity(services, cityIndex).then(createCityEntry),
-    onError: () =>
-      showToast({ message: t('common.contentErrorMessage'), isError: true }),
-  });
+  const isDoneRef = useRef(false);
 
   const saveEntry = (entry: LocationEntry): void => {
+    // A second tap while the city is being read must not leave a second screen.
+    if (isDoneRef.current) return;
+    isDoneRef.current = true;
     setIsSheetOpen(false);
     dispatch(addLocation(entry));
     onDone();
   };
+  const { mutate: selectCity } = useMutation({
+    mutationFn: (cityIndex: number) =>
+      loadCity(services, cityIndex).then(createCityEntry),
+    onSuccess: saveEntry,
+    onError: () =>
+      showToast({ message: t('common.contentErrorMessage'), isError: true }),
+  });
+
   const coordinatesAction = {
     label: t('location.enterCoordinates'),
     onPress: () => setIsSheetOpen(true),
@@ -58,10 +64,7 @@ export function LocationPicker({
   function renderResults(): ReactElement {
     if (!search.data) return <ContentFallback query={search} rowHeight={56} />;
     return search.data.length > 0 ? (
-      <CityRows
-        results={search.data}
-        onSelect={cityIndex => readCity(cityIndex, { onSuccess: saveEntry })}
-      />
+      <CityRows results={search.data} onSelect={selectCity} />
     ) : (
       <NoResultsCard
         query={query}

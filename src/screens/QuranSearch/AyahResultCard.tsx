@@ -12,15 +12,16 @@ import {
 import type { Language } from '../../../libs/core/language';
 import {
   formatAyahTitle,
-  getTranslationFile,
-  getUthmaniFile,
   getAyahPosition,
   getAyahReference,
 } from '../../../libs/core/quran';
 import { createExcerpt } from '../../../libs/core/quranSearch';
 import { SPACING } from '../../../libs/styles';
 import { useContent, useFormatter } from '../../hooks';
-import type { QuranSearchResults } from '../../services/searchQuran';
+import {
+  getResultFiles,
+  type QuranSearchResults,
+} from '../../services/searchQuran';
 
 const MAX_WORD_COUNTS = { arabic: 14, translation: 24 };
 
@@ -36,13 +37,12 @@ export function AyahResultCard({
   const { t, language } = useFormatter();
   const navigation = useNavigation();
   const position = getAyahPosition(ayahIndex);
-  const uthmaniFile = getUthmaniFile(position.page);
-  const uthmaniQuery = useContent(uthmaniFile);
-  const translationQuery = useContent(
-    translationLanguage
-      ? getTranslationFile(translationLanguage, position.page)
-      : uthmaniFile,
+  const [uthmaniFile, translationFile] = getResultFiles(
+    ayahIndex,
+    translationLanguage,
   );
+  const uthmaniQuery = useContent(uthmaniFile);
+  const translationQuery = useContent(translationFile);
   const uthmaniText = uthmaniQuery.data?.get(ayahIndex);
   const translation = translationQuery.data?.get(ayahIndex);
   const isTranslationSearch =

@@ -5,7 +5,7 @@ import { ContentFallback, Screen } from '../../components';
 import { NoResultsCard } from '../../components/NoResultsCard';
 import { useContent, useFormatter } from '../../hooks';
 import { useSearch } from '../../hooks/useSearch';
-import { searchQuran } from '../../services/searchQuran';
+import { searchQuranAndPreload } from '../../services/searchQuran';
 import { ResultList } from './ResultList';
 import { SearchExamples } from './SearchExamples';
 
@@ -14,7 +14,7 @@ export function QuranSearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   // Read before the first keystroke.
   useContent(QURAN_DIRECTORY_FILE);
-  const search = useSearch('quran', query, searchQuran);
+  const search = useSearch('quran', query, searchQuranAndPreload);
   const results = search.data;
   const hasResults =
     results !== undefined &&

@@ -9,6 +9,9 @@ import type { QuranSearchResults } from '../../services/searchQuran';
 import { SurahRow } from '../Quran/IndexRows';
 import { AyahResultCard } from './AyahResultCard';
 
+/** About one row beyond the screen: each row may read two files on every keystroke. */
+const DRAW_DISTANCE = 120;
+
 /** Memoised, so that a keystroke renders the rows once, when its results are ready. */
 export const ResultList = memo(function ResultList({
   results,
@@ -26,6 +29,7 @@ export const ResultList = memo(function ResultList({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       data={results.ayahIndices}
       renderItem={({ item }) => (
         <AyahResultCard ayahIndex={item} results={results} />
