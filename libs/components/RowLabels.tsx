@@ -19,7 +19,7 @@ export function RowLabels({
   subtitle,
   variant = 'label',
   color,
-  numberOfLines,
+  numberOfLines = 2,
   children,
 }: RowLabelsProps): ReactElement {
   return (
@@ -28,17 +28,13 @@ export function RowLabels({
         variant={variant}
         color={color}
         direction="auto"
-        numberOfLines={numberOfLines ?? 2}
+        numberOfLines={numberOfLines}
         style={LABEL_STYLE}
       >
         {title}
       </Text>
       {subtitle !== undefined && (
-        <Text
-          variant="secondary"
-          numberOfLines={numberOfLines}
-          style={LABEL_STYLE}
-        >
+        <Text variant="secondary" style={LABEL_STYLE}>
           {subtitle}
         </Text>
       )}

@@ -3,12 +3,19 @@ import type { CountSession } from './records';
 import { getItemCount, isItemDone, type CountScope } from './sessions';
 
 /** No dhikr is recited this quickly, so a tap this soon after a completion continues its rhythm. */
-export const RAPID_TAP_INTERVAL_MS = 700;
+const RAPID_TAP_INTERVAL_MS = 700;
 
 interface TapResult {
   item: ListItem;
   /** The tap completes `item` before it could be read, so `item` must stay expanded. */
   isPremature: boolean;
+}
+
+export function isRapidTap(
+  tapInstant: number,
+  completionInstant: number,
+): boolean {
+  return Math.abs(tapInstant - completionInstant) < RAPID_TAP_INTERVAL_MS;
 }
 
 /** Returns the first unfinished item with a target from `startItemId` on, wrapping round. */

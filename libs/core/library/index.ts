@@ -1,3 +1,4 @@
 export * from './catalogIndex';
 export * from './search';
+export * from './searchDocuments';
 export * from './sharing';

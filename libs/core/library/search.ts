@@ -1,131 +1,86 @@
 import {
-  createSearchKey,
   findMatchRanges,
   findToken,
   matchesAllTokens,
   type TextRange,
 } from '../search';
-import type { Library, LibraryChapter, LibraryEntry } from './catalogIndex';
+import type { LibraryEntry } from './catalogIndex';
+import type { SearchDocument, SearchField } from './searchDocuments';
 
 const EXCERPT_LEAD_LENGTH = 30;
 const EXCERPT_LENGTH = 160;
+/** A shorter query would match across word boundaries by chance. */
+const RESPACED_QUERY_LENGTH = { min: 6, max: 80 };
 
-interface SearchField {
-  kind: 'dhikr' | 'quran' | 'transliteration' | 'meaning';
-  text: string;
-  searchKey: string;
-}
-
-/** A chapter, or with `entry`, one item or the narration of that entry. */
-export interface SearchDocument {
-  chapter: LibraryChapter;
-  entry?: LibraryEntry;
-  title: string;
-  titleKey: string;
-  fields: SearchField[];
-  /** The keys of the title, the chapter's title and every field. */
-  searchKey: string;
+export interface SearchResult {
+  document: SearchDocument;
+  /** The query, divided into words as the document divides it. */
+  tokens: readonly string[];
 }
 
 export interface Excerpt extends Omit<SearchField, 'searchKey'> {
   ranges: TextRange[];
 }
 
-function createEntryDocuments(
-  chapterDocument: SearchDocument,
-  entry: LibraryEntry,
-): SearchDocument[] {
-  const { chapter } = chapterDocument;
-  function createDocument(
-    title: string,
-    texts: { kind: SearchField['kind']; text?: string }[],
-  ): SearchDocument {
-    const titleKey = createSearchKey(title);
-    const fields = texts.flatMap(({ kind, text }) =>
-      text ? { kind, text, searchKey: createSearchKey(text) } : [],
-    );
-    const searchKey = [
-      titleKey,
-      chapterDocument.titleKey,
-      ...fields.map(field => field.searchKey),
-    ].join(' ');
-    return { chapter, entry, title, titleKey, fields, searchKey };
-  }
-  const documents = entry.items.map(item =>
-    createDocument(item.title, [
-      { kind: 'meaning', text: item.meaning },
-      { kind: 'transliteration', text: item.transliteration },
-      ...item.arabic,
-    ]),
+/** People divide transliterated words freely: `subhanallah` must find `Subhan Allah`. */
+function createRespacingPattern(tokens: readonly string[]): RegExp | undefined {
+  const letters = Array.from(tokens.join(''));
+  const { min, max } = RESPACED_QUERY_LENGTH;
+  // Tokens hold only letters and digits, so they need no escaping.
+  return letters.length >= min && letters.length <= max
+    ? new RegExp(` ${letters.join(' ?')}`)
+    : undefined;
+}
+
+/** Returns the index of the first criterion that the result meets, so lower is better. */
+function getRank({ document, tokens }: SearchResult): number {
+  const phrase = tokens.join(' ');
+  const phraseOffsets = document.fields.map(field =>
+    findToken(field.searchKey, phrase),
   );
-  if (!entry.narration) return documents;
   return [
-    ...documents,
-    createDocument(chapter.title, [
-      { kind: 'meaning', text: entry.narration.meaning },
-      { kind: 'dhikr', text: entry.narration.arabic },
-    ]),
-  ];
-}
-
-export function createSearchDocuments(library: Library): SearchDocument[] {
-  return library.chapters.flatMap(chapter => {
-    const { title, keywords = '' } = chapter;
-    const titleKey = createSearchKey(title);
-    const chapterDocument = {
-      chapter,
-      title,
-      titleKey,
-      fields: [],
-      searchKey: `${titleKey} ${createSearchKey(keywords)}`,
-    };
-    return [
-      chapterDocument,
-      ...chapter.entries.flatMap(entry =>
-        createEntryDocuments(chapterDocument, entry),
-      ),
-    ];
-  });
-}
-
-/** Lower is better: chapters, then entries by title, by phrase, and by scattered words. */
-function getRank(
-  document: SearchDocument,
-  tokens: readonly string[],
-  phrase: string,
-): number {
-  const matchesTitle = matchesAllTokens(document.titleKey, tokens);
-  if (!document.entry) return matchesTitle ? 0 : 1;
-  if (matchesTitle) return 2;
-  return document.fields.some(field => findToken(field.searchKey, phrase) >= 0)
-    ? 3
-    : 4;
+    !document.entry && matchesAllTokens(document.titleKey, tokens),
+    !document.entry,
+    document.titleKey === phrase,
+    matchesAllTokens(document.nameKey, tokens),
+    phraseOffsets.includes(0),
+    phraseOffsets.some(offset => offset > 0),
+    true,
+  ].indexOf(true);
 }
 
 /** Returns the matching chapters and each matching entry's best document, best first. */
 export function searchLibrary(
   documents: readonly SearchDocument[],
-  tokens: readonly string[],
-): SearchDocument[] {
-  if (tokens.length === 0) return [];
-  const phrase = tokens.join(' ');
+  queryTokens: readonly string[],
+): SearchResult[] {
+  if (queryTokens.length === 0) return [];
+  const respacingPattern = createRespacingPattern(queryTokens);
   const listedEntries = new Set<LibraryEntry>();
   return documents
-    .filter(document => matchesAllTokens(document.searchKey, tokens))
-    .map(document => ({ document, rank: getRank(document, tokens, phrase) }))
+    .flatMap(document => {
+      const tokens = matchesAllTokens(document.searchKey, queryTokens)
+        ? queryTokens
+        : respacingPattern
+            ?.exec(` ${document.nameKey} ${document.transliterationKey}`)?.[0]
+            .trim()
+            .split(' ');
+      return tokens
+        ? { document, tokens, rank: getRank({ document, tokens }) }
+        : [];
+    })
     .sort((first, second) => first.rank - second.rank)
-    .map(({ document }) => document)
     .filter(
-      ({ entry }) =>
+      ({ document: { entry } }) =>
         !entry || (!listedEntries.has(entry) && listedEntries.add(entry)),
     );
 }
 
 /** Returns the words around the first match in the field that matches the most tokens. */
-export function createExcerpt(
-  { fields }: SearchDocument,
-  tokens: readonly string[],
-): Excerpt | undefined {
+export function createExcerpt({
+  document: { fields },
+  tokens,
+}: SearchResult): Excerpt | undefined {
   const matchCounts = fields.map(
     field =>
       tokens.filter(token => findToken(field.searchKey, token) >= 0).length,

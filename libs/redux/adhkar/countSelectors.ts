@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
+  ADHKAR_LIMITS,
   calculateHistory,
   calculateProgress,
   createCountScope,
@@ -28,6 +29,9 @@ import { selectListItems } from './listSelectors';
 
 const COUNT_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
+/** Bounds the caches that are keyed by a date, with room for every list's card. */
+const CACHE_OPTIONS = { maxSize: 2 * ADHKAR_LIMITS.listCount };
+
 const getScope = weakMapMemoize(
   (
     items: readonly ListItem[],
@@ -35,6 +39,7 @@ const getScope = weakMapMemoize(
     date: IsoDate,
     prayer: ObligatoryPrayer,
   ) => createCountScope(listId, items, { date, prayer }),
+  CACHE_OPTIONS,
 );
 
 const getSessions = weakMapMemoize(
@@ -44,6 +49,7 @@ const getSessions = weakMapMemoize(
         .filter(id => id.startsWith(idPrefix))
         .flatMap(id => table[id]?.data ?? []),
     ),
+  CACHE_OPTIONS,
 );
 
 const getProgress = weakMapMemoize(calculateProgress);

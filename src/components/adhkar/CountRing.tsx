@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ProgressRing, Text } from '../../../libs/components';
-import { useTheme } from '../../../libs/styles';
 import { formatCount } from './labels';
 
 /** The width of a bold tabular digit, and a line's height, in ems. */
@@ -14,7 +13,6 @@ const MAX_LINE_LENGTH = 8;
 interface CountRingProps {
   count: number;
   target: number | null;
-  /** The diameter at the default text size. */
   size: number;
   testID?: string;
 }
@@ -26,19 +24,15 @@ export function CountRing({
   size,
   testID,
 }: CountRingProps): ReactElement {
-  const diameter = Math.round(size * useTheme().textScale);
   const label = formatCount(count, target);
   const lines =
     label.length > MAX_LINE_LENGTH ? label.split(/(?=\/)/) : [label];
   const lineLength = Math.max(...lines.map(line => line.length));
   const fontSize =
-    diameter *
+    size *
     Math.min(MAX_FONT_SIZE, MAX_LABEL_WIDTH / (lineLength * DIGIT_WIDTH));
   return (
-    <ProgressRing
-      size={diameter}
-      fraction={target === null ? 0 : count / target}
-    >
+    <ProgressRing size={size} fraction={target === null ? 0 : count / target}>
       <Text
         testID={testID}
         variant="title"

@@ -1,16 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  ActionSheet,
   Card,
+  createAccessibilityActions,
   IconButton,
   Touchable,
+  type MenuAction,
   type TouchableProps,
 } from '../../../libs/components';
-import { createAccessibilityActions } from '../../../libs/components/accessibilityActions';
-import {
-  ActionSheet,
-  type MenuAction,
-} from '../../../libs/components/ActionSheet';
 import { SPACING } from '../../../libs/styles';
 import { useFormatter } from '../../hooks';
 

@@ -3,10 +3,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
-import { Icon, Touchable } from '../../../libs/components';
-import type { MenuAction } from '../../../libs/components/ActionSheet';
-import { SwipeableRow } from '../../../libs/components/SwipeableRow';
-import { SPACING } from '../../../libs/styles';
+import { Icon, SwipeableRow, type MenuAction } from '../../../libs/components';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../libs/styles';
 import { useFormatter, usePlatform } from '../../hooks';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
 import { MenuRow, type MenuRowProps } from './MenuRow';
@@ -114,15 +112,15 @@ export function SortableRow({
           disabled={disabled}
           actions={[...actions, ...sortControls.moveActions, deleteAction]}
           accessory={
-            <Touchable
+            <View
               aria-hidden
-              tabIndex={-1}
               testID="drag-handle"
-              onPressIn={sortControls.startDrag}
+              onStartShouldSetResponder={() => true}
+              onResponderGrant={sortControls.startDrag}
               style={styles.handle}
             >
               <Icon name="drag-horizontal-variant" color="secondaryText" />
-            </Touchable>
+            </View>
           }
         />
       )}
@@ -135,6 +133,7 @@ const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.gap },
   draggedRow: { transform: [{ scale: 1.03 }] },
   handle: {
+    width: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     touchAction: 'none',

@@ -30,9 +30,7 @@ export function describeListWindow(
 ): string {
   if (list.kind === 'afterPrayer') return t(`lists.after.${currentPrayer}`);
   return t(
-    list.kind === 'sleep'
-      ? 'lists.after.isha'
-      : `lists.windows.${list.linkedPrayer}`,
+    `lists.windows.${list.kind === 'sleep' ? 'isha' : list.linkedPrayer}`,
   );
 }
 

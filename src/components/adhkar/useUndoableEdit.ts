@@ -1,5 +1,4 @@
-import { useToast } from '../../../libs/components';
-import type { MenuAction } from '../../../libs/components/ActionSheet';
+import { useToast, type MenuAction } from '../../../libs/components';
 import type { DhikrList } from '../../../libs/core/adhkar';
 import { isolateText } from '../../../libs/core/language';
 import { deleteList, resetBuiltinList } from '../../../libs/redux/adhkar';

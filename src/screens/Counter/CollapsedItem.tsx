@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Text, Touchable } from '../../../libs/components';
+import {
+  Card,
+  Icon,
+  RowLabels,
+  Text,
+  Touchable,
+} from '../../../libs/components';
 import { selectItemCount } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { SPACING } from '../../../libs/styles';
 import { describeCount, formatCount } from '../../components/adhkar/labels';
-import { RowLabels } from '../../../libs/components/RowLabels';
 import { useFormatter } from '../../hooks';
 import { UndoButton } from './CountButton';
 import type { ItemProps, PressHandlers } from './itemProps';

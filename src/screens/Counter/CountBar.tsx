@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Row, Touchable } from '../../../libs/components';
-import { RowLabels } from '../../../libs/components/RowLabels';
+import { Row, RowLabels, Touchable } from '../../../libs/components';
 import type { Library } from '../../../libs/core/library';
 import { selectItemCount } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';

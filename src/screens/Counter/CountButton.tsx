@@ -1,10 +1,12 @@
 import { useEffect, useRef, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, Pressable, type View } from 'react-native';
-import { IconButton } from '../../../libs/components';
-import { createAccessibilityActions } from '../../../libs/components/accessibilityActions';
+import {
+  createAccessibilityActions,
+  IconButton,
+} from '../../../libs/components';
 import { selectItemCount } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';
-import { createStyles, RADIUS } from '../../../libs/styles';
+import { createStyles, RADIUS, useTheme } from '../../../libs/styles';
 import { CountRing } from '../../components/adhkar/CountRing';
 import { describeCount } from '../../components/adhkar/labels';
 import { useFormatter, usePlatform } from '../../hooks';
@@ -38,6 +40,7 @@ export function CountButton({
   testID,
 }: CountButtonProps): ReactElement {
   const { t } = useFormatter();
+  const { textScale } = useTheme();
   const styles = useStyles();
   const count = useAppSelector(state => selectItemCount(state, scope, item));
   const progress = describeCount(t, count, item.target);
@@ -56,7 +59,7 @@ export function CountButton({
       style={({ pressed }) => [styles.ring, pressed && styles.pressedRing]}
     >
       <CountRing
-        size={RING_SIZE}
+        size={Math.round(RING_SIZE * textScale)}
         count={count}
         target={item.target}
         testID={testID}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useEffectEvent,
@@ -9,15 +8,15 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StateCard } from '../../../libs/components';
 import type { CountScope, ListItem } from '../../../libs/core/adhkar';
 import type { Library } from '../../../libs/core/library';
 import { SPACING } from '../../../libs/styles';
 import { SCREEN_CONTENT_STYLE } from '../../components';
-import { useFormatter, usePlatform } from '../../hooks';
+import { usePlatform } from '../../hooks';
 import { COLLAPSED_ITEM_HEIGHT } from './CollapsedItem';
 import { CountBar } from './CountBar';
 import { CounterItem } from './CounterItem';
+import { FinishedCard } from './FinishedCard';
 import { useCounter } from './useCounter';
 import { useRingVisibility } from './useRingVisibility';
 
@@ -38,22 +37,6 @@ function findScrollIndex(rows: readonly CounterRow[], index: number): number {
   return isFreeCounter(rows[index - 1])
     ? findScrollIndex(rows, index - 1)
     : Math.max(0, index);
-}
-
-function FinishedCard({ minHeight }: { minHeight: number }): ReactElement {
-  const { t } = useFormatter();
-  const navigation = useNavigation();
-  return (
-    <View role="status" style={{ minHeight }}>
-      <StateCard
-        testID="list-finished"
-        icon="check"
-        title={t('counter.finishedTitle')}
-        message={t('counter.finishedMessage')}
-        action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
-      />
-    </View>
-  );
 }
 
 interface CounterListProps {
@@ -121,7 +104,8 @@ export function CounterList({
     item: CounterRow;
     index: number;
   }): ReactElement {
-    if (row === 'finished') return <FinishedCard minHeight={fillHeight} />;
+    if (row === 'finished')
+      return <FinishedCard minHeight={fillHeight + NEXT_ITEM_SPACE} />;
     const isExpanded = row === expandedItem || isFreeCounter(row);
     return (
       <CounterItem

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import {
   findPendingItem,
-  RAPID_TAP_INTERVAL_MS,
+  isRapidTap,
   resolveTap,
   type CountScope,
   type ListItem,
@@ -67,8 +67,7 @@ export function useCounter(scope: CountScope): Counter {
 
     function countItem(tappedItem: ListItem): void {
       const now = platform.clock.getTime();
-      const isRapid =
-        Math.abs(now - lastCompletionInstant.current) < RAPID_TAP_INTERVAL_MS;
+      const isRapid = isRapidTap(now, lastCompletionInstant.current);
       const sessions = selectSessions(store.getState(), scope);
       const { item, isPremature } = resolveTap(
         sessions,

@@ -12,7 +12,7 @@ import {
 import {
   createExcerpt,
   type Excerpt,
-  type SearchDocument,
+  type SearchResult,
 } from '../../../libs/core/library';
 import { findMatchRanges } from '../../../libs/core/search';
 import { SPACING } from '../../../libs/styles';
@@ -35,18 +35,17 @@ function ExcerptText({ kind, text, ranges }: Excerpt): ReactElement {
 }
 
 interface SearchResultCardProps {
-  result: SearchDocument;
-  tokens: readonly string[];
+  result: SearchResult;
   onPress: () => void;
 }
 
 export function SearchResultCard({
   result,
-  tokens,
   onPress,
 }: SearchResultCardProps): ReactElement {
-  const { title, chapter } = result;
-  const excerpt = createExcerpt(result, tokens);
+  const { tokens } = result;
+  const { title, chapter, entry } = result.document;
+  const excerpt = createExcerpt(result);
   return (
     <Card
       size="small"
@@ -54,7 +53,7 @@ export function SearchResultCard({
       onPress={onPress}
       style={styles.card}
     >
-      {!result.entry && <IconBox name="book-open-variant" />}
+      {!entry && <IconBox name="book-open-variant" />}
       <Column gap="tiny" isFlexible>
         <Text variant="label">
           <Highlights text={title} ranges={findMatchRanges(title, tokens)} />

@@ -7,7 +7,7 @@ import {
   createSearchDocuments,
   searchLibrary,
   type Library,
-  type SearchDocument,
+  type SearchResult,
 } from '../../../libs/core/library';
 import { isQueryTooLong, tokenizeQuery } from '../../../libs/core/search';
 import { SPACING } from '../../../libs/styles';
@@ -31,11 +31,10 @@ export const SearchResults = memo(function SearchResults({
   onChangeQuery,
 }: SearchResultsProps): ReactElement {
   const { t } = useFormatter();
-  const listRef = useRef<FlashListRef<SearchDocument>>(null);
-  const tokens = useMemo(() => tokenizeQuery(query), [query]);
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
   const results = useMemo(
-    () => searchLibrary(getSearchDocuments(library), tokens),
-    [library, tokens],
+    () => searchLibrary(getSearchDocuments(library), tokenizeQuery(query)),
+    [library, query],
   );
   const isTooLong = isQueryTooLong(query);
 
@@ -48,8 +47,13 @@ export const SearchResults = memo(function SearchResults({
       renderItem={({ item }) => (
         <SearchResultCard
           result={item}
-          tokens={tokens}
-          onPress={() => onOpenChapter(item.chapter.number, item.entry?.number)}
+
+          onPress={() =>
+            onOpenChapter(
+              item.document.chapter.number,
+              item.document.entry?.number,
+            )
+          }
         />
       )}
       keyboardShouldPersistTaps="handled"

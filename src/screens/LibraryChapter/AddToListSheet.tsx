@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import {
   Banner,
   Button,
-  Divider,
   Icon,
   ListRow,
   Sheet,
@@ -28,6 +27,14 @@ import { attemptEdit } from '../../components/adhkar/limitMessages';
 import { ListFormSheet } from '../../components/adhkar/ListFormSheet';
 import { useFormatter } from '../../hooks';
 import { useListMembership } from './useListMembership';
+
+function GroupTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="smallLabel" color="secondaryText">
+      {title}
+    </Text>
+  );
+}
 
 function CheckboxRow({
   isChecked,
@@ -124,9 +131,7 @@ export function AddToListSheet({
     >
       {items.length > 1 && (
         <View>
-          <Text role="heading" variant="smallLabel" color="secondaryText">
-            {t('library.parts')}
-          </Text>
+          <GroupTitle title={t('library.parts')} />
           {items.map(item => (
             <CheckboxRow
               key={item.id}
@@ -135,10 +140,10 @@ export function AddToListSheet({
               onPress={() => togglePart(item)}
             />
           ))}
-          <Divider />
         </View>
       )}
       <View>
+        {items.length > 1 && <GroupTitle title={t('library.lists')} />}
         <ListRow
           icon="plus"
           title={t('lists.newList')}

@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, IconBox, Row, Text } from '../../../libs/components';
-import type { MenuAction } from '../../../libs/components/ActionSheet';
+import {
+  Card,
+  IconBox,
+  Row,
+  Text,
+  type MenuAction,
+} from '../../../libs/components';
 import type { CustomItem } from '../../../libs/core/adhkar';
 import { SPACING } from '../../../libs/styles';
 import { useFormatter } from '../../hooks';

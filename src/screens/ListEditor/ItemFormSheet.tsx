@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { TextField } from '../../../libs/components';
+import { TextField, useToast } from '../../../libs/components';
 import {
   createItemFormSchema,
   type ItemFields,
@@ -35,6 +35,7 @@ export function ItemFormSheet({
   const formatter = useFormatter();
   const { t } = formatter;
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const { source, itemId } = draft;
   const schema = useMemo(
     () => createItemFormSchema(source, getFormMessages(formatter)),
@@ -67,6 +68,7 @@ export function ItemFormSheet({
       );
     } else if (customItem) {
       dispatch(addCustomItem(listId, customItem, target));
+      showToast({ message: t('listEditor.added') });
     }
   }
 

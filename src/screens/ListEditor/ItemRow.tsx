@@ -11,7 +11,7 @@ import { removeListItems } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectRecordData } from '../../../libs/redux/records';
 import { getObligatoryPrayerName } from '../../components/adhkar/labels';
-import { RowLabels } from '../../../libs/components/RowLabels';
+import { RowLabels } from '../../../libs/components';
 import {
   SortableRow,
   type SortControls,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { MenuAction } from '../../../libs/components/ActionSheet';
-import { RowLabels } from '../../../libs/components/RowLabels';
+import { RowLabels, type MenuAction } from '../../../libs/components';
 import type {
   AdhkarPeriod,
   CustomList,
