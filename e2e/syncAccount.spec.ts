@@ -1,4 +1,5 @@
 import { createUniqueEmail } from '../dev/server/apiRequests';
+import { addCustomDhikr, createList } from './adhkarActions';
 import { test as baseTest, expect, openApp, seedRecords } from './fixtures';
 import {
   deleteAllData,
@@ -47,13 +48,8 @@ async function syncPages(...pages) {
 
 async function createSharedData(page) {
   await openPath(page, '/lists');
-  await pressButton(page, 'New list');
-  await page.getByLabel('Name', { exact: true }).fill('Friday');
-  await pressSheetButton(page, 'Create');
-  await pressButton(page, 'Write a dhikr');
-  await page.getByLabel('Text', { exact: true }).fill('اللهم صل على محمد');
-  await page.getByLabel('Target count').fill('100');
-  await pressSheetButton(page, 'Add');
+  await createList(page, 'Friday');
+  await addCustomDhikr(page, 'اللهم صل على محمد', '100');
 
   await openPath(page, '/quran/page/1');
   await page

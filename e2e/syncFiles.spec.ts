@@ -71,6 +71,9 @@ test('deleting all data reports a failed remote step, and finishes after a sign-
   page,
 }) => {
   await connectAndExpireDrive(page);
+  const getPendingAlerts = () =>
+    page.evaluate(() => window.devDevice.getPendingNotifications());
+  await expect.poll(getPendingAlerts).not.toEqual([]);
   await deleteAllData(page);
   await expect(
     page.getByText('Your cloud drive: the copy was not deleted'),
@@ -78,9 +81,7 @@ test('deleting all data reports a failed remote step, and finishes after a sign-
   await pressSheetButton(page, 'Sign in');
   await submitPassword(page, 'expired');
   await expectErased(page);
-  await expect
-    .poll(() => page.evaluate(() => window.devDevice.getPendingNotifications()))
-    .toEqual([]);
+  await expect.poll(getPendingAlerts).toEqual([]);
 });
 
 test('an exported file brings back a list that was deleted since', async ({

@@ -35,7 +35,11 @@ export function SyncSection({ controls }: PanelSectionProps): ReactElement {
       >
         Show latest mail
       </button>
-      {mailText && <pre dir="auto">{mailText}</pre>}
+      {mailText && (
+        <pre dir="auto" style={{ overflowWrap: 'anywhere' }}>
+          {mailText}
+        </pre>
+      )}
       <SelectField
         label="Drive access"
         setting={controls.driveState}

@@ -27,7 +27,7 @@ import {
 import type { AppThunk, RootState } from '../types';
 
 export type SyncState = RecordData<'syncState'>;
-export type SyncConnection = RecordData<'syncConnection'>;
+type SyncConnection = RecordData<'syncConnection'>;
 
 export const RECORD_FORMAT: RecordFormat = {
   version: RECORD_FORMAT_VERSION,

@@ -12,9 +12,9 @@ const FREQUENT_EDIT_DELAY_MS = 15 * SECOND_MS;
 /** Written on every tap or page turn. */
 const FREQUENT_TYPES = ['countSession', 'readingPosition'];
 
-export type SyncTrigger = 'open' | 'change';
+type SyncTrigger = 'open' | 'change';
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Schedules a sync. The first call also starts to watch for changes. */
   handleForeground: () => void;
   cancelSync: () => void;
