@@ -9,7 +9,7 @@ export interface CaughtMail {
   text: string;
 }
 
-export interface MailCatcher {
+interface MailCatcher {
   smtpUrl: string;
   /** Newest last. */
   mails: CaughtMail[];

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { PROJECT_DIRECTORY } from '../../content/paths';
 import type { Environment } from '../../server/config';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Resolves with the exit code, which is null if the signal ended the process. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;

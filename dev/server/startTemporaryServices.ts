@@ -14,7 +14,7 @@ import {
 import { createStandInVoices } from './standInAudio';
 import { startMailCatcher, type CaughtMail } from './startMailCatcher';
 
-export interface TemporaryServices {
+interface TemporaryServices {
   environment: Environment;
   mails: CaughtMail[];
   stop: () => Promise<void>;

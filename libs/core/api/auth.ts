@@ -68,6 +68,5 @@ export const verifyRequestSchema = z.object({
 
 export const verifyResponseSchema = z.object({ token: z.string().min(1) });
 
-export type CodeRequest = z.output<typeof codeRequestSchema>;
 export type VerifyRequest = z.output<typeof verifyRequestSchema>;
 export type VerifyResponse = z.output<typeof verifyResponseSchema>;
