@@ -135,7 +135,7 @@ test('methods without fitted parameters stay within a minute of adhan at ordinar
         );
         return PRAYERS.every(
           prayer =>
-            Math.abs(times[prayer] - expected[prayer].setMilliseconds(0)) <=
+            Math.abs(times[prayer] - expected[prayer].setUTCMilliseconds(0)) <=
             MINUTE_MS,
         );
       },
