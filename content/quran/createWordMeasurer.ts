@@ -18,14 +18,11 @@ export function createWordMeasurer(): (word: string) => number {
   const widthsByWord = new Map<string, number>();
 
   const measureWord = (word: string): number => {
-    const { advanceWidth, bbox } = font.layout(
-      word.replace(SAJDAH_OVERLINE, ''),
-    );
-    const spareWidth = Math.max(
-      MIN_SPARE_EM * font.unitsPerEm,
-      -bbox.minX,
-      bbox.maxX - advanceWidth,
-    );
+    const { advanceWidth, bbox } = font.layout(word);
+    const overhang = word.includes(SAJDAH_OVERLINE)
+      ? 0
+      : Math.max(-bbox.minX, bbox.maxX - advanceWidth);
+    const spareWidth = Math.max(MIN_SPARE_EM * font.unitsPerEm, overhang);
     return (
       Math.ceil((100 * (advanceWidth + 2 * spareWidth)) / font.unitsPerEm) / 100
     );

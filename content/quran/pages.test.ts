@@ -78,7 +78,7 @@ test.each([
   'at %i × %i every page fits, and no line is narrowed by over 15%%',
   (width, height) => {
     for (const lines of pages) {
-      const metrics = calculatePageMetrics(lines, { width, height });
+      const metrics = calculatePageMetrics(lines, { width, height }, 3);
       const scales = lines
         .filter(line => line.kind === 'ayat')
         .map(line => fitLine(line, metrics).scaleX);

@@ -26,13 +26,7 @@ const SCALE_RANGE = { min: 0.85, max: 1.12 };
 /** The minimum clears the font's highest mark (1.22 em) and its lowest (0.62 em). */
 const LINE_HEIGHT_RANGE_EM = { min: 1.86, max: 2.5 };
 const CENTERED_WORD_GAP_EM = 0.08;
-
-function clampValue(
-  value: number,
-  range: { min: number; max: number },
-): number {
-  return Math.min(range.max, Math.max(range.min, value));
-}
+const ROUNDING_MARGIN_PX = 0.01;
 
 function listWordWidths(line: MushafLine): number[] {
   return line.kind === 'ayat'
@@ -48,6 +42,7 @@ function sumWidths(widths: readonly number[]): number {
 export function calculatePageMetrics(
   lines: readonly MushafLine[],
   size: Size,
+  pixelRatio: number,
 ): PageMetrics {
   const longestLineEm = Math.max(
     ...lines.map(line => sumWidths(listWordWidths(line))),
@@ -68,7 +63,9 @@ export function calculatePageMetrics(
     availableLineHeight / LINE_HEIGHT_RANGE_EM.min,
   );
   return {
-    fontSize,
+    // Android rounds a font size up to whole pixels, which would use up a word's spare room.
+    fontSize:
+      (Math.floor(fontSize * pixelRatio) - ROUNDING_MARGIN_PX) / pixelRatio,
     lineWidth: Math.min(size.width, fontSize * lineWidthEm * SCALE_RANGE.max),
     lineHeight: Math.min(
       availableLineHeight,
@@ -89,12 +86,10 @@ export function fitLine(
     line.isCentered ? 1 : SCALE_RANGE.max,
   );
   const width = lineWidth / scaleX;
-  const wordGap = clampValue(
-    (width - naturalWidth) / Math.max(1, wordWidths.length - 1),
-    {
-      min: 0,
-      max: line.isCentered ? CENTERED_WORD_GAP_EM * fontSize : Infinity,
-    },
-  );
+  const justifiedGap =
+    Math.max(0, width - naturalWidth) / Math.max(1, wordWidths.length - 1);
+  const wordGap = line.isCentered
+    ? Math.min(justifiedGap, CENTERED_WORD_GAP_EM * fontSize)
+    : justifiedGap;
   return { width, wordGap, scaleX };
 }

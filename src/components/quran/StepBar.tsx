@@ -8,7 +8,7 @@ interface StepBarProps {
   count: number;
   previousLabel: string;
   nextLabel: string;
-  onIndexChange: (index: number) => void;
+  onStep: (step: 1 | -1) => void;
   children: ReactNode;
 }
 
@@ -18,7 +18,7 @@ export function StepBar({
   count,
   previousLabel,
   nextLabel,
-  onIndexChange,
+  onStep,
   children,
 }: StepBarProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -38,7 +38,7 @@ export function StepBar({
         isDirectionFixed
         label={previousLabel}
         disabled={index === 0}
-        onPress={() => onIndexChange(index - 1)}
+        onPress={() => onStep(-1)}
       />
       <Row isFlexible justify="center">
         {children}
@@ -50,7 +50,7 @@ export function StepBar({
         isDirectionFixed
         label={nextLabel}
         disabled={index === count - 1}
-        onPress={() => onIndexChange(index + 1)}
+        onPress={() => onStep(1)}
       />
     </Row>
   );

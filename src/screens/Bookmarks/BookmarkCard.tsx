@@ -8,9 +8,9 @@ import {
   IconButton,
   Row,
   Skeleton,
+  SwipeableRow,
   Text,
 } from '../../../libs/components';
-import { SwipeableRow } from '../../../libs/components/SwipeableRow';
 import {
   formatAyahTitle,
   getAyahIndex,

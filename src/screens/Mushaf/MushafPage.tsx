@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { ArabicText } from '../../../libs/components';
 import {
   calculatePageMetrics,
@@ -45,10 +45,14 @@ export const MushafPage = memo(function MushafPage({
     );
   }
 
-  const pageMetrics = calculatePageMetrics(query.data, {
-    width: size.width * TEXT_WIDTH_RATIO,
-    height: size.height,
-  });
+  const pageMetrics = calculatePageMetrics(
+    query.data,
+    {
+      width: size.width * TEXT_WIDTH_RATIO,
+      height: size.height,
+    },
+    PixelRatio.get(),
+  );
   const { fontSize, lineWidth, lineHeight } = pageMetrics;
   const frameSize = isOpeningPage(page) && {
     width: lineWidth,

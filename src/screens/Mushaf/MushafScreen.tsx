@@ -1,5 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../../../libs/components';
 import {
   calculatePagesPerSpread,
@@ -12,12 +20,11 @@ import {
 import {
   getAyahPosition,
   getPageRange,
-  getSurahName,
   getSurahOfAyah,
   type ReaderPosition,
 } from '../../../libs/core/quran';
 import { useSettings } from '../../../libs/redux/hooks';
-import { Screen } from '../../components';
+import { useTheme } from '../../../libs/styles';
 import { GoToSheet } from '../../components/quran/GoToSheet';
 import { ReaderTheme } from '../../components/quran/ReaderTheme';
 import { StepBar } from '../../components/quran/StepBar';
@@ -25,22 +32,29 @@ import { useFormatter, useKeepAwake, usePlatform } from '../../hooks';
 import { AyahSheet } from './AyahSheet';
 import { PageLabels } from './PageLabels';
 import type { AyahHandlers } from './pageProps';
-import { ReaderActions } from './ReaderActions';
+import type { PagerHandle } from './Pager';
+import { ReaderHeader } from './ReaderHeader';
+import { ReaderOptionsSheet } from './ReaderOptionsSheet';
 import { ReaderPages } from './ReaderPages';
 import { useReaderPosition } from './useReaderPosition';
 
-export function MushafScreen({
-  route,
-}: StaticScreenProps<ReaderPosition>): ReactElement {
-  const { t, language } = useFormatter();
+/** Not a `Screen`: the keyboard of a sheet must not resize the page behind it. */
+function Reader({ position }: { position: ReaderPosition }): ReactElement {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
   const { haptics } = usePlatform();
   const { view } = useSettings('readerSettings');
-  const { page, ayahIndex, setPosition, clearHighlight } = useReaderPosition(
-    route.params,
-  );
+  const {
+    page,
+    ayahIndex,
+    jumpCount,
+    setPosition,
+    jumpToPosition,
+    clearHighlight,
+  } = useReaderPosition(position);
   const [area, setArea] = useState<Size>();
-  const [openSheet, setOpenSheet] = useState<'ayah' | 'goTo'>();
-  const [jumpCount, setJumpCount] = useState(0);
+  const [openSheet, setOpenSheet] = useState<'ayah' | 'goTo' | 'options'>();
+  const pagerRef = useRef<PagerHandle>(null);
   useKeepAwake();
 
   const pagesPerSpread =
@@ -63,65 +77,70 @@ export function MushafScreen({
     }),
     [haptics, setPosition, clearHighlight],
   );
-  const closeSheet = (): void => setOpenSheet(undefined);
-  const jumpToPosition = (position: ReaderPosition): void => {
-    setPosition(position);
-    setJumpCount(jumpCount + 1);
+  const handleLayout = ({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void => {
+    // A covered screen reports an empty area.
+    if (layout.width * layout.height > 0) setArea(layout);
   };
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
-    <ReaderTheme>
-      <Screen
-        title={getSurahName(
-          getSurahOfAyah(ayahIndex ?? getPageRange(page).start),
-          language,
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={{ flex: 1, backgroundColor: colors.mushafPage }}
+    >
+      <ReaderHeader
+        surah={getSurahOfAyah(ayahIndex ?? getPageRange(page).start)}
+        lastVisiblePage={Math.max(...pages)}
+        onOpenOptions={() => setOpenSheet('options')}
+      />
+      <Column isFlexible onLayout={handleLayout}>
+        {area && (
+          <ReaderPages
+            key={jumpCount}
+            pagerRef={pagerRef}
+            area={area}
+            spreadIndex={spreadIndex}
+            pagesPerSpread={pagesPerSpread}
+            highlightedAyahIndex={ayahIndex}
+            handlers={handlers}
+            onSpreadChange={showSpread}
+          />
         )}
-        actions={<ReaderActions page={Math.max(...pages)} />}
-        background="mushafPage"
-        isScrollable={false}
+      </Column>
+      <StepBar
+        index={spreadIndex}
+        count={getSpreadCount(pagesPerSpread)}
+        previousLabel={t('reader.previousPage')}
+        nextLabel={t('reader.nextPage')}
+        onStep={step => pagerRef.current?.turnSlides(step)}
       >
-        <Column
-          isFlexible
-          onLayout={({
-            nativeEvent: {
-              layout: { width, height },
-            },
-          }) => width * height > 0 && setArea({ width, height })}
-        >
-          {area && (
-            <ReaderPages
-              key={jumpCount}
-              area={area}
-              spreadIndex={spreadIndex}
-              pagesPerSpread={pagesPerSpread}
-              highlightedAyahIndex={ayahIndex}
-              handlers={handlers}
-              onSpreadChange={showSpread}
-            />
-          )}
-        </Column>
-        <StepBar
-          index={spreadIndex}
-          count={getSpreadCount(pagesPerSpread)}
-          previousLabel={t('reader.previousPage')}
-          nextLabel={t('reader.nextPage')}
-          onIndexChange={showSpread}
-        >
-          {pages.map((labelledPage, index) => (
-            <PageLabels
-              key={index}
-              page={labelledPage}
-              onPress={() => setOpenSheet('goTo')}
-            />
-          ))}
-        </StepBar>
-      </Screen>
+        {pages.map((labelledPage, index) => (
+          <PageLabels
+            key={index}
+            page={labelledPage}
+            onPress={() => setOpenSheet('goTo')}
+          />
+        ))}
+      </StepBar>
+      {openSheet === 'options' && <ReaderOptionsSheet onClose={closeSheet} />}
       {openSheet === 'goTo' && (
         <GoToSheet onSelect={jumpToPosition} onClose={closeSheet} />
       )}
       {openSheet === 'ayah' && ayahIndex !== undefined && (
         <AyahSheet ayahIndex={ayahIndex} onClose={closeSheet} />
       )}
+    </SafeAreaView>
+  );
+}
+
+export function MushafScreen({
+  route,
+}: StaticScreenProps<ReaderPosition>): ReactElement {
+  return (
+    <ReaderTheme>
+      <Reader position={route.params} />
     </ReaderTheme>
   );
 }

@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
 import { Row } from '../../../libs/components';
 import {
   getSpreadCount,
@@ -7,16 +8,18 @@ import {
 } from '../../../libs/core/mushaf';
 import { getPageOfAyah } from '../../../libs/core/quran';
 import { useSettings } from '../../../libs/redux/hooks';
+import { createStyles } from '../../../libs/styles';
 import { AyahListPage } from './AyahListPage';
 import { MushafPage } from './MushafPage';
 import type { AyahHandlers } from './pageProps';
-import { Pager } from './Pager';
+import { Pager, type PagerHandle } from './Pager';
 import { usePagePrefetch } from './usePagePrefetch';
 
 /** The mounted spreads and one more on each side, the current one first. */
 const PREFETCH_OFFSETS = [0, 1, -1, 2, -2];
 
 interface ReaderPagesProps {
+  pagerRef: Ref<PagerHandle>;
   area: Size;
   spreadIndex: number;
   pagesPerSpread: number;
@@ -26,6 +29,7 @@ interface ReaderPagesProps {
 }
 
 export function ReaderPages({
+  pagerRef,
   area,
   spreadIndex,
   pagesPerSpread,
@@ -33,6 +37,7 @@ export function ReaderPages({
   handlers,
   onSpreadChange,
 }: ReaderPagesProps): ReactElement {
+  const styles = useStyles();
   const isMushaf = useSettings('readerSettings').view === 'mushaf';
   usePagePrefetch(
     isMushaf
@@ -67,17 +72,34 @@ export function ReaderPages({
   return (
     <Pager
       key={pagesPerSpread}
-      index={spreadIndex}
+      ref={pagerRef}
+      initialIndex={spreadIndex}
       count={getSpreadCount(pagesPerSpread)}
       width={area.width}
       onIndexChange={onSpreadChange}
       renderSlide={(index, isCurrent) => (
-        <Row gap="none" align="stretch" isFlexible style={{ direction: 'rtl' }}>
+        <Row
+          gap="none"
+          align="stretch"
+          justify="center"
+          isFlexible
+          style={{ direction: 'rtl' }}
+        >
           {listSpreadPages(index, pagesPerSpread).map(page =>
             renderPage(page, isCurrent),
           )}
+          {pagesPerSpread > 1 && <View style={styles.spine} />}
         </Row>
       )}
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  spine: {
+    position: 'absolute',
+    width: 1,
+    height: '100%',
+    backgroundColor: colors.border,
+  },
+}));

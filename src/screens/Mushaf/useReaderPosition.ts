@@ -12,6 +12,9 @@ import { useServices } from '../../hooks';
 interface ReaderPositionState extends ReturnType<typeof resolvePosition> {
   setPosition: (position: ReaderPosition) => void;
   clearHighlight: () => void;
+  /** Counts the moves that were not page turns. */
+  jumpCount: number;
+  jumpToPosition: (position: ReaderPosition) => void;
 }
 
 /** Keeps the position in the route's parameters, and stores each page that is shown. */
@@ -23,6 +26,7 @@ export function useReaderPosition(
   const { store } = useServices();
   // A damaged link opens at the stored page, so that it cannot lose the reading position.
   const [fallbackPage] = useState(() => selectReadingPage(store.getState()));
+  const [jumpCount, setJumpCount] = useState(0);
   const { page, ayahIndex } = resolvePosition(parameters, fallbackPage);
 
   useEffect(() => store.dispatch(saveReadingPosition(page)), [store, page]);
@@ -35,5 +39,16 @@ export function useReaderPosition(
     () => setPosition({ page: selectReadingPage(store.getState()) }),
     [setPosition, store],
   );
-  return { page, ayahIndex, setPosition, clearHighlight };
+  const jumpToPosition = (position: ReaderPosition): void => {
+    setPosition(position);
+    setJumpCount(jumpCount + 1);
+  };
+  return {
+    page,
+    ayahIndex,
+    setPosition,
+    clearHighlight,
+    jumpCount,
+    jumpToPosition,
+  };
 }

@@ -63,8 +63,10 @@ export function TafsirScreen({
           count={AYAH_COUNT}
           previousLabel={t('tafsir.previousAyah')}
           nextLabel={t('tafsir.nextAyah')}
-          onIndexChange={index =>
-            navigation.setParams({ ayah: getAyahPosition(index).ayah })
+          onStep={step =>
+            navigation.setParams({
+              ayah: getAyahPosition(ayahIndex + step).ayah,
+            })
           }
         >
           <Text variant="label" aria-live="polite" isCentered>

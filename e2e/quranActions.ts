@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+import { expect } from './fixtures';
+import { createPointer, getCenter, type PointerType } from './gestures';
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Neighbouring pages are mounted too, so the check is that this one fills the view. */
+export async function expectPage(
+  page: Page,
+  pageNumber: number,
+  view: 'mushaf' | 'ayah' = 'mushaf',
+) {
+  await expect(page.getByTestId(`${view}-page-${pageNumber}`)).toBeInViewport({
+    ratio: 0.999,
+  });
+  await expect(
+    page
+      .getByLabel(`Page ${pageNumber}.`)
+      .or(page.getByLabel(`صفحة ${pageNumber}.`)),
+  ).toBeVisible();
+}
+
+/** Holds the tenth line of page 42, which lies inside 2:255, until its sheet opens. */
+export async function openAyatAlKursiSheet(
+  page: Page,
+  pointerType: PointerType = 'mouse',
+) {
+  const pointer = await createPointer(page, pointerType);
+  await pointer.pressAt(
+    await getCenter(
+      page.getByTestId('mushaf-page-42').getByTestId('mushaf-line').nth(9),
+    ),
+  );
+  await page.getByRole('heading', { name: 'Al-Baqarah 2:255' }).waitFor();
+  await pointer.release();
+}

@@ -1,0 +1,64 @@
+import { getAyahIndex, listAyahIndexes } from '../libs/core/quran';
+import { getTafsirFile } from '../libs/core/quran/tafsir';
+import { expect, openApp, test } from './fixtures';
+import { pressButton } from './quranActions';
+
+/** The English edition is a download that a build may lack, so a small one is served here. */
+test.beforeEach(async ({ page }) => {
+  const { path, range } = getTafsirFile('mukhtasarEn', 1);
+  await page.route(`**/data/${path}`, route =>
+    route.fulfill({
+      json: listAyahIndexes(range).map(index => `Entry ${index}`),
+    }),
+  );
+  await page.route('**/data/tafsir/index.json', async route => {
+    const packagedEditions = (await (await route.fetch()).json()).slice(0, 2);
+    const missingAyahIndexes = [getAyahIndex({ surah: 2, ayah: 2 })];
+    await route.fulfill({
+      json: [...packagedEditions, { id: 'mukhtasarEn', missingAyahIndexes }],
+    });
+  });
+});
+
+test('tafsir opens in the interface’s language, steps across surahs and replaces a missing entry', async ({
+  page,
+}) => {
+  await openApp(page, '/quran/tafsir/1:7');
+  await expect(page.getByTestId('tafsir-work')).toContainText('Al-Mukhtasar');
+  await expect(page.getByTestId('tafsir-text')).toHaveText('Entry 6');
+  await pressButton(page, 'Next ayah');
+  await expect(page.getByText('Al-Baqarah 2:1')).toBeVisible();
+  await pressButton(page, 'Next ayah');
+  await expect(
+    page.getByText('Al-Mukhtasar is not available for this ayah'),
+  ).toBeVisible();
+  await expect(page.getByTestId('tafsir-work')).toContainText('al-Muyassar');
+  await pressButton(page, 'Previous ayah');
+  await expect(page.getByTestId('tafsir-text')).toHaveText('Entry 7');
+});
+
+for (const [language, workName, interfaceDirection, workDirection] of [
+  ['en', 'al-Jalalayn', 'ltr', 'rtl'],
+  ['ar', 'المختصر', 'rtl', 'ltr'],
+]) {
+  test(`a chosen tafsir keeps its own direction in the ${language} interface`, async ({
+    page,
+  }) => {
+    await openApp(page, '/quran/tafsir/1:2', { language });
+    await expect(page.getByTestId('tafsir-text')).toHaveCSS(
+      'direction',
+      interfaceDirection,
+    );
+    await page.getByTestId('tafsir-work').click();
+    await page.getByRole('radio', { name: workName }).click();
+    await expect(page.getByTestId('tafsir-text')).toHaveCSS(
+      'direction',
+      workDirection,
+    );
+    await expect(page.getByTestId('tafsir-work').getByText(workName)).toHaveCSS(
+      'direction',
+      interfaceDirection,
+    );
+    await expect(page.getByTestId('ayah-text')).toHaveCSS('direction', 'rtl');
+  });
+}

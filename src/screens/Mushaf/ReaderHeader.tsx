@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Text } from '../../../libs/components';
+import { getSurahName } from '../../../libs/core/quran';
+import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
+import { updateSettings } from '../../../libs/redux/records';
+import { SPACING } from '../../../libs/styles';
+import { ReadUpToPageButton } from '../../components/plan/ReadUpToPageButton';
+import { useFormatter } from '../../hooks';
+
+interface ReaderHeaderProps {
+  surah: number;
+  lastVisiblePage: number;
+  onOpenOptions: () => void;
+}
+
+/** Unlike a screen's usual header it never wraps, so a long surah name cannot resize the page. */
+export function ReaderHeader({
+  surah,
+  lastVisiblePage,
+  onOpenOptions,
+}: ReaderHeaderProps): ReactElement {
+  const { t, language } = useFormatter();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isMushaf = useSettings('readerSettings').view === 'mushaf';
+  const ayahViewIcon = language === 'ar' ? 'format-size' : 'translate';
+  const toggleView = (): void =>
+    dispatch(
+      updateSettings('readerSettings', { view: isMushaf ? 'ayat' : 'mushaf' }),
+    );
+  return (
+    <Row gap="none" style={styles.header}>
+      <IconButton
+        variant="plain"
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {getSurahName(surah, language)}
+      </Text>
+      <ReadUpToPageButton page={lastVisiblePage} />
+      <IconButton
+        variant="plain"
+        icon={isMushaf ? ayahViewIcon : 'book-open-page-variant-outline'}
+        label={t(isMushaf ? 'reader.showAyat' : 'reader.showMushaf')}
+        onPress={toggleView}
+      />
+      <IconButton
+        variant="plain"
+        icon="tune-variant"
+        label={t('reader.options')}
+        onPress={onOpenOptions}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: 52, paddingHorizontal: SPACING.tiny },
+  title: { flex: 1 },
+});
