@@ -80,3 +80,9 @@ test('truncateAyah keeps seven whole words', () => {
   expect(truncateAyah('a b c d e f gg')).toBe('a b c d e f gg');
   expect(truncateAyah('a b c d e f gg h')).toBe('a b c d e f gg\u00a0…');
 });
+
+test('truncateAyah does not cut before an exception', () => {
+  expect(truncateAyah('a b c d e f g إِلَّآ h i')).toBe(
+    'a b c d e f g إِلَّآ h\u00a0…',
+  );
+});

@@ -5,7 +5,7 @@ import { IconButton, Row, Text } from '../../../libs/components';
 import { getSurahName } from '../../../libs/core/quran';
 import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
-import { SPACING } from '../../../libs/styles';
+import { SPACING, TYPOGRAPHY } from '../../../libs/styles';
 import { ReadUpToPageButton } from '../../components/plan/ReadUpToPageButton';
 import { useFormatter } from '../../hooks';
 
@@ -42,7 +42,7 @@ export function ReaderHeader({
         role="heading"
         variant="title"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        allowFontScaling={false}
         style={styles.title}
       >
         {getSurahName(surah, language)}
@@ -66,5 +66,6 @@ export function ReaderHeader({
 
 const styles = StyleSheet.create({
   header: { height: 52, paddingHorizontal: SPACING.tiny },
-  title: { flex: 1 },
+  // The longest names only just fit 320 pt, so the title keeps its size, as the page does.
+  title: { flex: 1, fontSize: TYPOGRAPHY.title.fontSize },
 });

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { resolvePosition } from '../../../libs/core/mushaf';
 import type { ReaderPosition } from '../../../libs/core/quran';
 import {
@@ -29,15 +29,21 @@ export function useReaderPosition(
   const [jumpCount, setJumpCount] = useState(0);
   const { page, ayahIndex } = resolvePosition(parameters, fallbackPage);
 
-  useEffect(() => store.dispatch(saveReadingPosition(page)), [store, page]);
+  // Keeps `clearHighlight` stable, so that a turn does not render the mounted pages again.
+  const pageRef = useRef(page);
+
+  useEffect(() => {
+    pageRef.current = page;
+    store.dispatch(saveReadingPosition(page));
+  }, [store, page]);
 
   const setPosition = useCallback(
     (position: ReaderPosition) => navigation.replaceParams(position),
     [navigation],
   );
   const clearHighlight = useCallback(
-    () => setPosition({ page: selectReadingPage(store.getState()) }),
-    [setPosition, store],
+    () => setPosition({ page: pageRef.current }),
+    [setPosition],
   );
   const jumpToPosition = (position: ReaderPosition): void => {
     setPosition(position);
