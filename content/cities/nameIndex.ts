@@ -15,6 +15,12 @@ import { groupItems, splitIntoChunks } from '../collections';
 import type { NamedCity } from './names';
 import { calculateNameSimilarity } from './nameSimilarity';
 
+interface Spelling {
+  key: string;
+  name: string;
+  isPrimary: boolean;
+}
+
 interface NameEntry {
   key: string;
   row: NameRow;
@@ -49,59 +55,55 @@ function findUsualName({ names }: NamedCity, key: string): [string] | [] {
     : [];
 }
 
+function listSpellings(city: NamedCity): Spelling[] {
+  const spellings = [...new Set(Object.values(city.names))].flatMap(name =>
+    [createNameKey(name), ...listInnerKeys(name)].map((key, index) => ({
+      key,
+      name,
+      isPrimary: index === 0,
+    })),
+  );
+  for (const name of [...city.aliases, ...city.alternateNames]) {
+    const key = createNameKey(name);
+    const isPrimary = city.aliases.includes(name);
+    const isSearchable =
+      isPrimary ||
+      (SEARCHABLE_KEY_PATTERN.test(key) && !NON_NAME_PATTERN.test(name));
+    if (isSearchable && spellings.every(spelling => spelling.key !== key))
+      spellings.push({ key, name, isPrimary });
+  }
+  return spellings;
+}
+
 export function listNameEntries(
   city: NamedCity,
   cityIndex: number,
   regionIndex: number,
 ): NameEntry[] {
   const weight = Math.round(10 * Math.log10(city.population + 1000));
-  const entries: NameEntry[] = [];
-  for (const [name, languages] of groupItems(
-    LANGUAGES,
-    language => city.names[language],
-  )) {
+  return listSpellings(city).map(({ key, name, isPrimary }) => {
+    const languages = LANGUAGES.filter(
+      language => city.names[language] === name,
+    );
     const languageMask = languages.reduce(
       (mask, language) => mask | getLanguageBit(language),
       0,
     );
-    for (const [index, key] of [
-      createNameKey(name),
-      ...listInnerKeys(name),
-    ].entries()) {
-      entries.push({
-        key,
-        row: [
-          name,
-          cityIndex,
-          regionIndex,
-          weight,
-          index === 0 ? 1 : 0,
-          languageMask,
-        ],
-      });
-    }
-  }
-  for (const name of [...city.aliases, ...city.alternateNames]) {
-    const key = createNameKey(name);
-    const isAlias = city.aliases.includes(name);
-    const isSearchable =
-      isAlias ||
-      (SEARCHABLE_KEY_PATTERN.test(key) && !NON_NAME_PATTERN.test(name));
-    if (!isSearchable || entries.some(entry => entry.key === key)) continue;
-    entries.push({
+    const usualName: [string] | [] =
+      languages.length > 0 ? [] : findUsualName(city, key);
+    return {
       key,
       row: [
         name,
         cityIndex,
         regionIndex,
         weight,
-        isAlias ? 1 : 0,
-        0,
-        ...findUsualName(city, key),
+        isPrimary ? 1 : 0,
+        languageMask,
+        ...usualName,
       ],
-    });
-  }
-  return entries;
+    };
+  });
 }
 
 function createBlock(entries: readonly NameEntry[]): NameBlock {

@@ -91,12 +91,12 @@ export function buildRegions(cities: readonly NamedCity[]): Region[] {
     ([code, regionCities]) => {
       const sourceName = sourceNames.get(code) ?? '';
       const cityNames = findEponymousCity(sourceName, regionCities)?.names;
-      const names = mapLanguages(language =>
-        language === 'en'
-          ? sourceName
-          : (nameTable.get(code)?.[language] ??
-            cityNames?.[language] ??
-            sourceName),
+      const names = mapLanguages(
+        language =>
+          nameTable.get(code)?.[language] ??
+          (language === 'en'
+            ? sourceName
+            : (cityNames?.[language] ?? sourceName)),
       );
       return [...groupItems(regionCities, city => city.timezone)].map(
         ([timezone, zoneCities]) => ({

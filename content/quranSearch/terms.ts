@@ -10,6 +10,9 @@ import {
 /** A letter that can be a prefix, with a vowel that it never has as one: the kaf of كِتاب. */
 const ROOT_LETTER_PATTERN =
   /ب\u0651?[\u064e\u064f\u06e1]|[كوف]\u0651?[\u064f\u0650\u06e1]/;
+const SEATLESS_HAMZA_PATTERN = /\u0640\p{M}*\u0654/u;
+/** People write the possessive ya that the mushaf omits from رَبِّ. */
+const SHORTENED_POSSESSIVE_PATTERN = /^ر\p{M}+ب(\u0650\u0651|\u0651\u0650)$/u;
 /** Pairs that people type without a space, such as الحمدلله and ماشاء. */
 const JOINED_PAIR_PATTERN = /^و?(ما|لا) | ا?لله$|^ان شاء$/;
 
@@ -56,6 +59,10 @@ export function listArabicTerms(
   ]);
   const otherTerms = listTerms([
     ...listAlifSpellings(uthmaniWord),
+    ...listAlifSpellings(uthmaniWord.replace(SEATLESS_HAMZA_PATTERN, 'ئ')),
+    ...listAlifSpellings(
+      uthmaniWord.replace(SHORTENED_POSSESSIVE_PATTERN, '$&ي'),
+    ),
     ...createSearchKey(uthmaniWord).split(' '),
   ]);
   return [

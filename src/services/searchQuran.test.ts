@@ -64,6 +64,9 @@ test.each([
   ['en', 'الحمدلله', '1:2'],
   ['en', 'قل هو الله احد', '112:1'],
   ['en', 'ق', '50:1'],
+  ['en', 'ربي زدني علما', '20:114'],
+  ['en', 'يسئلونك', '2:189'],
+  ['en', '\ufdfd', '1:1'],
   ['en', 'with hardship will be ease', '94:5'],
   ['en', 'ever-living sustainer', '2:255'],
   ['en', 'ни дремота, ни сон', '2:255'],
@@ -93,6 +96,9 @@ test.each([
   ['Surah Kahf', [18]],
   ['al-rahman', [55]],
   ['noor', [24]],
+  ['ясин', [36]],
+  ['ихлас', [112]],
+  ['юсуф', [12]],
   ['کہف', [18]],
   ['фатих', [1]],
   ['١٨', [18]],
@@ -181,4 +187,13 @@ test('an excerpt of a long ayah highlights the Uthmani word that matched', async
     words[wordIndex],
     words[wordIndex + 3],
   ]);
+});
+
+test('an excerpt does not end between a negation and its exception', () => {
+  const words = uthmaniTexts[261].split(' ');
+  for (const maxWordCount of [3, 4]) {
+    expect(createExcerpt(uthmaniTexts[261], [], maxWordCount).text).toBe(
+      `${words.slice(0, 5).join(' ')}\u00a0…`,
+    );
+  }
 });

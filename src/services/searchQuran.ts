@@ -10,18 +10,19 @@ import {
 import {
   findNamedTargets,
   getTermBlockFile,
+  listTermBlockIndices,
   matchAyat,
   QURAN_DIRECTORY_FILE,
   selectTextLanguages,
   selectTextTokens,
   type AyahMatches,
 } from '../../libs/core/quranSearch';
-import { DAGGER_ALIF, listBlockIndices } from '../../libs/core/search';
+import { DAGGER_ALIF } from '../../libs/core/search';
 import type { ServiceContext } from './context';
 import { getContentQuery, loadContent } from './loadContent';
 
 /** The rows on a phone's first screen. */
-const PRELOADED_RESULT_COUNT = 6;
+const PRELOADED_RESULT_COUNT = 7;
 
 export interface QuranSearchResults {
   query: string;
@@ -40,11 +41,8 @@ async function searchText(
   isUthmani: boolean,
 ): Promise<AyahMatches> {
   const { firstTerms } = await loadContent(context, QURAN_DIRECTORY_FILE);
-  const blockIndices = new Set(
-    tokens.flatMap(token => listBlockIndices(firstTerms[language], token)),
-  );
   const blocks = await Promise.all(
-    [...blockIndices].map(index =>
+    listTermBlockIndices(firstTerms[language], tokens).map(index =>
       loadContent(context, getTermBlockFile(language, index)),
     ),
   );

@@ -72,7 +72,7 @@ test.each([
   ['Paris US', ['paris, tx']],
   ['New York US', ['new york', 'newyork', 'NYC', 'нью йорк']],
   ['Islamabad PK', ['اسلام آباد', 'اسلاماباد']],
-  ['Riyadh SA', ['الرياض', 'رياض', 'Эр-Рияд']],
+  ['Riyadh SA', ['الرياض', 'رياض', 'Эр-Рияд', 'مدينة الرياض', 'г. Эр-Рияд']],
   [
     'Saint Petersburg RU',
     ['petersburg, russia', 'Петербург', 'St. Petersburg'],

@@ -18,6 +18,8 @@ export const MAX_CITY_RESULT_COUNT = 20;
 const MAX_NAME_TOKEN_COUNT = 8;
 /** A shorter query equals an alternate name by accident, on the way to a longer one. */
 const MIN_EXACT_ALTERNATE_LENGTH = 4;
+/** The word for "city", which Russian and Arabic put before a name. */
+const CITY_WORD_PATTERN = /^(г|город|مدين[ةه])[. ]/i;
 const LATIN_SCRIPT_PATTERN = /[a-z]/i;
 
 /** In the unit of a row's weight, where 10 equals ten times the population. */
@@ -53,8 +55,7 @@ interface CitySearchOptions {
   deviceTimezone: string;
 }
 
-/** Returns the readings of `query`, longest name first. A comma ends the name. */
-export function parseCityQuery(query: string): CityQueryReading[] {
+function listReadings(query: string): CityQueryReading[] {
   const tokens = tokenizeQuery(query);
   if (tokens.length === 0) return [];
   const maxNameLength = Math.min(
@@ -66,6 +67,15 @@ export function parseCityQuery(query: string): CityQueryReading[] {
     nameTokens: tokens.slice(0, maxNameLength - offset),
     qualifiers: tokens.slice(maxNameLength - offset),
   }));
+}
+
+/** Returns the readings of `query`, longest name first. A comma ends the name. */
+export function parseCityQuery(query: string): CityQueryReading[] {
+  return [...new Set([query, query.replace(CITY_WORD_PATTERN, '')])]
+    .flatMap(listReadings)
+    .sort(
+      (first, second) => first.qualifiers.length - second.qualifiers.length,
+    );
 }
 
 function findFrequentBlock(

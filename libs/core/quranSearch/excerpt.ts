@@ -1,4 +1,8 @@
-import { findLetterRange, type TextRange } from '../search';
+import {
+  findLetterRange,
+  normalizeSearchText,
+  type TextRange,
+} from '../search';
 
 export interface Excerpt {
   text: string;
@@ -7,6 +11,8 @@ export interface Excerpt {
 
 const ELLIPSIS = '…';
 const LEADING_WORD_COUNT = 3;
+/** A cut beside one of these would leave "there is no god" without its exception. */
+const EXCEPTION_WORDS = ['الا', 'except', 'кроме'];
 
 /** Returns the start of the window of `maxWordCount` words that holds the most matches. */
 function findWindowStart(
@@ -37,9 +43,16 @@ export function createExcerpt(
     findWindowStart([...new Set(wordIndices)], maxWordCount),
     Math.max(0, words.length - maxWordCount),
   );
-  const shownWords = words.slice(start, start + maxWordCount);
+  let end = start + maxWordCount;
+  while (
+    words
+      .slice(end - 1, end + 1)
+      .some(word => EXCEPTION_WORDS.includes(normalizeSearchText(word)))
+  )
+    end += 1;
+  const shownWords = words.slice(start, end);
   const prefix = start > 0 ? `${ELLIPSIS}\u00a0` : '';
-  const suffix = start + maxWordCount < words.length ? `\u00a0${ELLIPSIS}` : '';
+  const suffix = end < words.length ? `\u00a0${ELLIPSIS}` : '';
   const ranges: TextRange[] = [];
   let offset = prefix.length;
   shownWords.forEach((word, index) => {

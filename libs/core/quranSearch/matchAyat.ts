@@ -1,5 +1,5 @@
 import { AYAH_COUNT } from '../quran';
-import { findPrefixRange } from '../search';
+import { findPrefixRange, listBlockIndices } from '../search';
 import {
   AMBIGUOUS_TERM_SUFFIX,
   WORD_INDEX_BITS,
@@ -20,6 +20,25 @@ interface MatchedTerm {
 }
 
 /** A lone letter matches only itself: as a prefix it would match most ayat. */
+function isLoneLetter(token: string): boolean {
+  return token.length === 1;
+}
+
+export function listTermBlockIndices(
+  firstTerms: readonly string[],
+  tokens: readonly string[],
+): number[] {
+  // The suffix sorts directly after the whole word, before any longer term.
+  const prefixes = tokens.map(token =>
+    isLoneLetter(token) ? token + AMBIGUOUS_TERM_SUFFIX : token,
+  );
+  return [
+    ...new Set(
+      prefixes.flatMap(prefix => listBlockIndices(firstTerms, prefix)),
+    ),
+  ];
+}
+
 function findTerms(
   blocks: readonly TermBlock[],
   token: string,
@@ -32,7 +51,7 @@ function findTerms(
     for (let index = start; index < end; index += 1) {
       const term = terms[index] ?? '';
       const isWholeWord = term === token || term === ambiguousToken;
-      if (!isWholeWord && token.length === 1) continue;
+      if (!isWholeWord && isLoneLetter(token)) continue;
       if (!includesAmbiguous && term.endsWith(AMBIGUOUS_TERM_SUFFIX)) continue;
       matchedTerms.push({
         positionDeltas: positionDeltas[index] ?? [],

@@ -20,7 +20,7 @@ const GENERIC_TOKEN_PATTERN =
 const THRONE_AYAH_PATTERN = /^(ay.*kursi|аят.*курси|اي[هت].*كرسي)$/;
 const THRONE_AYAH: AyahReference = { surah: 2, ayah: 255 };
 
-/** Folds the ways in which people romanise a name: Yaseen and Ya-Sin, Kahf and Kehf. */
+/** Folds the ways in which people transcribe a name: Yaseen and Ya-Sin, Kahf and Kehf, Ихляс and Ихлас. */
 export function createSurahKey(tokens: readonly string[]): string {
   return tokens
     .join('')
@@ -30,6 +30,9 @@ export function createSurahKey(tokens: readonly string[]): string {
     .replace(/q/g, 'k')
     .replace(/sh/g, 's')
     .replace(/w/g, 'v')
+    .replace(/иа|я/g, 'а')
+    .replace(/иу|ю/g, 'у')
+    .replace(/[ъь]/g, '')
     .replace(/([a-zа-я])\1/g, '$1')
     .replace(/ah$/, 'a');
 }

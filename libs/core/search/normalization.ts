@@ -10,6 +10,7 @@ const LETTER_VARIANTS = {
   ك: 'کڪ',
   ه: 'ةہھۃە',
   ن: 'ں',
+  'بسم الله الرحمن الرحيم': '\ufdfd',
   i: 'ı',
   e: 'ə',
   o: 'ø',
@@ -47,11 +48,13 @@ const foldedCharacters = new Map<string, string>();
 
 function foldBaseCharacter(character: string): string {
   if (IGNORED_PATTERN.test(character)) return '';
-  if (!ALPHANUMERIC_PATTERN.test(character)) return ' ';
   const entry = Object.entries(LETTER_VARIANTS).find(([, variants]) =>
     variants.includes(character),
   );
-  return entry?.[0] ?? normalizeDigits(character);
+  if (entry) return entry[0];
+  return ALPHANUMERIC_PATTERN.test(character)
+    ? normalizeDigits(character)
+    : ' ';
 }
 
 /** Cached, because `normalize` and `toLowerCase` are JNI calls on Android's Hermes. */

@@ -6,7 +6,6 @@ import {
 } from '../../core/location';
 import { SINGLETON_ID, type RecordData } from '../../core/records';
 import {
-  selectRecordData,
   selectSettings,
   updateSettings,
   writeRecords,
@@ -81,7 +80,11 @@ export function storeGpsLocation(
     if (!previous || !current) return;
     const unreadKind = selectSettings(getState(), 'travelNotice').kind;
     let kind = unreadKind === 'outdated' ? undefined : unreadKind;
-    if (previous.settings.method !== current.settings.method)
+    const { method, asrSchool } = previous.settings;
+    if (
+      method !== current.settings.method ||
+      asrSchool !== current.settings.asrSchool
+    )
       kind = 'methodChanged';
     else if (previous.name !== current.name) kind ??= 'moved';
     dispatch(updateNotice({ kind }));

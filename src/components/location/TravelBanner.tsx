@@ -29,9 +29,13 @@ export function TravelBanner(): ReactNode {
 
   const isOutdated = kind === 'outdated';
   const name = isolateText(getLocationName(location, language));
-  const { method, correctionMinutes = {} } = location.settings;
+  const { method, asrSchool, correctionMinutes = {} } = location.settings;
   const sentences = [
-    t(`travel.${kind}`, { name, method: t(`methods.${method}`) }),
+    t(`travel.${kind}`, {
+      name,
+      method: t(`methods.${method}`),
+      asrSchool: t(`calculation.asrSchools.${asrSchool}`),
+    }),
   ];
   if (!isOutdated && Object.values(correctionMinutes).some(Boolean))
     sentences.push(t('travel.correctionsApply'));

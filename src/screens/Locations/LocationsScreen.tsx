@@ -10,23 +10,17 @@ import { DeviceLocationButton } from '../../components/location/DeviceLocationBu
 import { LocationPicker } from '../../components/location/LocationPicker';
 import { useCitySearchBar } from '../../components/location/useCitySearchBar';
 import { PrayerSettingsRows } from '../../components/prayer/PrayerSettingsRows';
-import { useActiveLocation, useFormatter, useServices } from '../../hooks';
+import { useActiveLocation, useFormatter } from '../../hooks';
 import { SavedLocationRow } from './SavedLocationRow';
 
 export function LocationsScreen(): ReactElement {
   const { t, language } = useFormatter();
   const navigation = useNavigation();
-  const services = useServices();
   const locations = useAppSelector(selectSavedLocations);
   const activeLocation = useActiveLocation();
   const { query, searchBar, focusSearchBar } = useCitySearchBar();
 
   const closeScreen = (): void => navigation.goBack();
-  const handleActivated = (): void => {
-    // The GPS entry is not kept current while another location is active.
-    void services.location.refreshGpsLocation();
-    closeScreen();
-  };
 
   return (
     <Screen title={t('location.title')} toolbar={searchBar}>
@@ -38,7 +32,7 @@ export function LocationsScreen(): ReactElement {
                 key={location.id}
                 location={location}
                 isActive={location === activeLocation}
-                onActivated={handleActivated}
+                onActivated={closeScreen}
               />
             ))}
           </Section>

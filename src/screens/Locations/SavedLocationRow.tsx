@@ -15,7 +15,8 @@ import {
 import { useAppDispatch } from '../../../libs/redux/hooks';
 import { activateLocation, deleteLocation } from '../../../libs/redux/location';
 import { writeRecords } from '../../../libs/redux/records';
-import { useFormatter } from '../../hooks';
+import { useTheme } from '../../../libs/styles';
+import { useFormatter, useServices } from '../../hooks';
 
 interface SavedLocationRowProps {
   location: SavedLocation;
@@ -30,17 +31,23 @@ export function SavedLocationRow({
 }: SavedLocationRowProps): ReactElement {
   const { t, language } = useFormatter();
   const dispatch = useAppDispatch();
+  // The GPS entry is not kept current while another location is active.
+  const { refreshGpsLocation } = useServices().location;
   const showToast = useToast();
   const name = getLocationName(location, language);
   const isGps = location.source === 'gps';
+  const icon = isGps ? 'crosshairs-gps' : 'map-marker';
+  const hasLargeText = useTheme().textScale > 1;
   const method = t(`methods.${location.settings.method}`);
 
   const handleActivate = (): void => {
     dispatch(activateLocation(location.id));
+    void refreshGpsLocation();
     onActivated();
   };
   const handleDelete = (): void => {
     const undoChanges = dispatch(deleteLocation(location.id));
+    void refreshGpsLocation();
     showToast({
       message: t('location.deleted', { name: isolateText(name) }),
       action: {
@@ -57,7 +64,7 @@ export function SavedLocationRow({
           testID="saved-location"
           role="radio"
           aria-checked={isActive}
-          icon={isGps ? 'crosshairs-gps' : 'map-marker'}
+          icon={hasLargeText ? undefined : icon}
           title={name}
           subtitle={
             isGps ? `${t('location.followsDevice')} · ${method}` : method

@@ -23,7 +23,8 @@ import {
   type QuranSearchResults,
 } from '../../services/searchQuran';
 
-const MAX_WORD_COUNTS = { arabic: 14, translation: 24 };
+/** Above a match in the translation, the Arabic is short, so that the match clears the keyboard. */
+const MAX_WORD_COUNTS = { arabic: 14, arabicOpening: 5, translation: 24 };
 
 interface AyahResultCardProps {
   ayahIndex: number;
@@ -78,13 +79,12 @@ export function AyahResultCard({
       </Row>
       {uthmaniQuery.isPending && <Skeleton rowCount={1} rowHeight={96} />}
       {uthmaniText !== undefined && (
-        <ArabicText
-          font="quran"
-          size="small"
-          // Keeps a match in the translation above the keyboard.
-          numberOfLines={isTranslationSearch ? 1 : undefined}
-        >
-          {renderExcerpt(uthmaniText, 'ar', MAX_WORD_COUNTS.arabic)}
+        <ArabicText font="quran" size="small">
+          {renderExcerpt(
+            uthmaniText,
+            'ar',
+            MAX_WORD_COUNTS[isTranslationSearch ? 'arabicOpening' : 'arabic'],
+          )}
         </ArabicText>
       )}
       {translationLanguage && translation !== undefined && (

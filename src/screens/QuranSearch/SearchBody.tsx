@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { QURAN_DIRECTORY_FILE } from '../../../libs/core/quranSearch';
+import { ContentFallback, SCREEN_CONTENT_STYLE } from '../../components';
+import { NoResultsCard } from '../../components/NoResultsCard';
+import { useContent, useFormatter } from '../../hooks';
+import { useSearch } from '../../hooks/useSearch';
+import { searchQuranAndPreload } from '../../services/searchQuran';
+import { ResultList } from './ResultList';
+import { SearchExamples } from './SearchExamples';
+
+interface SearchBodyProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+}
+
+export const SearchBody = memo(function SearchBody({
+  query,
+  onChangeQuery,
+}: SearchBodyProps): ReactElement {
+  const { t } = useFormatter();
+  // Read before the first keystroke.
+  useContent(QURAN_DIRECTORY_FILE);
+  const search = useSearch('quran', query, searchQuranAndPreload);
+  const results = search.data;
+  if (results && results.surahs.length + results.ayahIndices.length > 0)
+    return <ResultList results={results} />;
+
+  function renderState(): ReactElement {
+    // A first letter that is not a word is not a failed search.
+    if ((results?.query ?? query).length < 2)
+      return <SearchExamples onSelect={onChangeQuery} />;
+    if (!results) return <ContentFallback query={search} rowHeight={140} />;
+    return (
+      <NoResultsCard
+        query={query}
+        icon="book-search-outline"
+        title={t('quranSearch.emptyTitle')}
+        message={t('quranSearch.emptyMessage')}
+      />
+    );
+  }
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+    >
+      {renderState()}
+    </ScrollView>
+  );
+});
