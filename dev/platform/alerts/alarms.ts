@@ -14,7 +14,7 @@ interface Trigger {
   hasAlarm: boolean;
 }
 
-export interface Alarms {
+interface Alarms {
   listNotifications: () => LocalNotification[];
   addTrigger: (notification: LocalNotification) => void;
   removeTrigger: (id: string) => void;

@@ -10,7 +10,7 @@ const SIMULATED_DURATIONS_MS = {
   clip: 25 * SECOND_MS,
 };
 
-export interface PlaybackRecord {
+interface PlaybackRecord {
   sound: Sound;
   startTime: number;
   /** Undefined while the sound plays. */

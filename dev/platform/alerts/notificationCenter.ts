@@ -12,7 +12,7 @@ import type { PermissionControls } from './permissions';
 
 const MAX_DISPLAYED_COUNT = 24;
 
-export interface Delivery {
+interface Delivery {
   notification: LocalNotification;
   time: number;
   /** The file that iOS itself played. */

@@ -18,7 +18,7 @@ const IMMINENT_MS = 10 * SECOND_MS;
 /** An alert that moves into the past by no more than this still fires at its earlier schedule. */
 const MAX_BACKWARD_SHIFT_MS = 15 * MINUTE_MS;
 
-export interface PlanInput extends AlertRules {
+interface PlanInput extends AlertRules {
   now: number;
   mutedUntil: number;
   scheduleLog: ScheduleLog;

@@ -23,13 +23,13 @@ export type AlertSubject =
 
 export type AlertKind = AlertSubject['kind'];
 
-export type PlannedAlert = AlertSubject & {
+export type Occurrence = AlertSubject & { timestamp: number; mode: AlertMode };
+
+export type PlannedAlert = Occurrence & {
   /** `kind:date`, and `kind:date:prayer` for a kind that recurs within a day. */
   id: string;
   /** The date of the timetable row. Tahajjud belongs to the Fajr that ends its night. */
   date: IsoDate;
-  timestamp: number;
-  mode: AlertMode;
   /** Whether the alert after this one is not scheduled, so that the user must open the app. */
   isLast?: boolean;
 };

@@ -4,7 +4,7 @@ import type { Notifications } from './notifications';
 export type * from './audio';
 export type * from './notifications';
 
-export interface BackgroundTasks {
+interface BackgroundTasks {
   /**
    * `intervalMs` is a lower bound. Must be called while the entry module runs, so that it
    * applies to a background launch.

@@ -29,7 +29,7 @@ export type NotificationEvent =
       notification: LocalNotification;
     };
 
-export interface NotificationLabels {
+interface NotificationLabels {
   channelNames: Record<AlertMode, string>;
   stopAction: string;
 }

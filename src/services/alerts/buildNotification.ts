@@ -17,7 +17,7 @@ import { describeAlert } from './describeAlert';
 /** iOS vibrates only for a notification that has a sound. */
 const SILENCE_FILE_NAME = 'silence.wav';
 
-export interface NotificationEnvironment {
+interface NotificationEnvironment {
   os: Platform['os'];
   areExactAlarmsAllowed: boolean;
   formatter: Formatter;

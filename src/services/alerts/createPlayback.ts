@@ -7,7 +7,7 @@ import {
 import type { Platform } from '../../platform';
 import { createObservable, type Observable } from './createObservable';
 
-export interface ActivePlayback {
+interface ActivePlayback {
   notification?: LocalNotification;
   /** Identifies the control that started a preview. */
   previewId?: string;

@@ -19,7 +19,7 @@ import { removeMissingVoices } from './voiceFiles';
 /** Leaves time to lock the screen. */
 const TEST_ALERT_DELAY_MS = 5 * SECOND_MS;
 
-export interface ScheduleStatus {
+interface ScheduleStatus {
   /** Undefined until the first refill has read them. */
   permissions?: AlertPermissions;
   /** In chronological order; undefined until the first refill has ended. */

@@ -10,7 +10,7 @@ import {
 } from './voiceFiles';
 
 /** The completed fraction of a running download, or the outcome of one that failed. */
-export type DownloadState = number | 'failed' | undefined;
+type DownloadState = number | 'failed' | undefined;
 
 export interface VoiceLibrary {
   downloadStateById: Observable<Readonly<Record<string, DownloadState>>>;

@@ -13,7 +13,7 @@ interface ReconciliationInput {
   hasAlarm: (id: string) => boolean;
 }
 
-export interface Reconciliation {
+interface Reconciliation {
   pending: LocalNotification[];
   scheduledIds: string[];
   cancelledIds: string[];
