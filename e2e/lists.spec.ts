@@ -255,3 +255,18 @@ test('a built-in list can be edited mid-count and reset, but not deleted', async
   );
   await expect(page.getByTestId('active-dhikr-count')).toHaveText('2/3');
 });
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap on a handle leaves the editor scrollable and its order unchanged', async ({
+    page,
+  }) => {
+    const rows = page.getByTestId('list-item');
+    await openApp(page, '/lists/afterPrayer/edit');
+    await page.getByTestId('drag-handle').first().tap();
+    await dragBy(rows.nth(5), { x: 0, y: -350 }, 'touch');
+    await expect(rows.first()).not.toBeInViewport();
+    await expect(rows.first()).toContainText('Astaghfirullah');
+  });
+});

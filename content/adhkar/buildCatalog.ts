@@ -4,7 +4,7 @@ import {
   type Catalog,
   type CatalogEntry,
 } from '../../libs/core/catalog';
-import type { Language } from '../../libs/core/language';
+import { LANGUAGES, type Language } from '../../libs/core/language';
 import { readTranslation } from '../sources/quran';
 import { buildProse, readArabicSources } from './arabic';
 import { buildItems, type BuildContext } from './buildItems';
@@ -49,6 +49,9 @@ export function buildCatalog(language: Language): Catalog {
       groupId: chapter.groupId,
       title: chapter.title[language],
       keywords: chapter.keywords?.[language],
+      translatedTitles: LANGUAGES.filter(code => code !== language)
+        .flatMap(code => [chapter.title[code], chapter.keywords?.[code] ?? ''])
+        .join(' '),
       entryNumbers: chapter.entries.map(entry => entry.number),
     })),
     entries: CHAPTERS.flatMap(chapter =>

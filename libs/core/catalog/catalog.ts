@@ -68,6 +68,8 @@ export interface CatalogChapter {
   title: string;
   /** Search terms that the title lacks. Not for display. */
   keywords?: string;
+  /** The title and keywords in the other four languages, for search only. */
+  translatedTitles: string;
   entryNumbers: number[];
 }
 

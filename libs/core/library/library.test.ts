@@ -7,7 +7,7 @@ import {
 } from '.';
 import { fileContentReader } from '../../../dev/platform/fileContentReader';
 import { getCatalogFile } from '../catalog';
-import type { Language } from '../language';
+import { LANGUAGES, type Language } from '../language';
 import { normalizeSearchText, tokenizeQuery } from '../search';
 
 async function loadLibrary(language: Language) {
@@ -22,26 +22,24 @@ async function findResults(language: Language, query: string) {
   );
 }
 
-test.each([
-  ['en', 'travel', 96],
-  ['tr', 'yolculuk', 96],
-  ['ru', 'дождь', 64],
-  ['ur', 'سفر', 96],
-  ['ar', 'سفر', 96],
-  ['ar', 'الاستخاره', 26],
-  ['en', 'istikhara', 26],
-  ['en', ' ISTIKHARA ', 26],
-] as const)(
-  'in %s, %j finds chapter %d',
-  async (language, query, expectedChapterNumber) => {
+describe.each(LANGUAGES)('in %s', language => {
+  test.each([
+    ['travel', 96],
+    ['yolculuk', 96],
+    ['дождь', 64],
+    ['سفر', 96],
+    ['الاستخاره', 26],
+    ['istikhara', 26],
+    [' ISTIKHARA ', 26],
+  ])('%j finds chapter %d', async (query, expectedChapterNumber) => {
     const chapterResults = (await findResults(language, query))
       .slice(0, 5)
       .filter(({ document }) => !document.entry);
     expect(
       chapterResults.map(({ document }) => document.chapter.number),
     ).toContain(expectedChapterNumber);
-  },
-);
+  });
+});
 
 test.each([
   ['en', 'subhanallah', 69],

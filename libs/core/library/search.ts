@@ -1,6 +1,7 @@
 import {
   findMatchRanges,
   findToken,
+  hasArabicScript,
   matchesAllTokens,
   type TextRange,
 } from '../search';
@@ -38,11 +39,13 @@ function getRank({ document, tokens }: SearchResult): number {
   const phraseOffsets = document.fields.map(field =>
     findToken(field.searchKey, phrase),
   );
+  const matchesName = matchesAllTokens(document.nameKey, tokens);
   return [
     !document.entry && matchesAllTokens(document.titleKey, tokens),
-    !document.entry,
+    // A Latin word may match another language's title by chance, so such a chapter comes last.
+    !document.entry && (matchesName || hasArabicScript(phrase)),
     document.titleKey === phrase,
-    matchesAllTokens(document.nameKey, tokens),
+    matchesName,
     phraseOffsets.includes(0),
     phraseOffsets.some(offset => offset > 0),
     true,

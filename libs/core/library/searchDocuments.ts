@@ -17,7 +17,7 @@ export interface SearchDocument {
   nameKey: string;
   transliterationKey: string;
   fields: SearchField[];
-  /** The keys of the title, the chapter's title and every field. */
+  /** `nameKey`, the fields' keys, and an entry's chapter title or a chapter's translated titles. */
   searchKey: string;
 }
 
@@ -43,7 +43,7 @@ function createDocument(
     fields,
     searchKey: [
       nameKey,
-      createSearchKey(chapter.title),
+      createSearchKey(entry ? chapter.title : chapter.translatedTitles),
       ...fields.map(field => field.searchKey),
     ].join(' '),
   };

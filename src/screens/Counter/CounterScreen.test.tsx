@@ -3,19 +3,16 @@ import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { Text } from '../../../libs/components/Text';
+import { getCatalogFile } from '../../../libs/core/catalog';
 import { addCustomItem, createList } from '../../../libs/redux/adhkar';
 import { startAdhkarDevice } from '../../../libs/redux/adhkar/testing/startAdhkarDevice';
+import { loadContent } from '../../services/loadContent';
 import { ListEditorScreen } from '../ListEditor/ListEditorScreen';
 import { CounterScreen } from './CounterScreen';
 
-// Metro bundles the sources of these two; their CommonJS builds cannot be made into worklets.
+// Metro bundles the source; the CommonJS build's handlers cannot become worklets.
 jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
-);
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual(
-    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  ),
 );
 // Every part of the screen draws a Text, so its calls show which parts re-rendered.
 jest.mock('../../../libs/components/Text', () => ({
@@ -34,6 +31,8 @@ async function openList(
   );
   for (const text of ['First', 'Second', 'Third'])
     device.dispatch(addCustomItem(listId, { source: 'custom', text }, 4));
+  await loadContent(device, getCatalogFile('en'));
+  jest.useFakeTimers();
   renderScreen(device, screenComponent, { listId });
   if (screenComponent === CounterScreen) {
     fireEvent(await screen.findByTestId('counter-list'), 'layout', {
@@ -62,6 +61,7 @@ function performAccessibilityAction(name: string | RegExp, actionName: string) {
 
 afterEach(() => {
   cleanup();
+  jest.useRealTimers();
   device.queryClient.clear();
 });
 

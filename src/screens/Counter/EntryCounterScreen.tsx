@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { Text } from '../../../libs/components';
 import { convertToListItem, createCountScope } from '../../../libs/core/adhkar';
 import type { LibraryEntry } from '../../../libs/core/library';
 import { ContentFallback, Screen } from '../../components';
@@ -22,7 +23,20 @@ function EntryCounter({
     () => createCountScope(listId, entry.items.map(convertToListItem), period),
     [listId, entry, period],
   );
-  return <CounterView title={title} scope={scope} />;
+  const { narration } = entry;
+  return (
+    <CounterView
+      title={title}
+      scope={scope}
+      toolbar={
+        narration && (
+          <Text variant="secondary">
+            {narration.meaning ?? narration.arabic}
+          </Text>
+        )
+      }
+    />
+  );
 }
 
 /** Counts a Library entry as a list of its own, which no other screen shows. */

@@ -2,16 +2,17 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { StateCard, Text } from '../../../libs/components';
+import { Text } from '../../../libs/components';
 import {
   createSearchDocuments,
   searchLibrary,
   type Library,
   type SearchResult,
 } from '../../../libs/core/library';
-import { isQueryTooLong, tokenizeQuery } from '../../../libs/core/search';
+import { tokenizeQuery } from '../../../libs/core/search';
 import { SPACING } from '../../../libs/styles';
 import { SCREEN_CONTENT_STYLE } from '../../components';
+import { NoResultsCard } from '../../components/NoResultsCard';
 import { useFormatter } from '../../hooks';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -36,7 +37,6 @@ export const SearchResults = memo(function SearchResults({
     () => searchLibrary(getSearchDocuments(library), tokenizeQuery(query)),
     [library, query],
   );
-  const isTooLong = isQueryTooLong(query);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
@@ -70,16 +70,11 @@ export const SearchResults = memo(function SearchResults({
         </Text>
       }
       ListEmptyComponent={
-        <StateCard
+        <NoResultsCard
+          query={query}
           icon="magnify"
-          title={t(
-            isTooLong ? 'search.queryTooLongTitle' : 'library.noResultsTitle',
-          )}
-          message={t(
-            isTooLong
-              ? 'search.queryTooLongMessage'
-              : 'library.noResultsMessage',
-          )}
+          title={t('library.noResultsTitle')}
+          message={t('library.noResultsMessage')}
           action={{
             label: t('library.browse'),
             onPress: () => onChangeQuery(''),

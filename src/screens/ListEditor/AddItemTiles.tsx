@@ -10,8 +10,11 @@ import {
 } from '../../../libs/components';
 import type { CustomItem } from '../../../libs/core/adhkar';
 import { SPACING } from '../../../libs/styles';
+import { useContentSize } from '../../components/useContentSize';
 import { useFormatter } from '../../hooks';
 import type { ItemDraft } from './ItemFormSheet';
+
+const MIN_TILE_WIDTH = 100;
 
 interface AddItemTilesProps {
   listId: string;
@@ -24,6 +27,7 @@ export function AddItemTiles({
 }: AddItemTilesProps): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
+  const { textScale } = useContentSize();
 
   function createFormAction(
     source: CustomItem['source'],
@@ -55,9 +59,14 @@ export function AddItemTiles({
     createFormAction('counter', 'counter', null),
   ];
   return (
-    <Row gap="small" align="stretch">
+    <Row gap="small" align="stretch" canWrap>
       {actions.map(({ label, icon, onPress }) => (
-        <Card key={icon} size="small" onPress={onPress} style={styles.tile}>
+        <Card
+          key={icon}
+          size="small"
+          onPress={onPress}
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}
+        >
           <IconBox name={icon} />
           <Text variant="smallLabel" isCentered>
             {label}
@@ -70,7 +79,7 @@ export function AddItemTiles({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.small,
     paddingHorizontal: SPACING.small,

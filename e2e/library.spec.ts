@@ -1,0 +1,66 @@
+import { expect, openApp, test } from './fixtures';
+
+test('a search highlights its matches and opens the chapter', async ({
+  page,
+}) => {
+  await openApp(page, '/library');
+  await page.getByTestId('search-input').fill('no such dhikr anywhere');
+  await page.getByRole('button', { name: 'Browse the chapters' }).click();
+  await page.getByTestId('search-input').pressSequentially('istikhara');
+  await expect(page.getByTestId('search-highlight').first()).toHaveText(
+    'Istikhara',
+  );
+  await page.getByTestId('search-result').first().click();
+  await expect(page.getByTestId('library-entry')).toContainText(
+    'Hisn al-Muslim 74',
+  );
+});
+
+test('an entry can be reached by occasion, shared and counted', async ({
+  page,
+}) => {
+  await openApp(page, '/library');
+  await page.getByRole('button', { name: 'Travel', expanded: false }).click();
+  await page.getByRole('button', { name: 'Setting out to travel' }).click();
+  await page.getByRole('button', { name: 'Share' }).click();
+  expect(
+    await page.evaluate(() => window.devDevice.lastSystemRequest.get()?.text),
+  ).toMatch(/^Setting out to travel\n.+Muslim \d+$/s);
+  await page.getByRole('button', { name: 'Count', exact: true }).click();
+  await page.getByTestId('active-dhikr').click();
+  await expect(page.getByTestId('list-finished')).toBeInViewport();
+});
+
+test('"Add to list" shows where an entry is, and adds chosen parts to a new list', async ({
+  page,
+}) => {
+  await openApp(page, '/library/chapters/25?entryNumber=69');
+  await page.getByRole('button', { name: 'Add to list' }).click();
+  await expect(page.getByRole('checkbox', { name: 'In this list' })).toHaveText(
+    [/Morning adhkar/, /After prayer/],
+  );
+  await page.getByRole('checkbox', { name: 'La ilaha' }).click();
+  await page.getByRole('button', { name: 'New list' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tasbih');
+  await page.getByRole('button', { name: 'Create' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Tasbih' })).toBeChecked();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(
+    page.getByTestId('list-card').filter({ hasText: 'Tasbih' }),
+  ).toContainText('0/3');
+});
+
+test('a link to an unknown list, chapter or entry says so', async ({
+  page,
+}) => {
+  for (const path of [
+    '/lists/constructor',
+    '/lists/__proto__/edit',
+    '/library/chapters/133',
+    '/library/entries/x',
+  ]) {
+    await openApp(page, path);
+    await expect(page.getByText('This is no longer here')).toBeVisible();
+  }
+});
