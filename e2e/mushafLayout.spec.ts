@@ -107,6 +107,9 @@ test('a landscape tablet shows two pages with the odd one on the right, and a la
   await page.mouse.move(400, 200);
   await page.mouse.wheel(0, 2000);
   await expect(lastLine).toBeInViewport({ ratio: 0.99 });
+
+  await openApp(page, '/quran/page/42?ayah=2:255');
+  await expect(page.getByTestId('highlighted-ayah').first()).toBeInViewport();
 });
 
 test('2:282 reflows at 200% with room for its marks', async ({ page }) => {

@@ -10,12 +10,12 @@ interface LayoutSegment {
   isCentered: boolean;
 }
 
-export interface LayoutEntry {
+interface LayoutEntry {
   page: number;
   segments: LayoutSegment[];
 }
 
-export interface SurahLayout {
+interface SurahLayout {
   /** The title, then the basmala unless the surah is the first or the ninth. */
   headings: LayoutEntry[];
   ayat: LayoutEntry[];

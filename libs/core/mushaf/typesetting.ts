@@ -13,7 +13,7 @@ export interface PageMetrics {
 }
 
 /** A row of words `width` points wide, which `scaleX` brings to the page's line width. */
-export interface LineFit {
+interface LineFit {
   width: number;
   wordGap: number;
   scaleX: number;

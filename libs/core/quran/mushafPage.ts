@@ -32,7 +32,6 @@ const lineSchema = z.discriminatedUnion('kind', [
 
 const linesSchema = z.array(lineSchema);
 
-export type LineSegment = z.output<typeof segmentSchema>;
 export type MushafLine = z.output<typeof lineSchema>;
 export type AyahLine = Extract<MushafLine, { kind: 'ayat' }>;
 

@@ -16,8 +16,7 @@ export const AyahListPage = memo(function AyahListPage({
   size,
   highlightedAyahIndex,
   handlers,
-  isCurrent,
-}: PageProps & { isCurrent: boolean }): ReactElement {
+}: PageProps): ReactElement {
   const { direction } = useTheme();
   const query = useAyahTexts(
     page,
@@ -66,7 +65,7 @@ export const AyahListPage = memo(function AyahListPage({
                 texts={texts}
                 bookmark={bookmarks.get(ayahIndex)}
                 isHighlighted={ayahIndex === highlightedAyahIndex}
-                isFocusable={isCurrent}
+
                 handlers={handlers}
               />
             </View>

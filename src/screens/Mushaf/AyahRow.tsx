@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Row, Text } from '../../../libs/components';
 import {
@@ -12,13 +12,13 @@ import { BookmarkNote } from '../../components/quran/BookmarkNote';
 import type { PageTexts } from '../../components/quran/useAyahTexts';
 import { useFormatter } from '../../hooks';
 import type { AyahHandlers } from './pageProps';
+import { SlideTabIndexContext } from './Pager';
 
 interface AyahRowProps {
   ayahIndex: number;
   texts: PageTexts;
   bookmark: Bookmark | undefined;
   isHighlighted: boolean;
-  isFocusable: boolean;
   handlers: AyahHandlers;
 }
 
@@ -27,10 +27,10 @@ export function AyahRow({
   texts,
   bookmark,
   isHighlighted,
-  isFocusable,
   handlers,
 }: AyahRowProps): ReactElement {
   const styles = useStyles();
+  const tabIndex = useContext(SlideTabIndexContext);
   const reference = formatAyahReference(getAyahReference(ayahIndex));
   const { t } = useFormatter();
   const openAyah = (): void => handlers.onOpenAyah(ayahIndex);
@@ -49,7 +49,7 @@ export function AyahRow({
           variant="plain"
           color="secondaryText"
           icon="dots-horizontal"
-          tabIndex={isFocusable ? 0 : -1}
+          tabIndex={tabIndex}
           label={t('reader.ayahOptions', { reference })}
           onPress={openAyah}
         />

@@ -8,7 +8,7 @@ import type { PageProps } from './pageProps';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-interface MushafLineRowProps extends Pick<
+export interface MushafLineRowProps extends Pick<
   PageProps,
   'highlightedAyahIndex' | 'handlers'
 > {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { ArabicText } from '../../../libs/components';
 import {
   calculatePageMetrics,
@@ -8,14 +8,16 @@ import {
 import {
   getMushafPageFile,
   isOpeningPage,
+  LINES_PER_PAGE,
   type MushafLine,
 } from '../../../libs/core/quran/mushafPage';
 import { useAppSelector } from '../../../libs/redux/hooks';
 import { selectBookmarksByAyahIndex } from '../../../libs/redux/quran';
 import { ContentFallback, SCREEN_CONTENT_STYLE } from '../../components';
 import { useContent } from '../../hooks';
+import { ScrollingPage } from './ScrollingPage';
 import { SurahTitle } from './SurahTitle';
-import { MushafLineRow } from './MushafLineRow';
+import { MushafLineRow, type MushafLineRowProps } from './MushafLineRow';
 import { OpeningFrame } from './ornaments';
 import type { PageProps } from './pageProps';
 import { PAGE_QUERY_OPTIONS } from './usePagePrefetch';
@@ -24,36 +26,50 @@ const TEXT_WIDTH_RATIO = 0.94;
 /** The frame of an opening page, relative to the lines of any other page. */
 const OPENING_FRAME = { lineCount: 9.5, innerWidthRatio: 0.86 };
 
-export const MushafPage = memo(function MushafPage({
+function PageLine({
+  line,
+  ...props
+}: Omit<MushafLineRowProps, 'line'> & { line: MushafLine }): ReactElement {
+  const { fontSize, lineWidth: width, lineHeight } = props.metrics;
+  switch (line.kind) {
+    case 'title':
+      return (
+        <SurahTitle surah={line.surah} width={width} height={lineHeight} />
+      );
+    case 'basmala':
+      return (
+        <ArabicText
+          font="quran"
+          color="mushafText"
+          testID="basmala"
+          isCentered
+          allowFontScaling={false}
+          style={{ width, fontSize, lineHeight }}
+        >
+          {line.text}
+        </ArabicText>
+      );
+    case 'ayat':
+      return <MushafLineRow {...props} line={line} />;
+  }
+}
+
+function TypesetPage({
   page,
   size,
+  lines,
   ...lineProps
-}: PageProps): ReactElement {
-  const query = useContent(getMushafPageFile(page), PAGE_QUERY_OPTIONS);
+}: PageProps & { lines: MushafLine[] }): ReactElement {
   const bookmarkedAyat = useAppSelector(selectBookmarksByAyahIndex);
-  if (!query.data) {
-    return (
-      <View style={size}>
-        <View style={SCREEN_CONTENT_STYLE}>
-          <ContentFallback
-            query={query}
-            rowCount={Math.floor(size.height / 48)}
-            rowHeight={34}
-          />
-        </View>
-      </View>
-    );
-  }
-
   const pageMetrics = calculatePageMetrics(
-    query.data,
+    lines,
     {
       width: size.width * TEXT_WIDTH_RATIO,
       height: size.height,
     },
     PixelRatio.get(),
   );
-  const { fontSize, lineWidth, lineHeight } = pageMetrics;
+  const { lineWidth, lineHeight } = pageMetrics;
   const frameSize = isOpeningPage(page) && {
     width: lineWidth,
     height: lineHeight * OPENING_FRAME.lineCount,
@@ -61,43 +77,6 @@ export const MushafPage = memo(function MushafPage({
   const metrics = frameSize
     ? { ...pageMetrics, lineWidth: lineWidth * OPENING_FRAME.innerWidthRatio }
     : pageMetrics;
-  const renderLine = (line: MushafLine, index: number): ReactElement => {
-    switch (line.kind) {
-      case 'title':
-        return (
-          <SurahTitle
-            key={index}
-            surah={line.surah}
-            width={metrics.lineWidth}
-            height={lineHeight}
-          />
-        );
-      case 'basmala':
-        return (
-          <ArabicText
-            key={index}
-            font="quran"
-            color="mushafText"
-            testID="basmala"
-            isCentered
-            allowFontScaling={false}
-            style={{ width: metrics.lineWidth, fontSize, lineHeight }}
-          >
-            {line.text}
-          </ArabicText>
-        );
-      case 'ayat':
-        return (
-          <MushafLineRow
-            key={index}
-            {...lineProps}
-            line={line}
-            metrics={metrics}
-            bookmarkedAyat={bookmarkedAyat}
-          />
-        );
-    }
-  };
   const content = (
     <View
       testID={`mushaf-page-${page}`}
@@ -108,14 +87,52 @@ export const MushafPage = memo(function MushafPage({
     >
       <View style={[styles.centered, frameSize || { width: lineWidth }]}>
         {frameSize && <OpeningFrame {...frameSize} />}
-        {query.data.map(renderLine)}
+        {lines.map((line, index) => (
+          <PageLine
+            key={index}
+            {...lineProps}
+            line={line}
+            metrics={metrics}
+            bookmarkedAyat={bookmarkedAyat}
+          />
+        ))}
       </View>
     </View>
   );
-  return size.height < MIN_FITTED_PAGE_HEIGHT ? (
-    <ScrollView>{content}</ScrollView>
-  ) : (
-    content
+  if (size.height >= MIN_FITTED_PAGE_HEIGHT) return content;
+  const highlightedLineIndex = lines.findIndex(
+    line =>
+      line.kind === 'ayat' &&
+      line.segments.some(
+        segment => segment.ayahIndex === lineProps.highlightedAyahIndex,
+      ),
+  );
+  return (
+    <ScrollingPage
+      targetOffset={
+        highlightedLineIndex < 0 ? undefined : highlightedLineIndex * lineHeight
+      }
+    >
+      {content}
+    </ScrollingPage>
+  );
+}
+
+export const MushafPage = memo(function MushafPage(
+  props: PageProps,
+): ReactElement {
+  const query = useContent(getMushafPageFile(props.page), PAGE_QUERY_OPTIONS);
+  if (query.data) return <TypesetPage {...props} lines={query.data} />;
+  return (
+    <View style={props.size}>
+      <View style={SCREEN_CONTENT_STYLE}>
+        <ContentFallback
+          query={query}
+          rowCount={LINES_PER_PAGE}
+          rowHeight={36}
+        />
+      </View>
+    </View>
   );
 });
 

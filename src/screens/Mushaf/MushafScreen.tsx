@@ -1,11 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import {
-  useCallback,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../../../libs/components';
@@ -25,6 +19,7 @@ import {
 } from '../../../libs/core/quran';
 import { useSettings } from '../../../libs/redux/hooks';
 import { useTheme } from '../../../libs/styles';
+import { StorageBanners } from '../../components';
 import { GoToSheet } from '../../components/quran/GoToSheet';
 import { ReaderTheme } from '../../components/quran/ReaderTheme';
 import { StepBar } from '../../components/quran/StepBar';
@@ -61,11 +56,8 @@ function Reader({ position }: { position: ReaderPosition }): ReactElement {
     area && view === 'mushaf' ? calculatePagesPerSpread(area) : 1;
   const spreadIndex = getSpreadIndex(page, pagesPerSpread);
   const pages = listSpreadPages(spreadIndex, pagesPerSpread);
-  const showSpread = useCallback(
-    (index: number) =>
-      setPosition({ page: getFirstPageOfSpread(index, pagesPerSpread) }),
-    [setPosition, pagesPerSpread],
-  );
+  const showSpread = (index: number): void =>
+    setPosition({ page: getFirstPageOfSpread(index, pagesPerSpread) });
   const handlers = useMemo(
     (): AyahHandlers => ({
       onClearHighlight: clearHighlight,
@@ -109,6 +101,7 @@ function Reader({ position }: { position: ReaderPosition }): ReactElement {
           />
         )}
       </Column>
+      <StorageBanners />
       <StepBar
         index={spreadIndex}
         count={getSpreadCount(pagesPerSpread)}

@@ -1,4 +1,5 @@
 import {
+  createContext,
   startTransition,
   useCallback,
   useEffect,
@@ -17,6 +18,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { usePagerMotion } from './usePagerMotion';
 
+/** The `tabIndex` for a slide's controls: only those of the current slide take the focus. */
+export const SlideTabIndexContext = createContext<0 | -1>(0);
+
 export interface PagerHandle {
   turnSlides: (step: number) => void;
 }
@@ -27,7 +31,7 @@ interface PagerProps {
   initialIndex: number;
   count: number;
   width: number;
-  renderSlide: (index: number, isCurrent: boolean) => ReactNode;
+  renderSlide: (index: number) => ReactNode;
   onIndexChange: (index: number) => void;
 }
 
@@ -54,7 +58,9 @@ function Slide({
       aria-hidden={!isCurrent}
       style={[StyleSheet.absoluteFill, offsetStyle]}
     >
-      {children}
+      <SlideTabIndexContext value={isCurrent ? 0 : -1}>
+        {children}
+      </SlideTabIndexContext>
     </Animated.View>
   );
 }
@@ -102,7 +108,7 @@ export function Pager({
               width={width}
               position={position}
             >
-              {renderSlide(slideIndex, slideIndex === index)}
+              {renderSlide(slideIndex)}
             </Slide>
           ))}
       </View>

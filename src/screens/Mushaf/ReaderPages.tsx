@@ -52,20 +52,19 @@ export function ReaderPages({
     [area.width, area.height, pagesPerSpread],
   );
 
-  const renderPage = (page: number, isCurrent: boolean): ReactElement => {
+  const renderPage = (page: number): ReactElement => {
     const isHighlighted =
       highlightedAyahIndex !== undefined &&
       getPageOfAyah(highlightedAyahIndex) === page;
-    const props = {
-      page,
-      size,
-      handlers,
-      highlightedAyahIndex: isHighlighted ? highlightedAyahIndex : undefined,
-    };
-    return isMushaf ? (
-      <MushafPage key={page} {...props} />
-    ) : (
-      <AyahListPage key={page} {...props} isCurrent={isCurrent} />
+    const Page = isMushaf ? MushafPage : AyahListPage;
+    return (
+      <Page
+        key={page}
+        page={page}
+        size={size}
+        handlers={handlers}
+        highlightedAyahIndex={isHighlighted ? highlightedAyahIndex : undefined}
+      />
     );
   };
 
@@ -77,7 +76,7 @@ export function ReaderPages({
       count={getSpreadCount(pagesPerSpread)}
       width={area.width}
       onIndexChange={onSpreadChange}
-      renderSlide={(index, isCurrent) => (
+      renderSlide={index => (
         <Row
           gap="none"
           align="stretch"
@@ -85,9 +84,7 @@ export function ReaderPages({
           isFlexible
           style={{ direction: 'rtl' }}
         >
-          {listSpreadPages(index, pagesPerSpread).map(page =>
-            renderPage(page, isCurrent),
-          )}
+          {listSpreadPages(index, pagesPerSpread).map(renderPage)}
           {pagesPerSpread > 1 && <View style={styles.spine} />}
         </Row>
       )}
