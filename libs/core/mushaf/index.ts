@@ -1,4 +1,3 @@
-export * from './excerpt';
 export * from './position';
 export * from './spreads';
 export * from './typesetting';

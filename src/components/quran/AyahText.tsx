@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { ArabicText, Column, Text } from '../../../libs/components';
-import { truncateAyah } from '../../../libs/core/mushaf';
 import { formatAyahMarker, getAyahReference } from '../../../libs/core/quran';
+import { createExcerpt } from '../../../libs/core/quranSearch';
 import { ProseText } from './ProseText';
 import type { PageTexts } from './useAyahTexts';
+
+const EXCERPT_WORD_COUNT = 7;
 
 interface AyahTextProps {
   ayahIndex: number;
@@ -35,7 +37,7 @@ export function AyahExcerpt(props: AyahTextProps): ReactElement {
   return (
     <Column gap="tiny">
       <ArabicText font="quran" size="small">
-        {truncateAyah(formatMarkedAyah(props))}
+        {createExcerpt(formatMarkedAyah(props), [], EXCERPT_WORD_COUNT).text}
       </ArabicText>
       {translation !== undefined && (
         <Text variant="secondary" numberOfLines={2}>
