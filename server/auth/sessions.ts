@@ -4,13 +4,9 @@ import type { MiddlewareHandler } from 'hono';
 import { DAY_MS } from '../../libs/core/time/dates';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
-import {
-  accounts,
-  accountStateColumns,
-  sessions,
-  type AccountState,
-} from '../database/schema';
+import { accounts, sessions } from '../database/schema';
 import { ApiError } from '../http/errors';
+import { createSessionFinder, type Session } from './createSessionFinder';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 /** Use extends a session at most this often, so that most requests write nothing. */
@@ -18,9 +14,8 @@ const RENEWAL_INTERVAL_MS = DAY_MS;
 const TOKEN_BYTE_COUNT = 32;
 const AUTHORIZATION_PATTERN = /^Bearer +(\S+)$/i;
 
-/** The account's state is read with the session, so an unchanged pull needs no second query. */
 export interface SessionEnv {
-  Variables: { session: AccountState & { tokenHash: string } };
+  Variables: { session: Session };
 }
 
 function hashToken(token: string): string {
@@ -58,15 +53,7 @@ export function requireSession({
   database,
   getTime,
 }: ServerContext): MiddlewareHandler<SessionEnv> {
-  const sessionQuery = database
-    .select({
-      expiresAt: sessions.expiresAt,
-      ...accountStateColumns,
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+  const findSession = createSessionFinder(database);
 
   return async (http, next) => {
     const header = http.req.header('Authorization') ?? '';
@@ -74,7 +61,7 @@ export function requireSession({
     if (!token) throw createUnauthorizedError();
 
     const tokenHash = hashToken(token);
-    const [session] = await sessionQuery.execute({ tokenHash });
+    const session = await findSession(tokenHash);
     const now = getTime();
     if (!session || session.expiresAt.getTime() <= now)
       throw createUnauthorizedError();
@@ -86,7 +73,7 @@ export function requireSession({
         .set({ expiresAt: new Date(renewedExpiry) })
         .where(eq(sessions.tokenHash, tokenHash));
     }
-    http.set('session', { ...session, tokenHash });
+    http.set('session', session);
     await next();
   };
 }

@@ -109,6 +109,21 @@ test('accounts are isolated, also for equal ids and for erasure', async () => {
   expect((await server.pullPage(token)).records).toEqual([createRecord('a')]);
 });
 
+test('simultaneous requests each get their own account', async () => {
+  const otherToken = await server.signIn();
+  await server.pushRecords(token, [createRecord('a')]);
+  await server.pushRecords(otherToken, [createRecord('b')]);
+  const repeatValues = values => Array(20).fill(values).flat();
+  const pages = await Promise.all(
+    repeatValues([token, otherToken, 'unknown']).map(value =>
+      server.pullPage(value),
+    ),
+  );
+  expect(pages.map(page => page.error?.code ?? page.records[0].id)).toEqual(
+    repeatValues(['a', 'b', 'unauthorized']),
+  );
+});
+
 describe('the cursor', () => {
   test('finds an old edit that arrives late, even if the server clock moved back', async () => {
     await server.pushRecords(token, [createRecord('a', { updatedAt: LATER })]);
@@ -130,6 +145,15 @@ describe('the cursor', () => {
       ...page,
       records: [],
     });
+  });
+
+  test('lets an unchanged pull skip the records table', async () => {
+    await server.pushRecords(token, createRecords(3));
+    const { nextCursor } = await server.pullPage(token);
+    await server.queryRows('alter table records rename to hidden_records');
+    const page = await server.pullPage(token, nextCursor);
+    await server.queryRows('alter table hidden_records rename to records');
+    expect(page).toMatchObject({ records: [], nextCursor });
   });
 
   test('pages through every record once', async () => {
