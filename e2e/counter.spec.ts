@@ -7,6 +7,9 @@ const THUMB_POINT = { x: 130, y: 500 };
 /** Longer than the interval within which a tap counts as rapid. */
 const RECITATION_MS = 900;
 
+/** Desktop Chromium follows a touch of under a second with a click, which a phone does not. */
+const LONG_PRESS_MS = 1500;
+
 const getActiveCount = (page: Page) => page.getByTestId('active-dhikr-count');
 
 function readStoredSessions(
@@ -91,7 +94,7 @@ for (const pointerType of POINTER_TYPES) {
           page.getByTestId(testId).first(),
           { x: 0, y: 0 },
           pointerType,
-          900,
+          LONG_PRESS_MS,
         );
       const undoButton = page.getByRole('button', {
         name: 'Undo one count: Astaghfirullah',
@@ -102,6 +105,9 @@ for (const pointerType of POINTER_TYPES) {
       await pressLong('active-dhikr');
       await expect(getActiveCount(page)).toHaveText('1/3');
       await tapRepeatedly(page, THUMB_POINT, 2, pointerType);
+      await expect(
+        page.getByRole('button', { name: /^Count:.+0 of 1/ }),
+      ).toBeFocused();
       await pressLong('collapsed-dhikr');
       await expect(getActiveCount(page)).toHaveText('2/3');
       await tapRepeatedly(page, THUMB_POINT, 1, pointerType);

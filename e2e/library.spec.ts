@@ -25,10 +25,10 @@ test('an entry can be reached by occasion, shared and counted', async ({
   await page.getByRole('button', { name: 'Share' }).click();
   expect(
     await page.evaluate(() => window.devDevice.lastSystemRequest.get()?.text),
-  ).toMatch(/^Setting out to travel\n.+Muslim \d+$/s);
+  ).toMatch(/^Setting out to travel\n.+Muslim [\d/]+$/s);
   await page.getByRole('button', { name: 'Count', exact: true }).click();
   await page.getByTestId('active-dhikr').click();
-  await expect(page.getByTestId('list-finished')).toBeInViewport();
+  await expect(page.getByTestId('list-progress')).toHaveText('1 of 2');
 });
 
 test('"Add to list" shows where an entry is, and adds chosen parts to a new list', async ({

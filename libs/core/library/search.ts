@@ -37,7 +37,7 @@ function createRespacingPattern(tokens: readonly string[]): RegExp | undefined {
 function getRank({ document, tokens }: SearchResult): number {
   const phrase = tokens.join(' ');
   const phraseOffsets = document.fields.map(field =>
-    findToken(field.searchKey, phrase),
+    field.searchKey.indexOf(phrase),
   );
   const matchesName = matchesAllTokens(document.nameKey, tokens);
   return [

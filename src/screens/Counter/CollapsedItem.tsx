@@ -13,19 +13,17 @@ import { SPACING } from '../../../libs/styles';
 import { describeCount, formatCount } from '../../components/adhkar/labels';
 import { useFormatter } from '../../hooks';
 import { UndoButton } from './CountButton';
-import type { ItemProps, PressHandlers } from './itemProps';
+import type { ItemProps } from './itemProps';
 
 export const COLLAPSED_ITEM_HEIGHT = 52;
 
 export function CollapsedItem({
   isPremature,
-  pressHandlers,
   ...itemProps
 }: ItemProps & {
   isPremature: boolean;
-  pressHandlers: PressHandlers;
 }): ReactElement {
-  const { scope, item, dhikr } = itemProps;
+  const { scope, item, dhikr, actions } = itemProps;
   const { t } = useFormatter();
   const count = useAppSelector(state => selectItemCount(state, scope, item));
   const isDone = count === item.target;
@@ -39,7 +37,8 @@ export function CollapsedItem({
           .filter(Boolean)
           .join(', ')}
         aria-expanded={false}
-        {...pressHandlers}
+        onPress={() => actions.expandItem(item)}
+        onLongPress={() => actions.undoCount(item)}
         style={[styles.control, count === 0 && styles.soleControl]}
       >
         <Icon

@@ -1,15 +1,14 @@
-import { memo, useRef, type ComponentProps, type ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Library } from '../../../libs/core/library';
 import { SPACING } from '../../../libs/styles';
 import { useDhikrItem } from '../../components/adhkar/useLibrary';
 import { CollapsedItem } from './CollapsedItem';
 import { ExpandedItem } from './ExpandedItem';
-import type { PressHandlers } from './itemProps';
 
 interface CounterItemProps extends Omit<
   ComponentProps<typeof ExpandedItem>,
-  'dhikr' | 'pressHandlers'
+  'dhikr'
 > {
   library: Library;
   isExpanded: boolean;
@@ -22,23 +21,7 @@ export const CounterItem = memo(function CounterItem({
   minHeight,
   ...props
 }: CounterItemProps): ReactElement {
-  const { item, actions } = props;
-  const dhikr = useDhikrItem(library, item.itemId);
-  // A long press reopens a collapsed item under the finger, whose release must not count.
-  const isReopening = useRef(false);
-  const pressHandlers: PressHandlers = {
-    onPressIn: () => {
-      isReopening.current = false;
-    },
-    onPress: () => {
-      if (!isExpanded) actions.expandItem(item);
-      else if (!isReopening.current) actions.countItem(item);
-    },
-    onLongPress: () => {
-      isReopening.current = !isExpanded;
-      actions.undoCount(item);
-    },
-  };
+  const dhikr = useDhikrItem(library, props.item.itemId);
   return (
     <View style={styles.row}>
       {isExpanded ? (
@@ -46,12 +29,12 @@ export const CounterItem = memo(function CounterItem({
           key={props.item.itemId}
           {...props}
           dhikr={dhikr}
-          pressHandlers={pressHandlers}
+
           ringRef={ringRef}
           minHeight={minHeight}
         />
       ) : (
-        <CollapsedItem {...props} dhikr={dhikr} pressHandlers={pressHandlers} />
+        <CollapsedItem {...props} dhikr={dhikr} />
       )}
     </View>
   );

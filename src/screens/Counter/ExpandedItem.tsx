@@ -8,7 +8,7 @@ import { createStyles, RADIUS, SPACING } from '../../../libs/styles';
 import { DhikrNotes, DhikrText } from '../../components/adhkar/DhikrText';
 import { useFormatter } from '../../hooks';
 import { CountButton, UndoButton } from './CountButton';
-import type { ItemProps, PressHandlers } from './itemProps';
+import type { ItemProps } from './itemProps';
 
 /** Only the content moves: the card is in place at once, so that it misses no tap. */
 const ENTRY_ANIMATION = {
@@ -23,17 +23,15 @@ interface ExpandedItemProps extends ItemProps {
   ringRef: Ref<View> | undefined;
   minHeight: number | undefined;
   isPremature: boolean;
-  pressHandlers: PressHandlers;
 }
 
 export function ExpandedItem({
   ringRef,
   minHeight,
   isPremature,
-  pressHandlers,
   ...itemProps
 }: ExpandedItemProps): ReactElement {
-  const { scope, item, dhikr } = itemProps;
+  const { scope, item, dhikr, actions } = itemProps;
   const { t } = useFormatter();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -51,7 +49,8 @@ export function ExpandedItem({
       accessible={false}
       tabIndex={-1}
       testID={testID}
-      {...pressHandlers}
+      onPress={() => actions.countItem(item)}
+      onLongPress={() => actions.undoCount(item)}
       style={({ pressed }) => [
         styles.card,
         { minHeight },

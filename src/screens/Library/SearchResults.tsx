@@ -1,7 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Text } from '../../../libs/components';
 import {
   createSearchDocuments,
@@ -15,6 +14,10 @@ import { SCREEN_CONTENT_STYLE } from '../../components';
 import { NoResultsCard } from '../../components/NoResultsCard';
 import { useFormatter } from '../../hooks';
 import { SearchResultCard } from './SearchResultCard';
+
+const VISIBLE_ROW_COUNT = 7;
+/** In viewport heights. Every row within it is redrawn on each keystroke. */
+const RENDER_WINDOW_SIZE = 2;
 
 export const getSearchDocuments = weakMapMemoize(createSearchDocuments);
 
@@ -32,7 +35,7 @@ export const SearchResults = memo(function SearchResults({
   onChangeQuery,
 }: SearchResultsProps): ReactElement {
   const { t } = useFormatter();
-  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const listRef = useRef<FlatList<SearchResult>>(null);
   const results = useMemo(
     () => searchLibrary(getSearchDocuments(library), tokenizeQuery(query)),
     [library, query],
@@ -41,7 +44,8 @@ export const SearchResults = memo(function SearchResults({
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   return (
-    <FlashList
+    // FlashList throws if a row's layout event arrives after a keystroke has shortened its data.
+    <FlatList
       ref={listRef}
       data={results}
       renderItem={({ item }) => (
@@ -57,7 +61,8 @@ export const SearchResults = memo(function SearchResults({
         />
       )}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={VISIBLE_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListHeaderComponent={
         <Text
