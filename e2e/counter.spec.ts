@@ -7,8 +7,7 @@ const THUMB_POINT = { x: 130, y: 500 };
 /** Longer than the interval within which a tap counts as rapid. */
 const RECITATION_MS = 900;
 
-/** Desktop Chromium follows a touch of under a second with a click, which a phone does not. */
-const LONG_PRESS_MS = 1500;
+const LONG_PRESS_MS = 1000;
 
 const getActiveCount = (page: Page) => page.getByTestId('active-dhikr-count');
 

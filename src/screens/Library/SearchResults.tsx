@@ -41,7 +41,10 @@ export const SearchResults = memo(function SearchResults({
     [library, query],
   );
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query],
+  );
 
   return (
     // FlashList throws if a row's layout event arrives after a keystroke has shortened its data.
