@@ -9,31 +9,40 @@ import {
   Skeleton,
   Text,
 } from '../../../libs/components';
-import type { Language } from '../../../libs/core/language';
 import {
   formatAyahTitle,
   getAyahPosition,
   getAyahReference,
+  type TranslationLanguage,
 } from '../../../libs/core/quran';
 import { createExcerpt } from '../../../libs/core/quranSearch';
 import { SPACING } from '../../../libs/styles';
 import { useContent, useFormatter } from '../../hooks';
-import {
-  getResultFiles,
-  type QuranSearchResults,
-} from '../../services/searchQuran';
+import { getResultFiles } from '../../services/searchQuran';
 
 /** Above a match in the translation, the Arabic is short, so that the match clears the keyboard. */
 const MAX_WORD_COUNTS = { arabic: 14, arabicOpening: 5, translation: 24 };
 
 interface AyahResultCardProps {
   ayahIndex: number;
-  results: QuranSearchResults;
+  translationLanguage: TranslationLanguage | undefined;
+  arabicWordIndices?: number[];
+  translationWordIndices?: number[];
 }
 
-export function AyahResultCard({
+/** Most keystrokes leave the first results and their highlights as they were. */
+function arePropsEqual(
+  previous: AyahResultCardProps,
+  next: AyahResultCardProps,
+): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
+
+export const AyahResultCard = memo(function AyahResultCard({
   ayahIndex,
-  results: { matches, translationLanguage },
+  translationLanguage,
+  arabicWordIndices = [],
+  translationWordIndices = [],
 }: AyahResultCardProps): ReactElement {
   const { t, language } = useFormatter();
   const navigation = useNavigation();
@@ -46,22 +55,11 @@ export function AyahResultCard({
   const translationQuery = useContent(translationFile);
   const uthmaniText = uthmaniQuery.data?.get(ayahIndex);
   const translation = translationQuery.data?.get(ayahIndex);
-  const isTranslationSearch =
-    !matches.ar && translationLanguage && matches[translationLanguage];
+  const isTranslationMatch =
+    arabicWordIndices.length === 0 && translationWordIndices.length > 0;
+  const arabicWordCount =
+    MAX_WORD_COUNTS[isTranslationMatch ? 'arabicOpening' : 'arabic'];
 
-  const renderExcerpt = (
-    text: string,
-    textLanguage: Language,
-    maxWordCount: number,
-  ): ReactElement => (
-    <Highlights
-      {...createExcerpt(
-        text,
-        matches[textLanguage]?.listWordIndices(ayahIndex) ?? [],
-        maxWordCount,
-      )}
-    />
-  );
   return (
     <Card
       size="small"
@@ -80,20 +78,20 @@ export function AyahResultCard({
       {uthmaniQuery.isPending && <Skeleton rowCount={1} rowHeight={96} />}
       {uthmaniText !== undefined && (
         <ArabicText font="quran" size="small">
-          {renderExcerpt(
-            uthmaniText,
-            'ar',
-            MAX_WORD_COUNTS[isTranslationSearch ? 'arabicOpening' : 'arabic'],
-          )}
+          <Highlights
+            {...createExcerpt(uthmaniText, arabicWordIndices, arabicWordCount)}
+          />
         </ArabicText>
       )}
       {translationLanguage && translation !== undefined && (
         <Text color="secondaryText" language={translationLanguage}>
-          {renderExcerpt(
-            translation,
-            translationLanguage,
-            MAX_WORD_COUNTS.translation,
-          )}
+          <Highlights
+            {...createExcerpt(
+              translation,
+              translationWordIndices,
+              MAX_WORD_COUNTS.translation,
+            )}
+          />
         </Text>
       )}
       {(uthmaniQuery.isError || translationQuery.isError) && (
@@ -103,7 +101,7 @@ export function AyahResultCard({
       )}
     </Card>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: {

@@ -20,10 +20,13 @@ export const ResultList = memo(function ResultList({
 }): ReactElement {
   const { t } = useFormatter();
   const listRef = useRef<FlashListRef<number>>(null);
+  const { matches, translationLanguage } = results;
   const count = results.ayahIndices.length;
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    const list = listRef.current;
+    if (list?.getAbsoluteLastScrollOffset())
+      list.scrollToTop({ animated: false });
   }, [results]);
 
   return (
@@ -32,7 +35,15 @@ export const ResultList = memo(function ResultList({
       drawDistance={DRAW_DISTANCE}
       data={results.ayahIndices}
       renderItem={({ item }) => (
-        <AyahResultCard ayahIndex={item} results={results} />
+        <AyahResultCard
+          ayahIndex={item}
+          translationLanguage={translationLanguage}
+          arabicWordIndices={matches.ar?.listWordIndices(item)}
+          translationWordIndices={
+            translationLanguage &&
+            matches[translationLanguage]?.listWordIndices(item)
+          }
+        />
       )}
       ListHeaderComponent={
         <>
