@@ -11,6 +11,8 @@ module.exports = api => ({
           'http://localhost:3000',
         // Expo modules expect the bundler to inline this.
         'process.env.EXPO_OS': api.caller(caller => caller?.platform ?? 'ios'),
+        // `expo` otherwise replaces `fetch` with one that needs its own bundler's polyfills.
+        'process.env.EXPO_PUBLIC_USE_RN_FETCH': '1',
       },
     ],
     'react-native-worklets/plugin',

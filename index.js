@@ -9,7 +9,8 @@ const platform = createNativePlatform(process.env.WIRD_SERVER_URL);
 // Background events start the process without mounting a component.
 startServices(platform);
 
+// In a debug build, `expo` loads with the first sound and registers an error screen as 'main'.
 AppRegistry.registerComponent(
-  'main',
+  'Wird',
   () => () => createElement(App, { platform }),
 );

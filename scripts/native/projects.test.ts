@@ -41,6 +41,13 @@ describe('Android', () => {
     ]);
   });
 
+  test('removes the API limit that a library puts on exact alarms', () => {
+    expect(manifest['uses-permission']).toContainEqual({
+      name: 'android.permission.SCHEDULE_EXACT_ALARM',
+      remove: 'android:maxSdkVersion',
+    });
+  });
+
   test('declares the Athan service and the link scheme', () => {
     const { service, activity } = manifest.application;
     expect(service).toMatchObject({
@@ -185,6 +192,16 @@ describe('iOS', () => {
         ).includes(Buffer.from(name, 'utf16le').swap16()),
       ).toBe(true);
     },
+  );
+});
+
+test('both projects mount the component that index.js registers', () => {
+  const [, name] = /registerComponent\(\s*'(\w+)'/.exec(readText('index.js'));
+  expect(
+    readText('android/app/src/main/java/com/wirdapp/MainActivity.kt'),
+  ).toContain(`getMainComponentName(): String = "${name}"`);
+  expect(readText('ios/Wird/AppDelegate.swift')).toContain(
+    `reactNativeFactoryModuleName = "${name}"`,
   );
 });
 

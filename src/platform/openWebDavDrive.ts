@@ -1,4 +1,4 @@
-import { createClient, type WebDAVClientError } from 'webdav';
+import { createClient, getPatcher, type WebDAVClientError } from 'webdav';
 import { SyncError, type SyncErrorCode } from '../../libs/core/sync';
 import { SECOND_MS } from '../../libs/core/time';
 import type { DriveCredential, SnapshotStore } from './sync';
@@ -67,12 +67,24 @@ function encodeAsByteString(text: string): string {
   return String.fromCharCode(...new TextEncoder().encode(text));
 }
 
+/** React Native keeps cookies, and Nextcloud prefers a session cookie to the request's login. */
+function fetchWithoutCookies(
+  url: unknown,
+  options: unknown,
+): Promise<Response> {
+  return fetch(url as string, {
+    ...(options as RequestInit),
+    credentials: 'omit',
+  });
+}
+
 /** Opens the `Wird` directory of a WebDAV server, which is created on first use. */
 export function openWebDavDrive({
   url,
   username,
   password,
 }: DriveCredential): SnapshotStore {
+  getPatcher().patch('fetch', fetchWithoutCookies);
   const client = createClient(url, {
     username: encodeAsByteString(username),
     password: encodeAsByteString(password),

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import type { LocalNotification } from '../../../libs/core/alerts';
 import { MINUTE_MS } from '../../../libs/core/time';
 import type { DevDevice, DevSetting } from '../device';
@@ -12,6 +13,8 @@ const KEY_PREFIX = 'device/trigger/';
 interface Trigger {
   notification: LocalNotification;
   hasAlarm: boolean;
+  /** The device's zone when the alarm was set. */
+  timezone: string;
 }
 
 interface Alarms {
@@ -27,16 +30,8 @@ interface Alarms {
   restoreAlarms: () => void;
 }
 
-function getAlarmTime({ notification, hasAlarm }: Trigger): number {
-  if (!hasAlarm) return Infinity;
-  return (
-    notification.timestamp +
-    (notification.alarmType === 'inexact' ? INEXACT_DELAY_MS : 0)
-  );
-}
-
 export function createAlarms(
-  { os, disk, clock }: DevDevice,
+  { os, disk, clock, timezone }: DevDevice,
   areExactAlarmsAllowed: DevSetting<boolean>,
 ): Alarms {
   const triggerById = new Map<string, Trigger>();
@@ -48,6 +43,18 @@ export function createAlarms(
       );
   }
 
+  function getAlarmTime(trigger: Trigger): number {
+    const { timestamp, alarmType } = trigger.notification;
+    if (!trigger.hasAlarm) return Infinity;
+    // Notifee gives iOS a wall-clock time without a zone.
+    if (os === 'ios' && trigger.timezone !== timezone.get())
+      return moment
+        .tz(timestamp, trigger.timezone)
+        .tz(timezone.get(), true)
+        .valueOf();
+    return timestamp + (alarmType === 'inexact' ? INEXACT_DELAY_MS : 0);
+  }
+
   /** Without the permission, Notifee drops an exact alarm silently and still lists it. */
   function storeTrigger(
     notification: LocalNotification,
@@ -57,7 +64,11 @@ export function createAlarms(
       os === 'ios' ||
       notification.alarmType === 'inexact' ||
       areExactAlarmsAllowed.get();
-    const trigger = { notification, hasAlarm: isAlarmRequested && isPermitted };
+    const trigger = {
+      notification,
+      hasAlarm: isAlarmRequested && isPermitted,
+      timezone: timezone.get(),
+    };
     triggerById.set(notification.id, trigger);
     disk.set(KEY_PREFIX + notification.id, JSON.stringify(trigger));
   }

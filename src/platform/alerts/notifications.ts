@@ -48,7 +48,7 @@ export interface Notifications {
   openSettings: (page: SystemSettingsPage) => Promise<void>;
   /** Creates or renames the Android channels and the iOS category. Precedes any scheduling. */
   configure: (labels: NotificationLabels) => Promise<void>;
-  /** On Android a listed notification may have lost its alarm. */
+  /** A listed notification may have lost its alarm (Android) or moved with the device's zone (iOS). */
   listPending: () => Promise<LocalNotification[]>;
   /** Replaces a pending notification of the same id. Rejects if the timestamp has passed. */
   schedule: (notification: LocalNotification) => Promise<void>;

@@ -40,8 +40,12 @@ export function createScheduler(context: ServiceContext): Scheduler {
   const scheduleStatus = createObservable<ScheduleStatus>({
     hasFailure: false,
   });
-  /** A force-stop cancels Android's alarms and leaves them listed, so only these are trusted. */
+  /**
+   * Only what this process scheduled in the device's current zone is trusted. A force-stop cancels
+   * Android's alarms and leaves them listed, and an iOS trigger keeps its wall-clock time.
+   */
   let idsScheduledByProcess = new Set<string>();
+  let scheduleTimezone: string | undefined;
   let preparedLanguage:
     { language: Language; hadithByKey: HadithByKey | undefined } | undefined;
   let testTimestamp = 0;
@@ -90,6 +94,9 @@ export function createScheduler(context: ServiceContext): Scheduler {
     ).timestampById;
     const scheduleLog = updateScheduleLog(storedLog, pending, now);
     const { areExactAlarmsAllowed } = permissions;
+    const deviceTimezone = platform.locale.getTimezone();
+    if (deviceTimezone !== scheduleTimezone) idsScheduledByProcess.clear();
+    scheduleTimezone = deviceTimezone;
     const result = await reconcileNotifications(notifications, {
       pending,
       now,
@@ -103,7 +110,7 @@ export function createScheduler(context: ServiceContext): Scheduler {
             testTimestamp,
           })
         : [],
-      hasAlarm: id => platform.os === 'ios' || idsScheduledByProcess.has(id),
+      hasAlarm: id => idsScheduledByProcess.has(id),
     });
     idsScheduledByProcess = new Set([
       ...result.scheduledIds,

@@ -9,7 +9,7 @@ interface ReconciliationInput {
   /** In chronological order. */
   expected: readonly LocalNotification[];
   now: number;
-  /** False for a listed notification that may have lost its alarm. */
+  /** False for a listed notification whose alarm may have been lost or moved. */
   hasAlarm: (id: string) => boolean;
 }
 
