@@ -20,7 +20,7 @@ const DELETE_DISTANCE = 96;
 const UNREACHABLE_DISTANCE = 10_000;
 const SPRING_OPTIONS = { mass: 1, stiffness: 1500 };
 
-export interface SwipeableControlProps extends AccessibilityActionProps {
+interface SwipeableControlProps extends AccessibilityActionProps {
   /** True during a swipe, so that its release is not also a press. */
   disabled: boolean;
 }

@@ -24,7 +24,7 @@ export interface ItemFields {
   target: number | null;
 }
 
-export type ItemFormInput = Record<keyof ItemFields, string>;
+type ItemFormInput = Record<keyof ItemFields, string>;
 
 /** Counts code points. The first comparison refuses a huge paste without splitting it. */
 function hasAtMostCharacters(text: string, maxLength: number): boolean {

@@ -61,6 +61,7 @@ export function CounterList({
   const { viewportRef, ringRef, isRingVisible, measureRing } =
     useRingVisibility();
   const listRef = useRef<FlashListRef<CounterRow>>(null);
+  const revealedItemId = useRef(expandedItem?.itemId);
   const [viewportHeight, setViewportHeight] = useState(0);
   const rows = useMemo(
     (): readonly CounterRow[] =>
@@ -76,6 +77,9 @@ export function CounterList({
 
   // A scroll view takes a tap that arrives during its animation, so this scroll has none.
   const revealExpandedItem = useEffectEvent(() => {
+    // Layout effects also run when a covered screen returns, which must keep its position.
+    if (revealedItemId.current === expandedItem?.itemId) return;
+    revealedItemId.current = expandedItem?.itemId;
     void listRef.current
       ?.scrollToIndex({
         ...SCROLL_OPTIONS,
@@ -88,9 +92,10 @@ export function CounterList({
   });
   useLayoutEffect(() => revealExpandedItem(), [expandedItem?.itemId]);
 
-  function getMinHeight(row: ListItem, index: number): number | undefined {
+  function getMinHeight(index: number): number | undefined {
     const sharesViewport =
-      rows.length > 1 && (isFreeCounter(row) || isFreeCounter(rows[index + 1]));
+      rows.length > 1 &&
+      [-1, 0, 1].some(offset => isFreeCounter(rows[index + offset]));
     if (sharesViewport) return undefined;
     return index === 0
       ? fillHeight + PREVIOUS_ITEM_SPACE - SPACING.small
@@ -116,7 +121,7 @@ export function CounterList({
         isExpanded={isExpanded}
         isPremature={prematureItemIds.includes(row.itemId)}
         ringRef={row === activeItem ? ringRef : undefined}
-        minHeight={isExpanded ? getMinHeight(row, index) : undefined}
+        minHeight={isExpanded ? getMinHeight(index) : undefined}
       />
     );
   }

@@ -2,13 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { SearchBar } from '../../../libs/components';
 import { selectList } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';
@@ -32,7 +26,7 @@ export function LibraryScreen({
   const { library, query: contentQuery } = useLibrary();
   const targetList = useAppSelector(state => selectList(state, listId ?? ''));
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery.trim());
+  const query = typedQuery.trim();
   const openChapter = useCallback(
     (chapterNumber: number, entryNumber?: number) =>
       navigation.navigate('LibraryChapter', {

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../../libs/components';
 import {
   createSearchDocuments,
@@ -15,9 +16,8 @@ import { NoResultsCard } from '../../components/NoResultsCard';
 import { useFormatter } from '../../hooks';
 import { SearchResultCard } from './SearchResultCard';
 
-const VISIBLE_ROW_COUNT = 7;
-/** In viewport heights. Every row within it is redrawn on each keystroke. */
-const RENDER_WINDOW_SIZE = 2;
+/** Short, because every row within it is redrawn on each keystroke. */
+const DRAW_DISTANCE = 100;
 
 export const getSearchDocuments = weakMapMemoize(createSearchDocuments);
 
@@ -28,27 +28,23 @@ interface SearchResultsProps {
   onChangeQuery: (query: string) => void;
 }
 
-export const SearchResults = memo(function SearchResults({
+export function SearchResults({
   library,
   query,
   onOpenChapter,
   onChangeQuery,
 }: SearchResultsProps): ReactElement {
   const { t } = useFormatter();
-  const listRef = useRef<FlatList<SearchResult>>(null);
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
   const results = useMemo(
     () => searchLibrary(getSearchDocuments(library), tokenizeQuery(query)),
     [library, query],
   );
 
-  useEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [query],
-  );
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   return (
-    // FlashList throws if a row's layout event arrives after a keystroke has shortened its data.
-    <FlatList
+    <FlashList
       ref={listRef}
       data={results}
       renderItem={({ item }) => (
@@ -64,8 +60,8 @@ export const SearchResults = memo(function SearchResults({
         />
       )}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={VISIBLE_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListHeaderComponent={
         <Text
@@ -91,7 +87,7 @@ export const SearchResults = memo(function SearchResults({
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   resultCount: {
