@@ -10,7 +10,6 @@ import {
   createAccessibilityActions,
   type AccessibilityActionProps,
 } from './accessibilityActions';
-import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -28,8 +27,6 @@ interface SwipeableControlProps extends AccessibilityActionProps {
 interface SwipeableRowProps {
   /** Called without a confirmation, so the caller offers an undo. */
   onDelete: () => void;
-  /** Screen-reader actions that precede "Delete". */
-  actions?: readonly Action[];
   /** Renders an opaque card, and spreads `controlProps` on its main control. */
   children: (controlProps: SwipeableControlProps) => ReactNode;
 }
@@ -37,7 +34,7 @@ interface SwipeableRowProps {
 /** A row that a swipe towards the start of the line, or a screen-reader action, deletes. */
 export function SwipeableRow({
   onDelete,
-  actions = [],
+
   children,
 }: SwipeableRowProps): ReactElement {
   const { t } = useTranslation();
@@ -93,7 +90,6 @@ export function SwipeableRow({
         <View style={{ direction }}>
           {children({
             ...createAccessibilityActions([
-              ...actions,
               { label: t('common.delete'), onPress: onDelete },
             ]),
             disabled: isSwiping,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListRow, Sheet, Stepper, SwitchRow } from '../../../libs/components';
+import { ListRow, Sheet, SwitchRow } from '../../../libs/components';
 import { getLanguageDirection } from '../../../libs/core/language';
-import { ARABIC_SCALE_PERCENT_RANGE } from '../../../libs/core/preferences/records';
 import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
+import { ArabicSizeRow } from '../../components/ArabicSizeRow';
 import { useFormatter } from '../../hooks';
 
 interface CounterOptionsSheetProps {
@@ -21,7 +21,6 @@ export function CounterOptionsSheet({
   const { t, language } = useFormatter();
   const dispatch = useAppDispatch();
   const display = useSettings('dhikrDisplay');
-  const percent = useSettings('appearance').arabicScalePercent;
   return (
     <Sheet title={t('counter.options')} onClose={onClose}>
       <View>
@@ -46,21 +45,7 @@ export function CounterOptionsSheet({
             }
           />
         )}
-        <ListRow
-          icon="abjad-arabic"
-          title={t('settings.arabicSize')}
-          accessory={
-            <Stepper
-              {...ARABIC_SCALE_PERCENT_RANGE}
-              label={t('settings.arabicSize')}
-              value={percent}
-              valueText={t('common.percent', { percent })}
-              onChange={arabicScalePercent =>
-                dispatch(updateSettings('appearance', { arabicScalePercent }))
-              }
-            />
-          }
-        />
+        <ArabicSizeRow />
         {onEditList && (
           <ListRow
             icon="playlist-edit"

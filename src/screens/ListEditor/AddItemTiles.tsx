@@ -1,20 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  Card,
-  IconBox,
-  Row,
-  Text,
-  type MenuAction,
-} from '../../../libs/components';
+import type { MenuAction } from '../../../libs/components';
 import type { CustomItem } from '../../../libs/core/adhkar';
-import { SPACING } from '../../../libs/styles';
-import { useContentSize } from '../../components/useContentSize';
+import { ActionTiles } from '../../components/ActionTiles';
 import { useFormatter } from '../../hooks';
 import type { ItemDraft } from './ItemFormSheet';
-
-const MIN_TILE_WIDTH = 100;
 
 interface AddItemTilesProps {
   listId: string;
@@ -27,7 +17,6 @@ export function AddItemTiles({
 }: AddItemTilesProps): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const { textScale } = useContentSize();
 
   function createFormAction(
     source: CustomItem['source'],
@@ -58,30 +47,5 @@ export function AddItemTiles({
     createFormAction('custom', 'pencil-plus-outline', 1),
     createFormAction('counter', 'counter', null),
   ];
-  return (
-    <Row gap="small" align="stretch" canWrap>
-      {actions.map(({ label, icon, onPress }) => (
-        <Card
-          key={icon}
-          size="small"
-          onPress={onPress}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}
-        >
-          <IconBox name={icon} />
-          <Text variant="smallLabel" isCentered>
-            {label}
-          </Text>
-        </Card>
-      ))}
-    </Row>
-  );
+  return <ActionTiles actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.small,
-  },
-});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Row, Text, type MenuAction } from '../../libs/components';
+import { SPACING } from '../../libs/styles';
+import { useContentSize } from './useContentSize';
+
+const MIN_TILE_WIDTH = 100;
+
+/** A row of shortcut tiles, which wraps on a narrow screen or at a large text size. */
+export function ActionTiles({
+  actions,
+}: {
+  actions: readonly MenuAction[];
+}): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useContentSize().textScale;
+  return (
+    <Row align="stretch" canWrap>
+      {actions.map(({ label, icon, onPress }) => (
+        <Card
+          key={label}
+          size="small"
+          onPress={onPress}
+          style={[styles.tile, { flexBasis }]}
+        >
+          <Icon name={icon} size={24} color="accent" />
+          <Text variant="smallLabel" isCentered>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.small,
+  },
+});
