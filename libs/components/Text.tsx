@@ -55,6 +55,12 @@ export function Text({
   return (
     <NativeText
       accessibilityLanguage={language}
+      // Unlike View, React Native's Text does not map `aria-live`.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' || props.role === 'alert'
+          ? 'polite'
+          : undefined
+      }
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       {...props}
       style={[

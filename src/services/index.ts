@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
 import { createAppStore } from '../../libs/redux/store';
 import type { Platform } from '../platform';
@@ -23,6 +23,8 @@ const QUERY_DEFAULTS = { networkMode: 'always', retry: false } as const;
 const servicesByPlatform = new WeakMap<Platform, Services>();
 
 function createServices(platform: Platform): Services {
+  // The default, a timeout, would paint search results a frame after their keystroke.
+  notifyManager.setScheduler(queueMicrotask);
   const context: ServiceContext = {
     ...createAppStore({
       storage: platform.storage,
