@@ -1,3 +1,4 @@
 export * from './files';
 export * from './nearestCity';
+export * from './parseCityQuery';
 export * from './searchCities';

@@ -4,7 +4,6 @@ import {
   findPrefixRange,
   listBlockIndices,
   matchesAllTokens,
-  tokenizeQuery,
   type TextRange,
 } from '../search';
 import {
@@ -13,13 +12,11 @@ import {
   type NameBlock,
   type NameRow,
 } from './files';
+import type { CityQueryReading } from './parseCityQuery';
 
 export const MAX_CITY_RESULT_COUNT = 20;
-const MAX_NAME_TOKEN_COUNT = 8;
 /** A shorter query equals an alternate name by accident, on the way to a longer one. */
 const MIN_EXACT_ALTERNATE_LENGTH = 4;
-/** The word for "city", which Russian and Arabic put before a name. */
-const CITY_WORD_PATTERN = /^(г|город|مدين[ةه])[. ]/i;
 const LATIN_SCRIPT_PATTERN = /[a-z]/i;
 
 /** In the unit of a row's weight, where 10 equals ten times the population. */
@@ -29,14 +26,6 @@ const SCORE_BONUS = {
   partialAlternate: -25,
   deviceTimezone: 12,
 };
-
-/** One reading of a query: a city's name, then words of its region or country. */
-export interface CityQueryReading {
-  /** Without spaces, since people disagree on where a name has them. */
-  nameKey: string;
-  nameTokens: string[];
-  qualifiers: string[];
-}
 
 export interface CityResult {
   cityIndex: number;
@@ -53,29 +42,6 @@ interface CitySearchOptions {
   blocks: readonly NameBlock[];
   language: Language;
   deviceTimezone: string;
-}
-
-function listReadings(query: string): CityQueryReading[] {
-  const tokens = tokenizeQuery(query);
-  if (tokens.length === 0) return [];
-  const maxNameLength = Math.min(
-    tokenizeQuery(query.split(/[,،]/)[0] ?? '').length || tokens.length,
-    MAX_NAME_TOKEN_COUNT,
-  );
-  return Array.from({ length: maxNameLength }, (_, offset) => ({
-    nameKey: tokens.slice(0, maxNameLength - offset).join(''),
-    nameTokens: tokens.slice(0, maxNameLength - offset),
-    qualifiers: tokens.slice(maxNameLength - offset),
-  }));
-}
-
-/** Returns the readings of `query`, longest name first. A comma ends the name. */
-export function parseCityQuery(query: string): CityQueryReading[] {
-  return [...new Set([query, query.replace(CITY_WORD_PATTERN, '')])]
-    .flatMap(listReadings)
-    .sort(
-      (first, second) => first.qualifiers.length - second.qualifiers.length,
-    );
 }
 
 function findFrequentBlock(
