@@ -65,7 +65,7 @@ test.each(['', '.*', 'zzzzzz'])('%j finds nothing', async query => {
 
 test.each([
   ['drowsiness', 'meaning', ['drowsiness']],
-  ['jazakallah', 'transliteration', ['jazak', 'allah']],
+  ['ilayhinnushur', 'transliteration', ['ilayhin nushur']],
   ['حفظهما', 'quran', ['حفظهما']],
 ])(
   'the excerpt for %j highlights it in the %s',

@@ -81,9 +81,12 @@ export function searchLibrary(
 
 /** Returns the words around the first match in the field that matches the most tokens. */
 export function createExcerpt({
-  document: { fields },
+  document,
   tokens,
 }: SearchResult): Excerpt | undefined {
+  const fields = document.fields.filter(
+    field => field.searchKey !== document.titleKey,
+  );
   const matchCounts = fields.map(
     field =>
       tokens.filter(token => findToken(field.searchKey, token) >= 0).length,

@@ -88,6 +88,7 @@ export function SortableList<Row>({
       ListFooterComponent={footer}
       containerStyle={styles.list}
       style={styles.list}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );

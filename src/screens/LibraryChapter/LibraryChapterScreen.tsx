@@ -62,6 +62,7 @@ export function LibraryChapterScreen({
               targetListId={targetList?.id}
             />
           )}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCREEN_CONTENT_STYLE}
           ListHeaderComponent={
             <Text role="heading" variant="header" style={styles.title}>
