@@ -51,9 +51,9 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.gap, borderRadius: RADIUS.chip },
+  // No flexShrink, with which Yoga would ignore the basis.
   message: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 200,
     paddingVertical: SPACING.gap,
   },

@@ -102,7 +102,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     rowGap: SPACING.tiny,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  // No flexShrink: Yoga ignores the basis of a sole child that grows and shrinks, and never wraps.
+  labels: { flexGrow: 1, flexBasis: 96 },
   label: { maxWidth: '100%' },
   value: { maxWidth: '40%' },
   control: { paddingBottom: SPACING.gap },

@@ -1,0 +1,44 @@
+import { createTestPlatform } from '../../dev/testing/startTestApp';
+import { recordDefinitions } from '../core/records';
+import { createAppStore } from './store';
+import version1Sample from './testing/samples/storage-version-1.json';
+import version2Sample from './testing/samples/storage-version-2.json';
+
+async function openSample(textByKey) {
+  const { storage, clock } = createTestPlatform().platform;
+  for (const [key, text] of Object.entries(textByKey))
+    await storage.setItem(key, text);
+  const { store, persistence } = createAppStore({
+    storage,
+    clock,
+    createId: () => 'id',
+  });
+  await persistence.flushWrites();
+  expect(store.getState().storageStatus.quarantinedValueCount).toBe(0);
+  return store.getState().records.tables;
+}
+
+test('storage of version 1 opens, and keeps only the alert mode that the user chose', async () => {
+  const { alert } = await openSample(version1Sample);
+  expect(
+    Object.values(alert).map(({ id, data }) => `${id} ${data.mode}`),
+  ).toEqual([
+    'fajr vibrate',
+    'dhuhr vibrate',
+    'asr vibrate',
+    'maghrib athan',
+    'isha vibrate',
+  ]);
+});
+
+test('storage of version 2 opens whole, and has a record of every type', async () => {
+  const tables = await openSample(version2Sample);
+  for (const record of Object.values(version2Sample).flatMap(
+    text => JSON.parse(text).records,
+  )) {
+    expect(tables[record.type][record.id]).toMatchObject(record);
+  }
+  expect(Object.keys(tables).sort()).toEqual(
+    Object.keys(recordDefinitions).sort(),
+  );
+});
