@@ -99,6 +99,17 @@ test('go-to names the valid range, and both views show the chosen ayah', async (
   await expectPage(page, 43);
 });
 
+test('a link moves a reader that is already open', async ({ page }) => {
+  await openApp(page, '/quran/page/50');
+  await expectPage(page, 50);
+  await page.evaluate(() =>
+    window.devServices.links.openPath('/quran/page/293'),
+  );
+  await expectPage(page, 293);
+  await pressButton(page, 'Next page');
+  await expect(page).toHaveURL(/\/quran\/page\/294$/);
+});
+
 test('the night palette applies to the reader alone', async ({ page }) => {
   await openApp(page, '/quran/page/50');
   await pressButton(page, 'Reading options');

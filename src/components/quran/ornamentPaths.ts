@@ -39,3 +39,13 @@ export function createRosettePath(
     return `M${base}Q${formatPetalPoint(0.75, -0.5)} ${formatPetalPoint(1)}Q${formatPetalPoint(0.75, 0.5)} ${base}Z`;
   }).join('');
 }
+
+/** Returns `path` with its reflections in both axes. Its commands must take `x y` pairs only. */
+export function mirrorPath(path: string): string {
+  const scalePath = (scaleX: number, scaleY: number): string =>
+    path.replace(
+      /(-?[\d.]+) (-?[\d.]+)/g,
+      (_, x, y) => `${Number(x) * scaleX} ${Number(y) * scaleY}`,
+    );
+  return path + scalePath(1, -1) + scalePath(-1, 1) + scalePath(-1, -1);
+}

@@ -39,6 +39,7 @@ export const AyahListPage = memo(function AyahListPage({
 
   return (
     <ScrollView
+      key={page}
       ref={scrollViewRef}
       testID={`ayah-page-${page}`}
       style={{ direction }}

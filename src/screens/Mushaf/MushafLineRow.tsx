@@ -39,50 +39,52 @@ export function MushafLineRow({
         { width, height: lineHeight, gap: wordGap, transform: [{ scaleX }] },
       ]}
     >
-      {line.segments.map(({ ayahIndex, words, widths, hasMarker }) => {
-        const isHighlighted = ayahIndex === highlightedAyahIndex;
-        const markerIndex = hasMarker ? words.length - 1 : undefined;
-        const openAyah = (): void => handlers.onOpenAyah(ayahIndex);
-        return (
-          <Pressable
-            key={ayahIndex}
-            role="button"
-            tabIndex={-1}
-            testID={isHighlighted ? 'highlighted-ayah' : undefined}
-            accessibilityLanguage="ar"
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={openAyah}
-            onLongPress={openAyah}
-            onPress={handlers.onClearHighlight}
-            style={[
-              styles.segment,
-              isHighlighted && styles.highlight,
-              { gap: wordGap },
-            ]}
-          >
-            {words.map((word, index) => (
-              <Text
-                key={index}
-                allowFontScaling={false}
-                style={[
-                  styles.word,
-                  index === markerIndex && styles.marker,
-                  {
-                    fontSize,
-                    lineHeight,
-                    width: (widths[index] ?? 0) * fontSize,
-                  },
-                ]}
-              >
-                {word}
-              </Text>
-            ))}
-            {hasMarker && bookmarkedAyat.has(ayahIndex) && (
-              <BookmarkRibbon metrics={metrics} />
-            )}
-          </Pressable>
-        );
-      })}
+      {line.segments.map(
+        ({ ayahIndex, words, widths, hasMarker }, segmentIndex) => {
+          const isHighlighted = ayahIndex === highlightedAyahIndex;
+          const markerIndex = hasMarker ? words.length - 1 : undefined;
+          const openAyah = (): void => handlers.onOpenAyah(ayahIndex);
+          return (
+            <Pressable
+              key={segmentIndex}
+              role="button"
+              tabIndex={-1}
+              testID={isHighlighted ? 'highlighted-ayah' : undefined}
+              accessibilityLanguage="ar"
+              accessibilityActions={ACCESSIBILITY_ACTIONS}
+              onAccessibilityAction={openAyah}
+              onLongPress={openAyah}
+              onPress={handlers.onClearHighlight}
+              style={[
+                styles.segment,
+                isHighlighted && styles.highlight,
+                { gap: wordGap },
+              ]}
+            >
+              {words.map((word, index) => (
+                <Text
+                  key={index}
+                  allowFontScaling={false}
+                  style={[
+                    styles.word,
+                    index === markerIndex && styles.marker,
+                    {
+                      fontSize,
+                      lineHeight,
+                      width: (widths[index] ?? 0) * fontSize,
+                    },
+                  ]}
+                >
+                  {word}
+                </Text>
+              ))}
+              {hasMarker && bookmarkedAyat.has(ayahIndex) && (
+                <BookmarkRibbon metrics={metrics} />
+              )}
+            </Pressable>
+          );
+        },
+      )}
     </View>
   );
 }

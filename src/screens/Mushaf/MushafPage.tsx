@@ -109,6 +109,7 @@ function TypesetPage({
   );
   return (
     <ScrollingPage
+      key={page}
       targetOffset={
         highlightedLineIndex < 0 ? undefined : highlightedLineIndex * lineHeight
       }

@@ -1,18 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../../../libs/components';
 import {
   calculatePagesPerSpread,
-  getFirstPageOfSpread,
   getSpreadCount,
   getSpreadIndex,
   listSpreadPages,
   type Size,
 } from '../../../libs/core/mushaf';
 import {
-  getAyahPosition,
   getPageRange,
   getSurahOfAyah,
   type ReaderPosition,
@@ -34,19 +32,17 @@ import { ReaderPages } from './ReaderPages';
 import { useReaderPosition } from './useReaderPosition';
 
 /** Not a `Screen`: the keyboard of a sheet must not resize the page behind it. */
-function Reader({ position }: { position: ReaderPosition }): ReactElement {
+const Reader = memo(function Reader({
+  initialPosition,
+}: {
+  initialPosition: ReaderPosition;
+}): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { haptics } = usePlatform();
   const { view } = useSettings('readerSettings');
-  const {
-    page,
-    ayahIndex,
-    jumpCount,
-    setPosition,
-    jumpToPosition,
-    clearHighlight,
-  } = useReaderPosition(position);
+  const { page, ayahIndex, jumpCount, setPosition, jumpToPosition } =
+    useReaderPosition(initialPosition);
   const [area, setArea] = useState<Size>();
   const [openSheet, setOpenSheet] = useState<'ayah' | 'goTo' | 'options'>();
   const pagerRef = useRef<PagerHandle>(null);
@@ -56,18 +52,17 @@ function Reader({ position }: { position: ReaderPosition }): ReactElement {
     area && view === 'mushaf' ? calculatePagesPerSpread(area) : 1;
   const spreadIndex = getSpreadIndex(page, pagesPerSpread);
   const pages = listSpreadPages(spreadIndex, pagesPerSpread);
-  const showSpread = (index: number): void =>
-    setPosition({ page: getFirstPageOfSpread(index, pagesPerSpread) });
   const handlers = useMemo(
     (): AyahHandlers => ({
-      onClearHighlight: clearHighlight,
+      onClearHighlight: () =>
+        setPosition(position => ({ page: position.page })),
       onOpenAyah: index => {
         haptics.playEffect('tick');
-        setPosition(getAyahPosition(index));
+        setPosition(position => ({ ...position, ayahIndex: index }));
         setOpenSheet('ayah');
       },
     }),
-    [haptics, setPosition, clearHighlight],
+    [haptics, setPosition],
   );
   const handleLayout = ({
     nativeEvent: { layout },
@@ -97,7 +92,7 @@ function Reader({ position }: { position: ReaderPosition }): ReactElement {
             pagesPerSpread={pagesPerSpread}
             highlightedAyahIndex={ayahIndex}
             handlers={handlers}
-            onSpreadChange={showSpread}
+            onTurn={setPosition}
           />
         )}
       </Column>
@@ -126,14 +121,16 @@ function Reader({ position }: { position: ReaderPosition }): ReactElement {
       )}
     </SafeAreaView>
   );
-}
+});
 
 export function MushafScreen({
   route,
 }: StaticScreenProps<ReaderPosition>): ReactElement {
+  // Later parameters only echo the reader's own position.
+  const [initialPosition] = useState(route.params);
   return (
     <ReaderTheme>
-      <Reader position={route.params} />
+      <Reader initialPosition={initialPosition} />
     </ReaderTheme>
   );
 }

@@ -2,10 +2,7 @@ import {
   createContext,
   startTransition,
   useCallback,
-  useEffect,
   useImperativeHandle,
-  useRef,
-  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -18,6 +15,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { usePagerMotion } from './usePagerMotion';
 
+const SLOT_COUNT = 3;
+
 /** The `tabIndex` for a slide's controls: only those of the current slide take the focus. */
 export const SlideTabIndexContext = createContext<0 | -1>(0);
 
@@ -27,8 +26,8 @@ export interface PagerHandle {
 
 interface PagerProps {
   ref: Ref<PagerHandle>;
-  /** Read on mounting. Give the pager a new `key` to jump. */
-  initialIndex: number;
+  /** Follows `onIndexChange`. To jump, change the pager's `key` as well. */
+  index: number;
   count: number;
   width: number;
   renderSlide: (index: number) => ReactNode;
@@ -51,7 +50,11 @@ function Slide({
   children,
 }: SlideProps): ReactElement {
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (position.get() - index) * width }],
+    // A 3D transform gets its own layer in a browser, so that a turn does not repaint the text.
+    transform: [
+      { perspective: 1000 },
+      { translateX: (position.get() - index) * width },
+    ],
   }));
   return (
     <Animated.View
@@ -68,18 +71,16 @@ function Slide({
 /** Runs from right to left in every language, with both neighbours of the current slide mounted. */
 export function Pager({
   ref,
-  initialIndex,
+  index,
   count,
   width,
   renderSlide,
   onIndexChange,
 }: PagerProps): ReactElement {
-  const [index, setIndex] = useState(initialIndex);
-  const reportedIndexRef = useRef(index);
-  // A turn starts without rendering; the new neighbour then mounts at a low priority.
+  // A turn starts without rendering; the new neighbour then renders at a low priority.
   const onTargetChange = useCallback(
-    (targetIndex: number) => startTransition(() => setIndex(targetIndex)),
-    [],
+    (targetIndex: number) => startTransition(() => onIndexChange(targetIndex)),
+    [onIndexChange],
   );
   const { position, gesture, turnSlides } = usePagerMotion({
     mountedIndex: index,
@@ -89,28 +90,25 @@ export function Pager({
   });
   useImperativeHandle(ref, () => ({ turnSlides }), [turnSlides]);
 
-  useEffect(() => {
-    if (reportedIndexRef.current === index) return;
-    reportedIndexRef.current = index;
-    onIndexChange(index);
-  }, [index, onIndexChange]);
+  // The new neighbour takes the slot, and so reuses the views, of the slide that leaves.
+  const mountedIndexes = [index - 1, index, index + 1]
+    .filter(slideIndex => slideIndex >= 0 && slideIndex < count)
+    .sort((first, second) => (first % SLOT_COUNT) - (second % SLOT_COUNT));
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} testID="pager" style={styles.viewport}>
-        {[index - 1, index, index + 1]
-          .filter(slideIndex => slideIndex >= 0 && slideIndex < count)
-          .map(slideIndex => (
-            <Slide
-              key={slideIndex}
-              index={slideIndex}
-              isCurrent={slideIndex === index}
-              width={width}
-              position={position}
-            >
-              {renderSlide(slideIndex)}
-            </Slide>
-          ))}
+        {mountedIndexes.map(slideIndex => (
+          <Slide
+            key={slideIndex % SLOT_COUNT}
+            index={slideIndex}
+            isCurrent={slideIndex === index}
+            width={width}
+            position={position}
+          >
+            {renderSlide(slideIndex)}
+          </Slide>
+        ))}
       </View>
     </GestureDetector>
   );

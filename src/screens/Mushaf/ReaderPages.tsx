@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { Row } from '../../../libs/components';
 import {
+  getFirstPageOfSpread,
   getSpreadCount,
   listSpreadPages,
   type Size,
@@ -25,7 +26,7 @@ interface ReaderPagesProps {
   pagesPerSpread: number;
   highlightedAyahIndex: number | undefined;
   handlers: AyahHandlers;
-  onSpreadChange: (spreadIndex: number) => void;
+  onTurn: (position: { page: number }) => void;
 }
 
 export function ReaderPages({
@@ -35,7 +36,7 @@ export function ReaderPages({
   pagesPerSpread,
   highlightedAyahIndex,
   handlers,
-  onSpreadChange,
+  onTurn,
 }: ReaderPagesProps): ReactElement {
   const styles = useStyles();
   const isMushaf = useSettings('readerSettings').view === 'mushaf';
@@ -52,14 +53,20 @@ export function ReaderPages({
     [area.width, area.height, pagesPerSpread],
   );
 
-  const renderPage = (page: number): ReactElement => {
+  const handleIndexChange = useCallback(
+    (index: number) =>
+      onTurn({ page: getFirstPageOfSpread(index, pagesPerSpread) }),
+    [onTurn, pagesPerSpread],
+  );
+
+  const renderPage = (page: number, side: number): ReactElement => {
     const isHighlighted =
       highlightedAyahIndex !== undefined &&
       getPageOfAyah(highlightedAyahIndex) === page;
     const Page = isMushaf ? MushafPage : AyahListPage;
     return (
       <Page
-        key={page}
+        key={side}
         page={page}
         size={size}
         handlers={handlers}
@@ -72,10 +79,10 @@ export function ReaderPages({
     <Pager
       key={pagesPerSpread}
       ref={pagerRef}
-      initialIndex={spreadIndex}
+      index={spreadIndex}
       count={getSpreadCount(pagesPerSpread)}
       width={area.width}
-      onIndexChange={onSpreadChange}
+      onIndexChange={handleIndexChange}
       renderSlide={index => (
         <Row
           gap="none"

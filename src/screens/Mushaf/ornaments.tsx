@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../libs/components';
@@ -7,6 +7,7 @@ import { useTheme } from '../../../libs/styles';
 import {
   createRosettePath,
   createStarPath,
+  mirrorPath,
 } from '../../components/quran/ornamentPaths';
 
 /** The surah frame is drawn around its centre, and scaled to the line. */
@@ -18,17 +19,14 @@ const TENDRIL_PATH =
   'M95 0C103 0 104 -12.5 113 -12.5C120 -12.5 121 -4 115 -3.5C111 -3.2 110 -8.5 114 -8.5M174 0C165 0 165 -12.5 156 -12.5C149 -12.5 148 -4 154 -3.5C158 -3.2 159 -8.5 155 -8.5';
 const LEAF_PATH =
   'M103 -5C97 -5 93 -8 91 -13C97 -13 102 -11 103 -5ZM165 -5C166 -10 169 -13 174 -13C173 -8 170 -5 165 -5ZM103 0C106 -3.5 109 -2.5 112 0ZM166 0C163 -3.5 160 -2.5 157 0Z';
-const MIRROR_TRANSFORMS = [
-  'scale(1 1)',
-  'scale(1 -1)',
-  'scale(-1 1)',
-  'scale(-1 -1)',
-];
 const MEDALLION_OFFSETS = [-134.5, 134.5];
 const BORDER_WIDTH = 18;
 
 /** The band behind a surah's title. It fills its parent. */
-export function SurahFrame({ width, height }: Size): ReactElement {
+export const SurahFrame = memo(function SurahFrame({
+  width,
+  height,
+}: Size): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg
@@ -58,17 +56,13 @@ export function SurahFrame({ width, height }: Size): ReactElement {
           strokeWidth={0.5}
           fill={colors.accentTint}
         />
-        {MIRROR_TRANSFORMS.map(transform => (
-          <G key={transform} transform={transform}>
-            <Path d={TENDRIL_PATH} strokeLinecap="round" />
-            <Path
-              d={LEAF_PATH}
-              stroke="none"
-              fill={colors.accent}
-              opacity={0.7}
-            />
-          </G>
-        ))}
+        <Path d={mirrorPath(TENDRIL_PATH)} strokeLinecap="round" />
+        <Path
+          d={mirrorPath(LEAF_PATH)}
+          stroke="none"
+          fill={colors.accent}
+          fillOpacity={0.7}
+        />
         <Path
           d={
             CARTOUCHE_PATH +
@@ -84,7 +78,7 @@ export function SurahFrame({ width, height }: Size): ReactElement {
       </G>
     </Svg>
   );
-}
+});
 
 /** Returns evenly spaced centres along a side of the border, both corners included. */
 function listBorderOffsets(length: number): number[] {

@@ -72,8 +72,9 @@ export function usePagerMotion({
     const turnSlides = (step: number): void => {
       'worklet';
       const targetIndex = clamp(target.get() + step, 0, count - 1);
-      target.set(targetIndex);
       animatePosition(position, targetIndex, mounted.get());
+      if (targetIndex === target.get()) return;
+      target.set(targetIndex);
       scheduleOnRN(onTargetChange, targetIndex);
     };
     const gesture = Gesture.Pan()

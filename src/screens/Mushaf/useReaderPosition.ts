@@ -1,60 +1,45 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { resolvePosition } from '../../../libs/core/mushaf';
-import type { ReaderPosition } from '../../../libs/core/quran';
+import { getAyahPosition, type ReaderPosition } from '../../../libs/core/quran';
 import {
   saveReadingPosition,
   selectReadingPage,
 } from '../../../libs/redux/quran';
-
 import { useServices } from '../../hooks';
 
-interface ReaderPositionState extends ReturnType<typeof resolvePosition> {
-  setPosition: (position: ReaderPosition) => void;
-  clearHighlight: () => void;
+type ResolvedPosition = ReturnType<typeof resolvePosition>;
+
+interface ReaderPositionState extends ResolvedPosition {
+  setPosition: Dispatch<SetStateAction<ResolvedPosition>>;
   /** Counts the moves that were not page turns. */
   jumpCount: number;
   jumpToPosition: (position: ReaderPosition) => void;
 }
 
-/** Keeps the position in the route's parameters, and stores each page that is shown. */
+/** Holds the reader's position, and copies it to the store and to the route's parameters. */
 export function useReaderPosition(
-  parameters: ReaderPosition,
+  initialPosition: ReaderPosition,
 ): ReaderPositionState {
   const navigation =
     useNavigation<NavigationProp<{ Mushaf: ReaderPosition }>>();
   const { store } = useServices();
   // A damaged link opens at the stored page, so that it cannot lose the reading position.
-  const [fallbackPage] = useState(() => selectReadingPage(store.getState()));
+  const [{ page, ayahIndex }, setPosition] = useState(() =>
+    resolvePosition(initialPosition, selectReadingPage(store.getState())),
+  );
   const [jumpCount, setJumpCount] = useState(0);
-  const { page, ayahIndex } = resolvePosition(parameters, fallbackPage);
-
-  // Keeps `clearHighlight` stable, so that a turn does not render the mounted pages again.
-  const pageRef = useRef(page);
 
   useEffect(() => {
-    pageRef.current = page;
     store.dispatch(saveReadingPosition(page));
-  }, [store, page]);
+    navigation.replaceParams(
+      ayahIndex === undefined ? { page } : getAyahPosition(ayahIndex),
+    );
+  }, [store, navigation, page, ayahIndex]);
 
-  const setPosition = useCallback(
-    (position: ReaderPosition) => navigation.replaceParams(position),
-    [navigation],
-  );
-  const clearHighlight = useCallback(
-    () => setPosition({ page: pageRef.current }),
-    [setPosition],
-  );
   const jumpToPosition = (position: ReaderPosition): void => {
-    setPosition(position);
+    setPosition(resolvePosition(position, page));
     setJumpCount(jumpCount + 1);
   };
-  return {
-    page,
-    ayahIndex,
-    setPosition,
-    clearHighlight,
-    jumpCount,
-    jumpToPosition,
-  };
+  return { page, ayahIndex, setPosition, jumpCount, jumpToPosition };
 }
