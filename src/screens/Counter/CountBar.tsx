@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row, RowLabels, Touchable } from '../../../libs/components';
 import type { Library } from '../../../libs/core/library';
@@ -18,22 +18,33 @@ import type { ItemProps } from './itemProps';
 
 const RING_SIZE = 56;
 
+interface CountBarProps extends Omit<ItemProps, 'dhikr'> {
+  library: Library;
+  isRingVisible: boolean;
+}
+
 /** Repeats the active item's ring while that is out of view. A screen reader uses the original. */
 export function CountBar({
   library,
+  isRingVisible,
   ...itemProps
-}: Omit<ItemProps, 'dhikr'> & { library: Library }): ReactElement {
+}: CountBarProps): ReactElement | null {
   const { scope, item, actions } = itemProps;
   const { t } = useFormatter();
   const styles = useStyles();
   const dhikr = useDhikrItem(library, item.itemId);
   const count = useAppSelector(state => selectItemCount(state, scope, item));
+  // Removing the bar in the middle of a press would lose that tap.
+  const [isPressed, setIsPressed] = useState(false);
+  if (isRingVisible && !isPressed) return null;
   return (
     <View style={styles.overlay}>
       <Row gap="small" style={styles.bar}>
         <Touchable
           aria-hidden
           tabIndex={-1}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
           onPress={() => actions.countItem(item)}
           onLongPress={() => actions.undoCount(item)}
           style={styles.control}

@@ -150,8 +150,9 @@ export function CounterList({
           onCommitLayoutEffect={measureRing}
         />
       )}
-      {activeItem && !isRingVisible && (
+      {activeItem && (
         <CountBar
+          isRingVisible={isRingVisible}
           library={library}
           scope={scope}
           item={activeItem}

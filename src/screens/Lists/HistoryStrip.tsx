@@ -38,6 +38,7 @@ export function HistoryStrip({
     statuses.flatMap((value, index) => (value === status ? index : []));
   return (
     <View
+      accessible
       role="img"
       aria-label={t('lists.historySummary', {
         complete: findIndexes('complete').length,
