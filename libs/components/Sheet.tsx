@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView } from 'react-native';
+import { Animated, Keyboard, ScrollView } from 'react-native';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +36,10 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet as tall as its content. It is open while it is mounted. */
+/**
+ * A bottom sheet as tall as its content. It is open while it is mounted. A scroll view above it in
+ * the React tree takes its taps while the keyboard is open, unless it has `keyboardShouldPersistTaps`.
+ */
 export function Sheet({
   title,
   onClose,
@@ -59,6 +62,8 @@ export function Sheet({
     : onClose;
 
   useEffect(() => {
+    // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     sheetRef.current?.open();
     Animated.timing(entryOffset, {
       toValue: 0,

@@ -48,6 +48,13 @@ describe('Android', () => {
     });
   });
 
+  test('denies libraries the permission to switch the speakerphone', () => {
+    expect(manifest['uses-permission']).toContainEqual({
+      name: 'android.permission.MODIFY_AUDIO_SETTINGS',
+      node: 'remove',
+    });
+  });
+
   test('declares the Athan service and the link scheme', () => {
     const { service, activity } = manifest.application;
     expect(service).toMatchObject({

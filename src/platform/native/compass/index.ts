@@ -17,21 +17,19 @@ interface CompassHeadingModule {
 
 export function createCompassAdapters(): CompassCapabilities {
   const isAndroid = Platform.OS === 'android';
-  // A getter, so that inline requires create the native module on first use.
-  const getModule = (): CompassHeadingModule =>
-    CompassHeading as CompassHeadingModule;
+  const compassModule = CompassHeading as CompassHeadingModule;
   return {
     compass: {
       hasSensor: () =>
-        isAndroid ? getModule().hasCompass() : Promise.resolve(undefined),
+        isAndroid ? compassModule.hasCompass() : Promise.resolve(undefined),
       watchHeading: (listener, onError) => {
-        getModule()
+        compassModule
           // Android's accuracy is a constant.
           .start(HEADING_FILTER_DEGREES, event =>
             listener(isAndroid ? { heading: event.heading } : event),
           )
           .catch(onError);
-        return () => void getModule().stop();
+        return () => void compassModule.stop();
       },
     },
   };
