@@ -1,6 +1,6 @@
-import { expect, openApp, seedRecords, test } from './fixtures';
+import { expect, openApp, pressButton, seedRecords, test } from './fixtures';
 import { swipeRow } from './gestures';
-import { expectPage, openAyatAlKursiSheet, pressButton } from './quranActions';
+import { expectPage, openAyatAlKursiSheet } from './quranActions';
 
 test('acceptance check 12: a bookmark of 2:255 opens at that ayah', async ({
   page,

@@ -80,3 +80,7 @@ export async function pickDateTime(page: Page, value: string) {
   await page.getByTestId('date-time-input').fill(value);
   await page.getByRole('button', { name: 'Done' }).click();
 }
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}

@@ -1,6 +1,6 @@
-import { expect, openApp, test } from './fixtures';
+import { expect, openApp, pressButton, test } from './fixtures';
 import { dragBy, POINTER_TYPES } from './gestures';
-import { expectPage, openAyatAlKursiSheet, pressButton } from './quranActions';
+import { expectPage, openAyatAlKursiSheet } from './quranActions';
 
 test.use({ hasTouch: true });
 

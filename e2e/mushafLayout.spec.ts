@@ -1,6 +1,6 @@
 import { PAGE_COUNT } from '../libs/core/quran';
-import { expect, openApp, seedRecords, test } from './fixtures';
-import { expectPage, pressButton } from './quranActions';
+import { expect, openApp, pressButton, seedRecords, test } from './fixtures';
+import { expectPage } from './quranActions';
 
 /** Runs in the page. Checks the three mounted pages, then turns by three, up to `pageCount`. */
 async function inspectAllPages(pageCount) {

@@ -2,10 +2,6 @@ import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 import { createPointer, getCenter, type PointerType } from './gestures';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Neighbouring pages are mounted too, so the check is that this one fills the view. */
 export async function expectPage(
   page: Page,

@@ -1,7 +1,11 @@
-import { expect, openApp, pickDateTime, setDeviceTime, test } from './fixtures';
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import {
+  expect,
+  openApp,
+  pickDateTime,
+  pressButton,
+  setDeviceTime,
+  test,
+} from './fixtures';
 
 async function startThirtyDayPlan(page) {
   await page.getByRole('radio', { name: 'Finish date' }).click();

@@ -1,6 +1,12 @@
 import { createUniqueEmail } from '../dev/server/apiRequests';
 import { addCustomDhikr, createList } from './adhkarActions';
-import { test as baseTest, expect, openApp, seedRecords } from './fixtures';
+import {
+  expect,
+  openApp,
+  pressButton,
+  seedRecords,
+  test as baseTest,
+} from './fixtures';
 import {
   deleteAllData,
   expectErased,
@@ -26,8 +32,6 @@ const test = baseTest.extend({
   },
 });
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 const setOnline = (page, isOnline) =>
   page.evaluate(value => window.devDevice.isOnline.set(value), isOnline);
 

@@ -1,7 +1,6 @@
 import { getAyahIndex, listAyahIndexes } from '../libs/core/quran';
 import { getTafsirFile } from '../libs/core/quran/tafsir';
-import { expect, openApp, test } from './fixtures';
-import { pressButton } from './quranActions';
+import { expect, openApp, pressButton, test } from './fixtures';
 
 /** The English edition is a download that a build may lack, so a small one is served here. */
 test.beforeEach(async ({ page }) => {

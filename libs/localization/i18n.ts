@@ -2,11 +2,11 @@ import { createInstance, type TFunction } from 'i18next';
 // Hermes has no Intl.PluralRules, without which i18next picks wrong Arabic and Russian forms.
 import 'intl-pluralrules';
 import type { Language } from '../core/language';
-import ar from './locales/ar';
-import en from './locales/en';
-import ru from './locales/ru';
-import tr from './locales/tr';
-import ur from './locales/ur';
+import ar from './locales/ar.json';
+import en from './locales/en.json';
+import ru from './locales/ru.json';
+import tr from './locales/tr.json';
+import ur from './locales/ur.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
