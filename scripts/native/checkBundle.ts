@@ -25,9 +25,15 @@ const HARMLESS_USES: Record<string, string[]> = {
   // In the `relativetime` and `list` formats, and in a `try` block.
   i18next: ['Intl.RelativeTimeFormat', 'Intl.ListFormat', 'Intl.Locale'],
   // Behind a `typeof` test.
+  '@ungap/structured-clone': ['structuredClone'],
   'react-hook-form': ['crypto'],
   // In its browser-only layout animations.
   'react-native-reanimated': ['structuredClone'],
+  // In Expo's polyfills, which install `TextDecoder` first.
+  expo: ['TextDecoder'],
+  'whatwg-url-minimum': ['TextDecoder'],
+  // In its XML parser's branch for bytes; the client passes text.
+  webdav: ['Buffer', 'TextDecoder'],
 };
 
 function findMissingApiUses(code: string, sourceMap: SourceMap): string[] {
