@@ -61,15 +61,13 @@ for (const [date, expectedTitle] of [
           kind === 'fastEve' &&
           new Date(timestamp).toISOString().startsWith(date),
       );
-    await expect
-      .poll(listEveReminders)
-      .toMatchObject([
-        {
-          timestamp: Date.parse(`${date}T20:00:00+03:00`),
-          title: expectedTitle,
-          mode: 'vibrate',
-        },
-      ]);
+    await expect.poll(listEveReminders).toMatchObject([
+      {
+        timestamp: Date.parse(`${date}T20:00:00+03:00`),
+        title: expectedTitle,
+        mode: 'vibrate',
+      },
+    ]);
   });
 }
 
@@ -101,7 +99,7 @@ test("an offset, an advance reminder and Jumu'ah's mode are scheduled and surviv
   await page.evaluate(() => window.devServices.persistence.flushWrites());
   await page.reload();
   await expect(card).toContainText(
-    '1 min early · Reminder 5 min before · Jumu’ah: Vibrate',
+    '1 min before · Reminder 5 min before · Jumu’ah: Vibrate',
   );
 });
 

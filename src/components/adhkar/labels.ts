@@ -20,7 +20,7 @@ export function getObligatoryPrayerName(
   t: TFunction,
   prayer: ObligatoryPrayer,
 ): string {
-  return t(prayer === 'fajr' ? 'lists.fajrPrayer' : `prayers.${prayer}`);
+  return t(prayer === 'fajr' ? 'prayers.fajrPrayer' : `prayers.${prayer}`);
 }
 
 export function describeListWindow(

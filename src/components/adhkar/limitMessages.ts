@@ -20,9 +20,18 @@ export function getFormMessages({ t, language }: Formatter): FormMessages {
   return {
     nameRequired: t('lists.errors.nameRequired'),
     textRequired: t('lists.errors.textRequired'),
-    nameTooLong: t('lists.errors.tooLong', formatLimit('nameLength', language)),
-    textTooLong: t('lists.errors.tooLong', formatLimit('textLength', language)),
-    invalidTarget: t('lists.errors.target', formatLimit('target', language)),
+    nameTooLong: t(
+      'common.maxLengthError',
+      formatLimit('nameLength', language),
+    ),
+    textTooLong: t(
+      'common.maxLengthError',
+      formatLimit('textLength', language),
+    ),
+    invalidTarget: t('common.numberRangeError', {
+      min: 1,
+      ...formatLimit('target', language),
+    }),
   };
 }
 

@@ -29,7 +29,7 @@ export function FastEveRows(): ReactElement {
             testID="fast-eve-time"
             icon="clock-outline"
             mode="time"
-            title={t('fasts.eveTime')}
+            title={t('common.reminderTime')}
             value={fastEveTime}
             onChange={time =>
               dispatch(updateSettings('fastEve', { fastEveTime: time }))

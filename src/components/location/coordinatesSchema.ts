@@ -19,7 +19,7 @@ export function createCoordinatesSchema(
         .overwrite(trimInput)
         .max(
           MAX_NAME_LENGTH,
-          t('location.errors.name', { limit: MAX_NAME_LENGTH }),
+          t('common.maxLengthError', { max: MAX_NAME_LENGTH }),
         ),
     })
     .superRefine(({ lat, lng }, context) => {

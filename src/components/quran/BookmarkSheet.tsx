@@ -25,7 +25,7 @@ export function BookmarkSheet({
   const noteSchema = z
     .string()
     .trim()
-    .max(MAX_NOTE_LENGTH, t('bookmarks.noteTooLong', { max: MAX_NOTE_LENGTH }));
+    .max(MAX_NOTE_LENGTH, t('common.maxLengthError', { max: MAX_NOTE_LENGTH }));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ note: noteSchema })),
     defaultValues: { note: bookmark?.note ?? '' },

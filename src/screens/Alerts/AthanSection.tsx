@@ -15,7 +15,7 @@ export function AthanSection(): ReactElement {
       <VoiceRow icon="account-voice" title={t('voices.forAll')} />
       <VoiceRow
         icon={PRAYER_ICONS.fajr}
-        title={t('voices.forPrayer', { prayer: t('prayers.fajr') })}
+        title={t('voices.forPrayer', { prayer: t('prayers.fajrPrayer') })}
         prayer="fajr"
       />
       <SwitchRow

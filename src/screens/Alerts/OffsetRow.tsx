@@ -6,7 +6,7 @@ import {
   SUHOOR_LEAD_MINUTES,
   type AlertId,
 } from '../../../libs/core/alerts';
-import { isolateText } from '../../../libs/core/language';
+import { formatSignedMinutes } from '../../components/formatSignedMinutes';
 import { useFormatter } from '../../hooks';
 import { useAlertSetting } from './useAlertSetting';
 
@@ -15,9 +15,9 @@ export const COARSE_STEP_MINUTES = 5;
 
 /** Short, so that the stepper's buttons do not move under the thumb. */
 function formatOffset(t: TFunction, offsetMin: number): string {
-  if (offsetMin === 0) return t('alerts.onTime');
-  const signedMinutes = `${offsetMin < 0 ? '−' : '+'}${Math.abs(offsetMin)}`;
-  return t('alerts.minutes', { minutes: isolateText(signedMinutes) });
+  return offsetMin === 0
+    ? t('alerts.onTime')
+    : formatSignedMinutes(t, offsetMin);
 }
 
 export function StepperRow(
@@ -43,7 +43,7 @@ export function OffsetRow({
       value={offsetMin}
       valueText={
         id === 'adhkar'
-          ? t('alerts.minutes', { minutes: offsetMin })
+          ? t('common.minutes', { minutes: offsetMin })
           : formatOffset(t, offsetMin)
       }
       onChange={value => updateSetting({ offsetMin: value })}
@@ -64,7 +64,7 @@ export function SuhoorLeadRow(): ReactElement {
       max={SUHOOR_LEAD_MINUTES - min}
       step={COARSE_STEP_MINUTES}
       value={minutes}
-      valueText={t('alerts.minutes', { minutes })}
+      valueText={t('common.minutes', { minutes })}
       onChange={value =>
         updateSetting({ offsetMin: SUHOOR_LEAD_MINUTES - value })
       }

@@ -25,7 +25,7 @@ function AdvanceReminderRows({ prayer }: { prayer: Prayer }): ReactElement {
         step={COARSE_STEP_MINUTES}
         value={advanceMin}
         valueText={
-          isOn ? t('alerts.minutes', { minutes: advanceMin }) : t('alerts.off')
+          isOn ? t('common.minutes', { minutes: advanceMin }) : t('common.off')
         }
         onChange={value => updateSetting({ advanceMin: value })}
       />

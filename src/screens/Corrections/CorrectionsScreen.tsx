@@ -14,7 +14,7 @@ import {
 } from '../../../libs/redux/prayer';
 import { NoLocationCard, PRAYER_ICONS, Screen } from '../../components';
 import { LocationChip } from '../../components/location/LocationChip';
-import { formatCorrection } from '../../components/prayer/CorrectionsRow';
+import { formatSignedMinutes } from '../../components/formatSignedMinutes';
 import { useActiveLocation, useFormatter, useToday } from '../../hooks';
 
 function CorrectionList({
@@ -42,7 +42,7 @@ function CorrectionList({
                 {...CORRECTION_MINUTES_RANGE}
                 label={getPrayerName(t, prayer)}
                 value={correctionMinutes[prayer] ?? 0}
-                valueText={formatCorrection(t, correctionMinutes[prayer])}
+                valueText={formatSignedMinutes(t, correctionMinutes[prayer])}
                 onChange={minutes =>
                   dispatch(correctPrayerTime(location.id, prayer, minutes))
                 }

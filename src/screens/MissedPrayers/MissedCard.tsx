@@ -20,6 +20,7 @@ import {
 } from '../../../libs/redux/missed';
 import { PRAYER_ICONS } from '../../components';
 import { usePlatform } from '../../hooks';
+import { getMissedKindName } from './getMissedKindName';
 
 export function MissedCard({
   kind,
@@ -35,7 +36,7 @@ export function MissedCard({
     state => selectMissedBalance(state, kind),
     shallowEqual,
   );
-  const name = t(`missed.kinds.${kind}`);
+  const name = getMissedKindName(t, kind);
 
   const changeCount = (step: 1 | -1): void => {
     dispatch(changeMadeUpCount(kind, step));

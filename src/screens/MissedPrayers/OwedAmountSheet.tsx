@@ -22,6 +22,7 @@ import {
   selectMissedBalance,
   setRemainingCount,
 } from '../../../libs/redux/missed';
+import { getMissedKindName } from './getMissedKindName';
 
 export function OwedAmountSheet({
   kind,
@@ -64,7 +65,7 @@ export function OwedAmountSheet({
 
   return (
     <Sheet
-      title={t(`missed.kinds.${kind}`)}
+      title={getMissedKindName(t, kind)}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitForm} />}

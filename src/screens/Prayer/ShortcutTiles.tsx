@@ -7,7 +7,7 @@ const SHORTCUTS = [
   {
     routeName: 'Alerts',
     icon: 'bell-outline',
-    labelKey: 'times.shortcuts.alerts',
+    labelKey: 'alerts.title',
   },
   { routeName: 'Qibla', icon: 'compass-outline', labelKey: 'qibla.title' },
   {
@@ -19,7 +19,7 @@ const SHORTCUTS = [
   {
     routeName: 'MissedPrayers',
     icon: 'history',
-    labelKey: 'times.shortcuts.missedPrayers',
+    labelKey: 'missed.shortTitle',
   },
 ] as const;
 

@@ -33,7 +33,7 @@ export function PlanSettingsSection({
           <PickerRow
             icon="clock-outline"
             mode="time"
-            title={t('plan.reminderTime')}
+            title={t('common.reminderTime')}
             value={plan.reminderTime}
             onChange={reminderTime => dispatch(updatePlan({ reminderTime }))}
           />

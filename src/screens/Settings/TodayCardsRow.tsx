@@ -11,12 +11,12 @@ import { useAppDispatch, useSettings } from '../../../libs/redux/hooks';
 import { updateSettings } from '../../../libs/redux/records';
 
 const CARDS = [
-  { name: 'ramadan', icon: 'star-crescent', titleKey: 'ramadan.title' },
+  { name: 'ramadan', icon: 'star-crescent', titleKey: 'fasts.names.ramadan' },
   { name: 'friday', icon: 'mosque', titleKey: 'friday.title' },
   {
     name: 'dislikedTime',
     icon: 'weather-sunny-alert',
-    titleKey: 'settings.dislikedTimeCard',
+    titleKey: 'times.disliked.title',
   },
   { name: 'readingPlan', icon: 'book-open-outline', titleKey: 'plan.title' },
   {

@@ -33,7 +33,7 @@ export function LoginProviderRow({
         icon={ICON_BY_PROVIDER[provider]}
         title={t(`sync.providers.${provider}`)}
         subtitle={loginText ?? t(`sync.descriptions.${provider}`)}
-        value={login && t(isActive ? 'sync.active' : 'sync.inactive')}
+        value={login && t(isActive ? 'common.on' : 'common.off')}
         onPress={() => setOpenSheet(login ? 'connection' : 'signIn')}
       />
       {openSheet === 'signIn' && (

@@ -10,7 +10,6 @@ import {
 } from '../../../libs/core/alerts';
 import type { Voice } from '../../../libs/core/api';
 import { OBLIGATORY_PRAYERS, type Prayer } from '../../../libs/core/prayer';
-import { getPrayerName } from '../../../libs/localization';
 import {
   selectVoiceChoices,
   setVoiceForAllPrayers,
@@ -18,6 +17,7 @@ import {
 } from '../../../libs/redux/alerts';
 import { useAppDispatch, useAppSelector } from '../../../libs/redux/hooks';
 import { Screen } from '../../components';
+import { getObligatoryPrayerName } from '../../components/adhkar/labels';
 import { PreviewButton } from '../../components/alerts/PreviewButton';
 import { useVoiceName } from '../../components/alerts/useVoiceName';
 import { useFormatter, useServices } from '../../hooks';
@@ -68,7 +68,7 @@ export function VoicesScreen({
   });
 
   const title = prayer
-    ? t('voices.forPrayer', { prayer: getPrayerName(t, prayer) })
+    ? t('voices.forPrayer', { prayer: getObligatoryPrayerName(t, prayer) })
     : t('voices.forAll');
   return (
     <Screen title={title}>
