@@ -75,7 +75,7 @@ export async function createViteConfig(
     logLevel: 'warn',
     root: rootDirectory,
     publicDir: path.join(GENERATED_DIRECTORY, 'assets'),
-    cacheDir: path.join(PROJECT_DIRECTORY, '.cache/node_modules/vite'),
+    cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
     plugins: [createWorkletPlugin(), createReactPlugin()],
     resolve: {
       alias: { 'react-native': 'react-native-web' },

@@ -17,11 +17,26 @@ import { selectIsOnboarded } from '../libs/redux/installation';
 import { AppearanceProvider } from './AppearanceProvider';
 import { SCREEN_CONTENT_STYLE } from './components';
 import { AlertPlaybackBar } from './components/alerts/AlertPlaybackBar';
-import { ServicesContext, useServices } from './hooks';
+import { ServicesContext, useHasPainted, useServices } from './hooks';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
 import { OnboardingScreen } from './screens/Onboarding/OnboardingScreen';
 import { startServices } from './services';
+
+/** Runs the services' foreground work after the first screen is painted, and on each resume. */
+function ForegroundWork(): null {
+  const { platform, handleForeground } = useServices();
+  const hasPainted = useHasPainted();
+  useEffect(() => {
+    if (!hasPainted) return undefined;
+    const handleLifecycleChange = (isForeground: boolean): void => {
+      if (isForeground) void handleForeground();
+    };
+    void handleForeground();
+    return platform.lifecycle.subscribe(handleLifecycleChange);
+  }, [platform, handleForeground, hasPainted]);
+  return null;
+}
 
 function AppContent(): ReactNode {
   const { persistence } = useServices();
@@ -36,22 +51,16 @@ function AppContent(): ReactNode {
       </SafeAreaView>
     );
   }
-  return isOnboarded ? <RootNavigator /> : <OnboardingScreen />;
+  return (
+    <>
+      {isOnboarded ? <RootNavigator /> : <OnboardingScreen />}
+      <ForegroundWork />
+    </>
+  );
 }
 
 export function App({ platform }: { platform: Platform }): ReactElement {
   const services = startServices(platform);
-
-  useEffect(() => {
-    const handleLifecycleChange = (isForeground: boolean): void => {
-      if (!isForeground) return;
-      // A read that failed while the device was locked succeeds now.
-      services.persistence.retryRead();
-      void services.handleForeground();
-    };
-    handleLifecycleChange(platform.lifecycle.isForeground());
-    return platform.lifecycle.subscribe(handleLifecycleChange);
-  }, [platform, services]);
 
   return (
     <ServicesContext value={services}>

@@ -1,4 +1,8 @@
-import { SINGLETON_ID, type StoredRecord } from '../../libs/core/records';
+import {
+  getPartitionKey,
+  SINGLETON_ID,
+  type StoredRecord,
+} from '../../libs/core/records';
 import { RECORD_FORMAT_VERSION } from '../../libs/redux/persistence/migrations';
 import { getStorageKey } from '../../libs/redux/persistence/storageValue';
 import { APP_KEY_PREFIX } from './storage';
@@ -16,7 +20,8 @@ export function createDiskEntries(
 ): [string, string][] {
   const recordsByKey: Record<string, StoredRecord[]> = {};
   for (const { type, id = SINGLETON_ID, data } of records) {
-    (recordsByKey[getStorageKey({ type, id })] ??= []).push({
+    (recordsByKey[getStorageKey(type, getPartitionKey({ type, id }))] ??=
+      []).push({
       type,
       id,
       updatedAt: '2027-01-01T00:00:00.000Z',

@@ -1,5 +1,6 @@
 import { createTestPlatform } from '../../dev/testing/startTestApp';
 import { recordDefinitions } from '../core/records';
+import { selectTable } from './records';
 import { createAppStore } from './store';
 import version1Sample from './testing/samples/storage-version-1.json';
 import version2Sample from './testing/samples/storage-version-2.json';
@@ -15,7 +16,13 @@ async function openSample(textByKey) {
   });
   await persistence.flushWrites();
   expect(store.getState().storageStatus.quarantinedValueCount).toBe(0);
-  return store.getState().records.tables;
+  const state = store.getState();
+  return Object.fromEntries(
+    Object.keys(state.records.tables).map(type => [
+      type,
+      selectTable(state, type),
+    ]),
+  );
 }
 
 test('storage of version 1 opens, and keeps only the alert mode that the user chose', async () => {

@@ -165,6 +165,20 @@ test('unknown types and fields survive an edit', async () => {
   expect([...disk]).toContainEqual(unknownEntry);
 });
 
+test('records of a type that an earlier release did not know move to their partitions', async () => {
+  const records = ['a1', 'b1'].map(id =>
+    createRecord(id, { source: 'counter', text: id }, 'customItem'),
+  );
+  const { persistence, disk } = createStore([
+    ['app/records/customItem', serializeRecords(records)],
+  ]);
+  await persistence.flushWrites();
+  expect([...disk].filter(([key]) => key.includes('customItem'))).toEqual([
+    ['app/records/customItem/a', serializeRecords([records[0]])],
+    ['app/records/customItem/b', serializeRecords([records[1]])],
+  ]);
+});
+
 test('onboarding writes at the epoch, and later edits advance when the clock does not', async () => {
   const { store, persistence, controls } = createStore();
   await persistence.whenReady;

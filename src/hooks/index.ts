@@ -2,6 +2,7 @@ export * from './useActiveLocation';
 export * from './useClockValue';
 export * from './useContent';
 export * from './useFormatter';
+export * from './useHasPainted';
 export * from './useKeepAwake';
 export * from './useLanguageChoice';
 export * from './useNextPrayer';

@@ -56,8 +56,10 @@ function createServices(platform: Platform): Services {
 
   void runHooks('handleStart');
   platform.lifecycle.subscribe(isForeground => {
+    // A read that failed while the device was locked succeeds now.
+    if (isForeground) context.persistence.retryRead();
     // Timers stop in the background. A failed write is shown through `storageStatus`.
-    if (!isForeground) context.persistence.flushWrites().catch(() => undefined);
+    else context.persistence.flushWrites().catch(() => undefined);
   });
   return {
     ...context,

@@ -7,7 +7,7 @@ export interface RecordDefinition {
   isDeviceOnly?: boolean | ((id: string) => boolean);
   /**
    * Records whose ids share this many leading characters share one storage value.
-   * It bounds the cost of a write and keeps each value under the size limit.
+   * It bounds the cost of an edit and keeps each value under the size limit.
    */
   partitionKeyLength?: number;
 }

@@ -20,6 +20,11 @@ function isOwnKey(key: string): boolean {
   return !(key in Object.prototype);
 }
 
+/** Start-up validates every record, and nearly every timestamp is in UTC with milliseconds. */
+function normalizeTimestamp(text: string): string {
+  return /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString();
+}
+
 /** Validates everything but `data`, and normalises `updatedAt`. */
 export const recordEnvelopeSchema = z.object({
   type: z
@@ -27,9 +32,7 @@ export const recordEnvelopeSchema = z.object({
     .regex(/^[A-Za-z][\w.-]{0,63}$/)
     .refine(isOwnKey),
   id: z.string().min(1).max(256).refine(isOwnKey),
-  updatedAt: z.iso
-    .datetime({ offset: true })
-    .transform(text => new Date(text).toISOString()),
+  updatedAt: z.iso.datetime({ offset: true }).transform(normalizeTimestamp),
   deleted: z.boolean(),
   data: z.unknown().default(null),
 });

@@ -59,6 +59,11 @@ export function findRecordDefinition(
   return definitions[type];
 }
 
+/** `id` may be any prefix of an id that is at least as long as the type's partition key. */
+export function getPartitionKey({ type, id }: RecordKey): string {
+  return id.slice(0, findRecordDefinition(type)?.partitionKeyLength ?? 0);
+}
+
 export function isDeviceOnlyRecord({ type, id }: RecordKey): boolean {
   const isDeviceOnly = findRecordDefinition(type)?.isDeviceOnly ?? false;
   return typeof isDeviceOnly === 'function' ? isDeviceOnly(id) : isDeviceOnly;

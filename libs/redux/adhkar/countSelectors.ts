@@ -20,7 +20,7 @@ import { selectDeviceId } from '../installation';
 import { selectActiveLocation } from '../location/selectors';
 import {
   selectLiveRecords,
-  selectTable,
+  selectPartition,
   type LiveRecord,
   type RecordTable,
 } from '../records';
@@ -103,7 +103,10 @@ export function selectSessions(
   state: RootState,
   scope: CountScope,
 ): readonly CountSession[] {
-  return getSessions(selectTable(state, 'countSession'), scope.sessionIdPrefix);
+  return getSessions(
+    selectPartition(state, 'countSession', scope.sessionIdPrefix),
+    scope.sessionIdPrefix,
+  );
 }
 
 export function selectItemCount(
@@ -153,9 +156,8 @@ export function selectIsCountInProgress(
   scope: CountScope,
   now: number,
 ): boolean {
-  const record = selectTable(state, 'countSession')[
-    selectOwnSessionId(state, scope)
-  ];
+  const id = selectOwnSessionId(state, scope);
+  const record = selectPartition(state, 'countSession', id)[id];
   return (
     record !== undefined &&
     Math.abs(now - Date.parse(record.updatedAt)) < COUNT_IDLE_TIMEOUT_MS &&

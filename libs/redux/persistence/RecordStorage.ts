@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../core/device';
-import type { StoredRecord } from '../../core/records';
-import type { RecordTables } from '../records/slice';
+import { getPartitionKey, type StoredRecord } from '../../core/records';
+import type { RecordTable, RecordTables } from '../records/slice';
 import {
   getStorageKey,
   parseStorageValue,
@@ -19,9 +19,11 @@ function countBytes(text: string): number {
 /** Maps record tables to storage values, and writes only the values that changed. */
 export class RecordStorage {
   private stagedTables: RecordTables = {};
-  private readonly recordsByKey = new Map<string, Map<string, StoredRecord>>();
+  private readonly partitionByKey = new Map<string, RecordTable>();
   private readonly byteCountByKey = new Map<string, number>();
   private readonly dirtyKeys = new Set<string>();
+  /** Keys whose records belong under other keys, and are removed once those are written. */
+  private readonly obsoleteKeys = new Set<string>();
   /** Unreadable values that are not yet copied to a quarantine key. */
   private readonly damagedTextByKey = new Map<string, string>();
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -40,14 +42,26 @@ export class RecordStorage {
     const textByKey = await this.storage.getItems(
       keys.filter(key => key.startsWith(RECORD_KEY_PREFIX)),
     );
-    const tables: Record<string, Record<string, StoredRecord>> = {};
+    const tables: Record<
+      string,
+      Record<string, Record<string, StoredRecord>>
+    > = {};
     for (const [key, text] of textByKey) {
       if (text === null) continue;
       const { records, isDamaged } = parseStorageValue(text);
       this.byteCountByKey.set(key, countBytes(text));
       for (const record of records) {
-        (tables[record.type] ??= {})[record.id] = record;
-        this.getPartition(getStorageKey(record)).set(record.id, record);
+        const partitionKey = getPartitionKey(record);
+        const partition = ((tables[record.type] ??= {})[partitionKey] ??= {});
+        if (record.updatedAt > (partition[record.id]?.updatedAt ?? ''))
+          partition[record.id] = record;
+        const currentKey = getStorageKey(record.type, partitionKey);
+        this.partitionByKey.set(currentKey, partition);
+        // An earlier release stored this type, which it did not know, without partitions.
+        if (currentKey !== key) {
+          this.dirtyKeys.add(currentKey);
+          this.obsoleteKeys.add(key);
+        }
       }
       if (isDamaged) {
         this.damagedTextByKey.set(key, text);
@@ -70,12 +84,11 @@ export class RecordStorage {
       const previousTable = this.stagedTables[type] ?? {};
       const table = tables[type] ?? {};
       if (table === previousTable) continue;
-      for (const record of Object.values(table)) {
-        if (record !== previousTable[record.id])
-          this.markDirty(record).set(record.id, record);
-      }
-      for (const record of Object.values(previousTable)) {
-        if (!table[record.id]) this.markDirty(record).delete(record.id);
+      for (const partitionKey in { ...previousTable, ...table }) {
+        if (table[partitionKey] === previousTable[partitionKey]) continue;
+        const key = getStorageKey(type, partitionKey);
+        this.partitionByKey.set(key, table[partitionKey] ?? {});
+        this.dirtyKeys.add(key);
       }
     }
     this.stagedTables = tables;
@@ -98,6 +111,8 @@ export class RecordStorage {
           cause: failure.error,
         });
       }
+      for (const key of this.obsoleteKeys) await this.writeValue(key);
+      this.obsoleteKeys.clear();
     });
     this.lastWrite = write.catch(() => undefined);
     return write;
@@ -117,19 +132,6 @@ export class RecordStorage {
     );
   }
 
-  private getPartition(key: string): Map<string, StoredRecord> {
-    const partition =
-      this.recordsByKey.get(key) ?? new Map<string, StoredRecord>();
-    this.recordsByKey.set(key, partition);
-    return partition;
-  }
-
-  private markDirty(record: StoredRecord): Map<string, StoredRecord> {
-    const key = getStorageKey(record);
-    this.dirtyKeys.add(key);
-    return this.getPartition(key);
-  }
-
   private async writeValue(key: string): Promise<void> {
     const damagedText = this.damagedTextByKey.get(key);
     if (damagedText !== undefined) {
@@ -139,7 +141,7 @@ export class RecordStorage {
       );
       this.damagedTextByKey.delete(key);
     }
-    const records = [...this.getPartition(key).values()];
+    const records = Object.values(this.partitionByKey.get(key) ?? {});
     if (records.length === 0) {
       await this.storage.removeItem(key);
       this.byteCountByKey.delete(key);

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import {
-  findRecordDefinition,
   parseRecord,
   recordEnvelopeSchema,
-  type RecordKey,
   type StoredRecord,
 } from '../../core/records';
 import { migrateRecord, RECORD_FORMAT_VERSION } from './migrations';
@@ -17,11 +15,7 @@ const storageValueSchema = z.object({
   records: z.array(z.unknown()),
 });
 
-export function getStorageKey({ type, id }: RecordKey): string {
-  const partitionKey = id.slice(
-    0,
-    findRecordDefinition(type)?.partitionKeyLength ?? 0,
-  );
+export function getStorageKey(type: string, partitionKey: string): string {
   return `${RECORD_KEY_PREFIX}${type}${partitionKey && `/${partitionKey}`}`;
 }
 

@@ -8,7 +8,7 @@ import {
   type StoredRecord,
 } from '../../core/records';
 import type { AppThunk } from '../types';
-import { selectSettings, selectTable } from './selectors';
+import { selectPartition, selectSettings } from './selectors';
 import { recordsStored } from './slice';
 
 /** `data: null` deletes. An omitted field keeps its stored value; `undefined` clears it. */
@@ -30,7 +30,7 @@ function applyChanges(
       ? clock.getTime()
       : 0;
     const records = changes.map(({ type, id, data }): StoredRecord => {
-      const previousRecord = selectTable(state, type)[id];
+      const previousRecord = selectPartition(state, type, id)[id];
       return {
         type,
         id,

@@ -1,11 +1,17 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { RecordKey, StoredRecord } from '../../core/records';
+import {
+  getPartitionKey,
+  type RecordKey,
+  type StoredRecord,
+} from '../../core/records';
 
-/** The records of one type by id, tombstones included. */
+/** Records of one type by id, tombstones included. */
 export type RecordTable<Data = unknown> = Readonly<
   Record<string, StoredRecord<Data>>
 >;
-export type RecordTables = Readonly<Record<string, RecordTable>>;
+/** The records of one type by partition key. */
+export type PartitionedTable = Readonly<Record<string, RecordTable>>;
+export type RecordTables = Readonly<Record<string, PartitionedTable>>;
 
 export interface RecordsState {
   tables: RecordTables;
@@ -19,21 +25,27 @@ export const recordsRemoved =
   createAction<readonly RecordKey[]>('records/removed');
 export const recordsCleared = createAction('records/cleared');
 
-/** Copies only the tables that `keys` name, so that selectors on other types stay memoised. */
+/** Copies only the partitions that `keys` name, so that selectors on the others stay memoised. */
 function updateTables<Key extends RecordKey>(
   state: RecordsState,
   keys: readonly Key[],
-  updateTable: (table: Record<string, StoredRecord>, key: Key) => void,
+  updatePartition: (partition: Record<string, StoredRecord>, key: Key) => void,
 ): RecordsState {
   if (keys.length === 0) return state;
-  const changedTables: Record<string, Record<string, StoredRecord>> = {};
+  const changedTables: Record<
+    string,
+    Record<string, Record<string, StoredRecord>>
+  > = {};
   for (const key of keys) {
-    updateTable(
-      (changedTables[key.type] ??= { ...state.tables[key.type] }),
-      key,
-    );
+    const partitionKey = getPartitionKey(key);
+    const partitions = (changedTables[key.type] ??= {});
+    partitions[partitionKey] ??= { ...state.tables[key.type]?.[partitionKey] };
+    updatePartition(partitions[partitionKey], key);
   }
-  return { tables: { ...state.tables, ...changedTables } };
+  const tables = { ...state.tables };
+  for (const type in changedTables)
+    tables[type] = { ...tables[type], ...changedTables[type] };
+  return { tables };
 }
 
 export function reduceRecords(
@@ -41,13 +53,13 @@ export function reduceRecords(
   action: UnknownAction,
 ): RecordsState {
   if (recordsStored.match(action)) {
-    return updateTables(state, action.payload, (table, record) => {
-      table[record.id] = record;
+    return updateTables(state, action.payload, (partition, record) => {
+      partition[record.id] = record;
     });
   }
   if (recordsRemoved.match(action)) {
-    return updateTables(state, action.payload, (table, key) => {
-      delete table[key.id];
+    return updateTables(state, action.payload, (partition, key) => {
+      delete partition[key.id];
     });
   }
   return recordsCleared.match(action) ? { tables: {} } : state;

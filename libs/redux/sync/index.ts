@@ -21,6 +21,7 @@ import { parseVersionedRecord } from '../persistence/storageValue';
 import {
   recordsRemoved,
   recordsStored,
+  selectAllRecords,
   selectSettings,
   updateSettings,
 } from '../records';
@@ -64,11 +65,9 @@ export function selectSyncedRecords(
   now: number,
 ): RecordIndex {
   return indexRecords(
-    Object.values(state.records.tables)
-      .flatMap(table => Object.values(table))
-      .filter(
-        record => !isDeviceOnlyRecord(record) && !isExpiredRecord(record, now),
-      ),
+    selectAllRecords(state).filter(
+      record => !isDeviceOnlyRecord(record) && !isExpiredRecord(record, now),
+    ),
   );
 }
 

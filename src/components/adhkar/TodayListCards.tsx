@@ -11,7 +11,7 @@ import {
 import { getDayTimes } from '../../../libs/core/prayer';
 import { selectCustomLists } from '../../../libs/redux/adhkar';
 import { useAppSelector } from '../../../libs/redux/hooks';
-import { useActiveLocation, useFormatter } from '../../hooks';
+import { useActiveLocation, useFormatter, useHasPainted } from '../../hooks';
 import { useAdhkarPeriod } from './useAdhkarPeriod';
 import { useListSummary } from './useListSummary';
 
@@ -62,8 +62,9 @@ export function TodayListCards(): ReactElement {
   const openLists = [...Object.values(DEFAULT_LISTS), ...customLists].filter(
     list => isListWindowOpen(list, period.prayer),
   );
+  const hasPainted = useHasPainted();
   const unlinkedLists = customLists.filter(
-    list => list.linkedPrayer === 'none',
+    list => hasPainted && list.linkedPrayer === 'none',
   );
   return (
     <>

@@ -10,7 +10,12 @@ import { PauseBanner } from '../../components/pause/PauseBanner';
 import { ReadingPlanCard } from '../../components/plan/ReadingPlanCard';
 import { DislikedTimeBar } from '../../components/prayer/DislikedTimeBar';
 import { PrayerTimeGrid } from '../../components/prayer/PrayerTimeGrid';
-import { useActiveLocation, useFormatter, useToday } from '../../hooks';
+import {
+  useActiveLocation,
+  useFormatter,
+  useHasPainted,
+  useToday,
+} from '../../hooks';
 import { DailyTextCard } from './DailyTextCard';
 import { FridayCard } from './FridayCard';
 import { NextPrayerCard } from './NextPrayerCard';
@@ -22,6 +27,8 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const { adjustmentDays } = useSettings('calendarSettings');
   const visibility = useSettings('todayCards');
+  // The last cards are below the fold.
+  const hasPainted = useHasPainted();
   return (
     <Screen>
       <LocationChip
@@ -44,8 +51,8 @@ export function TodayScreen(): ReactElement {
       )}
       <TodayListCards />
       {visibility.friday && <FridayCard location={location} today={today} />}
-      {visibility.readingPlan && <ReadingPlanCard />}
-      {visibility.dailyText && <DailyTextCard today={today} />}
+      {hasPainted && visibility.readingPlan && <ReadingPlanCard />}
+      {hasPainted && visibility.dailyText && <DailyTextCard today={today} />}
     </Screen>
   );
 }

@@ -67,7 +67,9 @@ export function createAlertService(context: ServiceContext): AlertService {
     openPermissionSettings,
     handleStart: () => {
       observeAlertInputs(context, () => void refillNotifications());
-      void refillNotifications();
+      // In the foreground, the first refill follows the first frame.
+      if (!context.platform.lifecycle.isForeground())
+        void refillNotifications();
     },
     handleForeground: () => {
       if (!hasOpenedInterface) void openLaunchNotification();

@@ -63,8 +63,12 @@ test('the sample of release 1.0 opens whole', async () => {
   const { records, skippedRecordCount } = await pickFile(SAMPLE_TEXT);
   phone.dispatch(restoreBackup(records, []));
   expect(skippedRecordCount).toBe(0);
-  expect(Object.values(phone.getRecords())).toMatchObject(
-    SAMPLE.records.map(({ updatedAt, ...record }) => record),
+  const sortRecords = records =>
+    records.sort((first, second) =>
+      `${first.type}/${first.id}`.localeCompare(`${second.type}/${second.id}`),
+    );
+  expect(sortRecords(Object.values(phone.getRecords()))).toMatchObject(
+    sortRecords(SAMPLE.records.map(({ updatedAt, ...record }) => record)),
   );
   expect(phone.getListNames()).toEqual(['Friday']);
   expect(phone.getFirstItemCount(phone.select(selectCustomLists)[0].id)).toBe(
