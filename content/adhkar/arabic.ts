@@ -9,6 +9,8 @@ import { removeFinalPunctuation, removeMarks } from './orthography';
 import { sliceWords, type Passage, type QuranPassage } from './passages';
 import { getRowText, readRows, type Rows } from './rows';
 
+const LEADING_HIZB_SIGN_PATTERN = /^\u06de\u00a0/;
+
 export interface ArabicSources {
   rows: Rows;
   uthmaniText: string[];
@@ -66,7 +68,9 @@ function buildQuranSegments(
     })),
     {
       kind: 'quran',
-      text: sliceWords(words, passage.words).join(' '),
+      text: sliceWords(words, passage.words)
+        .join(' ')
+        .replace(LEADING_HIZB_SIGN_PATTERN, ''),
       reference: formatPassageReference(passage),
     },
   ];
@@ -97,10 +101,11 @@ export function buildSegments(
 /** Builds a sentence for any font, so its ayat are in the simple script. */
 export function buildProse(
   sources: ArabicSources,
-  passages: Passage[],
+  passages: (Passage | string)[],
 ): string {
   const text = passages
     .map(passage => {
+      if (typeof passage === 'string') return passage;
       if (passage.kind === 'row') return getRowText(sources.rows, passage);
       const words = selectAyat(sources.simpleText, passage).flatMap(ayah =>
         ayah.split(' '),

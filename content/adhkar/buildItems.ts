@@ -100,7 +100,11 @@ export function buildItems(
       meaning: buildMeaning(context, part),
       instruction: buildAnnotation(context, part.instruction),
       virtue: buildAnnotation(context, part.virtue),
-      source: formatSource(part.text, entry.citations, language),
+      source: formatSource(
+        part.text,
+        part.citations ?? entry.citations,
+        language,
+      ),
       defaultTarget: part.count ?? 1,
     };
   });

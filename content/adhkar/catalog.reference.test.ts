@@ -176,6 +176,18 @@ function getHadithNumbers({ citations }) {
   return citations.join().match(HADITH_NUMBER_PATTERN) ?? [];
 }
 
+/** The daily lists number Abu Dawud as the common editions do, where the book's copy is two ahead. */
+function getFootnotes({ expected }) {
+  return [
+    expected,
+    ...dailyItems.filter(
+      item => extractLetters(item.arabic) === extractLetters(expected.arabic),
+    ),
+  ]
+    .map(copy => copy.reference)
+    .join(' ');
+}
+
 function expectOnlyListedExceptions(check, isPassing, detail = '') {
   const failedNumbers = entries
     .filter(entry => !isPassing(entry))
@@ -229,7 +241,7 @@ test('each hadith number occurs in the reference', () => {
     'hadith numbers',
     entry =>
       getHadithNumbers(entry).every(number =>
-        entry.expected.reference
+        getFootnotes(entry)
           .replaceAll('/ ', '/')
           .match(HADITH_NUMBER_PATTERN)
           .includes(number),

@@ -3,6 +3,7 @@ import { LANGUAGES } from '../../libs/core/language';
 import { getAyahIndex } from '../../libs/core/quran';
 import { readTranslation, readUthmaniText } from '../sources/quran';
 import { buildCatalog } from './buildCatalog';
+import { CHAPTERS } from './chapters';
 import { removeMarks } from './orthography';
 
 const catalogs = Object.fromEntries(
@@ -220,6 +221,27 @@ test.each([77, 78, 80, 81, 89, 90])(
     expect(/asbah|amsa/.exec(getTransliteration('evening'))[0]).toBe('amsa');
   },
 );
+
+test('a part cites only those sources of its entry that contain it', () => {
+  expect(getItem('en', 'hisn-162-1').source).toBe(
+    'al-Bukhari 1284 · Muslim 923',
+  );
+  expect(getItem('en', 'hisn-162-2').source).toBe('an-Nawawi, al-Adhkar');
+  expect(
+    CHAPTERS.flatMap(chapter => chapter.entries).flatMap(
+      ({ citations, parts = [] }) =>
+        parts
+          .flatMap(part => part.citations ?? [])
+          .filter(citation => !citations.includes(citation)),
+    ),
+  ).toEqual([]);
+});
+
+test('no quotation starts with a hizb sign', () => {
+  expect(
+    listSegmentTexts('quran').filter(text => text.startsWith('\u06de')),
+  ).toEqual([]);
+});
 
 test('the built-in lists use the targets of the catalog', () => {
   expect(

@@ -99,6 +99,13 @@ export const COLLECTION_NAMES = {
     tr: 'İbn Hibbân',
     ur: 'ابن حبان',
   },
+  ibnHibbanMawarid: {
+    ar: 'ابن حبان، كما في موارد الظمآن',
+    en: 'Ibn Hibban, in Mawarid az-Zam’an',
+    ru: 'Ибн Хиббан, по «Маварид аз-зам’ан»',
+    tr: 'İbn Hibbân (Mevâridü’z-zam’ân)',
+    ur: 'ابن حبان، بحوالہ موارد الظمآن',
+  },
   ibnKhuzaymah: {
     ar: 'ابن خزيمة',
     en: 'Ibn Khuzaymah',
@@ -147,6 +154,13 @@ export const COLLECTION_NAMES = {
     ru: 'аль-Бухари, по «Фатх аль-Бари»',
     tr: 'Buhârî (Fethu’l-bârî)',
     ur: 'بخاری مع فتح الباری',
+  },
+  ammarFathBari: {
+    ar: 'من قول عمار بن ياسر، البخاري مع فتح الباري',
+    en: 'Words of Ammar: al-Bukhari, in Fath al-Bari',
+    ru: 'Слова Аммара: аль-Бухари, по «Фатх аль-Бари»',
+    tr: 'Ammâr’ın sözü: Buhârî (Fethu’l-bârî)',
+    ur: 'قولِ عمار، بخاری مع فتح الباری',
   },
   bayhaqiShuab: {
     ar: 'البيهقي في شعب الإيمان',

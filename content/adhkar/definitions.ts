@@ -5,9 +5,9 @@ import type { Passage, WordRange } from './passages';
 
 export type Translations = Omit<LocalizedText, 'ar'>;
 
-/** An instruction or a virtue. Its Arabic is our wording or quotes the book. */
+/** An instruction or a virtue. Its Arabic is our wording, quotes the book, or both. */
 export interface Annotation extends Translations {
-  ar: string | Passage[];
+  ar: string | (Passage | string)[];
 }
 
 export interface PartDefinition {
@@ -17,6 +17,8 @@ export interface PartDefinition {
   text: Passage[];
   /** Translates all of `text` but its whole ayat, whose published translation follows. */
   meaning?: Translations;
+  /** Those of the entry's citations that contain this part. Defaults to all of them. */
+  citations?: Citation[];
   /** Defaults to 1. */
   count?: number;
   instruction?: Annotation;

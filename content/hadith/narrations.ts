@@ -47,7 +47,7 @@ export const NARRATIONS: Record<HadithAudioKey, Narration> = {
     citations: ['abuDawud 555'],
     ar: 'أَخْبَرَ النَّبِيُّ ﷺ أَنَّ صَلَاةَ الْعِشَاءِ جَمَاعَةً تَعْدِلُ قِيَامَ نِصْفِ اللَّيْلِ، وَمَعَ الْفَجْرِ جَمَاعَةً تَعْدِلُ قِيَامَهُ كُلَّهُ.',
     en: 'The Prophet ﷺ likened Isha in congregation to standing half the night in prayer, and Isha and Fajr in congregation to standing all of it.',
-    ru: 'Пророк ﷺ уподобил ночную молитву с общиной половине ночи в поклонении, а ночную и утреннюю с общиной — целой ночи.',
+    ru: 'Пророк ﷺ уподобил обязательную ночную молитву в джамаате половине ночи в поклонении, а ночную и утреннюю в джамаате — целой ночи.',
     tr: 'Peygamberimiz ﷺ, yatsıyı cemaatle kılmayı gecenin yarısını, yatsı ile sabahı cemaatle kılmayı ise tamamını ibadetle geçirmeye benzetmiştir.',
     ur: 'نبی کریم ﷺ نے باجماعت عشاء کو آدھی رات کے قیام جیسا، اور باجماعت عشاء اور فجر کو پوری رات کے قیام جیسا بتایا ہے۔',
   },
@@ -110,10 +110,10 @@ export const NARRATIONS: Record<HadithAudioKey, Narration> = {
   whiteDays: {
     citations: ['abuDawud 2449'],
     ar: 'أَوْصَى النَّبِيُّ ﷺ بِصِيَامِ أَيَّامِ الْبِيضِ، مِنَ الثَّالِثَ عَشَرَ إِلَى الْخَامِسَ عَشَرَ، وَشَبَّهَهُ بِصِيَامِ الدَّهْرِ.',
-    en: 'The Prophet ﷺ told his companions to fast from the thirteenth to the fifteenth of the month, and likened it to fasting all the time.',
-    ru: 'Пророк ﷺ велел сподвижникам поститься с тринадцатого по пятнадцатое число месяца и уподобил это непрерывному посту.',
-    tr: 'Peygamberimiz ﷺ, ashabından ayın on üç, on dört ve on beşinde oruç tutmalarını istemiş, bunu sürekli oruç tutmaya benzetmiştir.',
-    ur: 'نبی کریم ﷺ نے مہینے کی تیرہ، چودہ اور پندرہ تاریخ کے روزوں کی تاکید کی اور انہیں ہمیشہ روزہ رکھنے جیسا بتایا۔',
+    en: 'The Prophet ﷺ told his companions to fast from the thirteenth to the fifteenth of the lunar month, and likened it to fasting all the time.',
+    ru: 'Пророк ﷺ велел сподвижникам поститься с тринадцатого по пятнадцатое число лунного месяца и уподобил это непрерывному посту.',
+    tr: 'Peygamberimiz ﷺ, ashabından hicri ayın on üç, on dört ve on beşinde oruç tutmalarını istemiş, bunu sürekli oruç tutmaya benzetmiştir.',
+    ur: 'نبی کریم ﷺ نے اسلامی مہینے کی تیرہ، چودہ اور پندرہ تاریخ کے روزوں کی تاکید کی اور انہیں ہمیشہ روزہ رکھنے جیسا بتایا۔',
   },
   ashura: {
     citations: ['abuDawud 2444'],

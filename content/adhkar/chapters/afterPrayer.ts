@@ -91,7 +91,7 @@ export const AFTER_PRAYER_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(25, 0, [4, 13])],
             meaning: {
               en: 'O Allah, You are Peace, and peace comes from You. Blessed are You, Lord of majesty and honour.',
-              ru: 'О Аллах, Ты — Мир, и мир исходит от Тебя. Благодатен Ты, Обладатель величия и щедрости.',
+              ru: 'О Аллах, Ты — Мир, и мир исходит от Тебя. Благословен Ты, Обладатель величия и щедрости.',
               tr: 'Allah’ım! Selâm sensin, esenlik sendendir. Ey celâl ve ikram sahibi, sen ne yücesin!',
               ur: 'اے اللہ! تو ہی سلام ہے اور سلامتی تیری ہی طرف سے ہے۔ تو بڑی برکت والا ہے، اے جلال اور اکرام والے!',
             },
@@ -152,7 +152,7 @@ export const AFTER_PRAYER_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 70,
-        citations: ['abuDawud 1523', 'tirmidhi 2903', 'nasai 1335'],
+        citations: ['abuDawud 1523', 'tirmidhi 2903', 'nasai 3/68'],
         parts: [
           {
             ...AL_IKHLAS,
@@ -215,11 +215,11 @@ export const AFTER_PRAYER_CHAPTERS: ChapterDefinition[] = [
               ur: 'مغرب اور فجر کی نماز کے بعد دس بار۔',
             },
             virtue: {
-              ar: 'من قالها عشرًا كُتبت له عشر حسنات، ومُحيت عنه عشر سيئات، ورُفع عشر درجات، وكان في حرز من كل مكروه ومن الشيطان.',
-              en: 'Whoever says it ten times has ten good deeds recorded and ten sins erased, is raised ten degrees, and is guarded from all harm and from Satan.',
-              ru: 'Кто произнесёт это десять раз, тому запишут десять благих дел и сотрут десять дурных; он будет возвышен на десять степеней и защищён от всякой беды и от шайтана.',
-              tr: 'Bunu on defa söyleyene on sevap yazılır, on günahı silinir, on derece yükseltilir; her kötülükten ve şeytandan korunur.',
-              ur: 'جو اسے دس بار پڑھے اس کی دس نیکیاں لکھی جاتی ہیں، دس گناہ مٹتے ہیں، دس درجے بلند ہوتے ہیں، اور وہ ہر ناگوار چیز اور شیطان سے محفوظ رہتا ہے۔',
+              ar: 'من قالها عشرًا بعد الفجر وهو في جلسته قبل أن يتكلم كُتبت له عشر حسنات، ومُحيت عنه عشر سيئات، ورُفع عشر درجات، وكان يومه ذلك في حرز من كل مكروه ومن الشيطان.',
+              en: 'Whoever says it ten times after Fajr, still seated and before speaking, has ten good deeds recorded and ten sins erased, is raised ten degrees, and is guarded that day from all harm and from Satan.',
+              ru: 'Кто произнесёт это десять раз после фаджра, ещё не изменив позы и не заговорив, тому запишут десять благих дел и сотрут десять дурных; он будет возвышен на десять степеней и в тот день защищён от всякой беды и от шайтана.',
+              tr: 'Sabah namazından sonra, oturuşunu bozmadan ve konuşmadan bunu on defa söyleyene on sevap yazılır, on günahı silinir, derecesi on basamak yükseltilir; o gün her kötülükten ve şeytandan korunur.',
+              ur: 'جو فجر کے بعد اسی حالت میں بیٹھے ہوئے، بات کرنے سے پہلے اسے دس بار پڑھے، اس کی دس نیکیاں لکھی جاتی ہیں، دس گناہ مٹتے ہیں، دس درجے بلند ہوتے ہیں، اور وہ اس دن ہر ناگوار چیز اور شیطان سے محفوظ رہتا ہے۔',
             },
           },
         ],

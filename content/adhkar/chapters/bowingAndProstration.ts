@@ -49,7 +49,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 33,
-        citations: ['abuDawud 870', 'tirmidhi 262', 'nasai 1007'],
+        citations: ['abuDawud 870', 'tirmidhi 262'],
         parts: [
           {
             title: [1, 3],
@@ -92,7 +92,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 37,
-        citations: ['abuDawud 873', 'nasai 1131', 'ahmad 23980'],
+        citations: ['abuDawud 873', 'ahmad 23980'],
         parts: [OWNER_OF_MIGHT],
       },
     ],
@@ -176,7 +176,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 41,
-        citations: ['abuDawud 870', 'tirmidhi 262', 'nasai 1007'],
+        citations: ['abuDawud 870', 'tirmidhi 262'],
         parts: [
           {
             title: [1, 3],
@@ -210,7 +210,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(19, 3)],
             meaning: {
               en: 'O Allah, to You I prostrate, in You I believe and to You I submit. My face prostrates to Him who created it, shaped it and opened its hearing and its sight. Blessed is Allah, the finest of creators.',
-              ru: 'О Аллах, перед Тобой я пал ниц, в Тебя уверовал и Тебе покорился. Моё лицо склонилось перед Тем, Кто создал его, дал ему облик и открыл ему слух и зрение. Благодатен Аллах, наилучший Творец.',
+              ru: 'О Аллах, перед Тобой я пал ниц, в Тебя уверовал и Тебе покорился. Моё лицо склонилось перед Тем, Кто создал его, дал ему облик и открыл ему слух и зрение. Благословен Аллах, наилучший Творец.',
               tr: 'Allah’ım! Senin için secdeye vardım, sana inandım, sana boyun eğdim. Yüzüm; onu yaratıp biçim verene, kulağını ve gözünü açana secde etti. Yaratanların en güzeli Allah ne yücedir!',
               ur: 'اے اللہ! میں نے تیرے ہی لیے سجدہ کیا، تجھ پر ایمان لایا اور تیرا فرماں بردار ہوا۔ میرے چہرے نے اس ذات کو سجدہ کیا جس نے اسے پیدا کیا، صورت دی اور اس کے کان اور آنکھیں کھولیں۔ بڑی برکت والا ہے اللہ، سب سے بہتر بنانے والا۔',
             },
@@ -219,7 +219,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 45,
-        citations: ['abuDawud 873', 'nasai 1131', 'ahmad 23980'],
+        citations: ['abuDawud 873', 'ahmad 23980'],
         parts: [OWNER_OF_MIGHT],
       },
       {
@@ -314,7 +314,7 @@ export const BOWING_AND_PROSTRATION_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(21, 0, [1, 9]), quoteAyat(23, 14, 14, [18, 21])],
             meaning: {
               en: 'My face prostrates to Him who created it and opened its hearing and its sight by His might and strength. So blessed is Allah, the finest of creators.',
-              ru: 'Моё лицо склонилось перед Тем, Кто создал его и Своей мощью и силой открыл ему слух и зрение. Благодатен же Аллах, наилучший Творец.',
+              ru: 'Моё лицо склонилось перед Тем, Кто создал его и Своей мощью и силой открыл ему слух и зрение. Благословен же Аллах, наилучший Творец.',
               tr: 'Yüzüm; onu yaratana, kudreti ve kuvvetiyle kulağını ve gözünü açana secde etti. Yaratanların en güzeli Allah ne yücedir!',
               ur: 'میرے چہرے نے اس ذات کو سجدہ کیا جس نے اسے پیدا کیا اور اپنی طاقت اور قوت سے اس کے کان اور آنکھیں کھولیں۔ سو بڑی برکت والا ہے اللہ، سب سے بہتر بنانے والا۔',
             },

@@ -23,7 +23,7 @@ export const CLOTHING_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 5,
-        citations: ['abuDawud 4023', 'tirmidhi 3458', 'ibnMajah 3285'],
+        citations: ['abuDawud 4023'],
         parts: [
           {
             text: [quoteRow(3, 0, [1, 6]), quoteRow(3, 0, [7, 13])],

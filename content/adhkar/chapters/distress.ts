@@ -148,7 +148,7 @@ export const DISTRESS_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(34, 3)],
             meaning: {
               en: 'Allah, Allah is my Lord; I ascribe no partner to Him.',
-              ru: 'Аллах, Аллах — мой Господь, и я ничего не приобщаю к Нему.',
+              ru: 'Аллах, Аллах — мой Господь, и я не приобщаю к Нему никаких сотоварищей.',
               tr: 'Rabbim Allah’tır, Allah! Hiçbir şeyi O’na ortak tutmam.',
               ur: 'اللہ، اللہ ہی میرا رب ہے، میں اس کے ساتھ کسی کو شریک نہیں کرتا۔',
             },

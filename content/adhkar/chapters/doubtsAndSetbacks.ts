@@ -63,6 +63,13 @@ export const DOUBTS_AND_SETBACKS_CHAPTERS: ChapterDefinition[] = [
               ur: 'اول و آخر',
             },
             text: [quoteAyat(57, 3)],
+            virtue: {
+              ar: 'أوصى بها ابن عباس رضي الله عنهما رجلًا وجد في نفسه شكًّا.',
+              en: 'Ibn Abbas advised a man troubled by doubt to recite this.',
+              ru: 'Ибн Аббас посоветовал читать это человеку, которого тревожили сомнения.',
+              tr: 'İbn Abbas, içine şüphe düşen birine bunu okumasını tavsiye etmiştir.',
+              ur: 'ابن عباس رضی اللہ عنہما نے شک میں مبتلا ایک شخص کو یہ پڑھنے کی نصیحت کی۔',
+            },
           },
         ],
       },
@@ -97,7 +104,7 @@ export const DOUBTS_AND_SETBACKS_CHAPTERS: ChapterDefinition[] = [
               en: 'O Allah, let what You allow be enough for me, so that I avoid what You forbid, and by Your bounty free me from needing anyone but You.',
               ru: 'О Аллах, дай мне довольно дозволенного, чтобы я обходился без запретного, и Своими щедротами избавь меня от нужды в ком-либо, кроме Тебя.',
               tr: 'Allah’ım! Helâlini bana yeterli kıl da haramına düşmeyeyim; lütfunla beni senden başkasına muhtaç bırakma.',
-              ur: 'اے اللہ! اپنا حلال مجھے کافی کر کے اپنے حرام سے بچا، اور اپنے فضل سے مجھے اپنے سوا ہر ایک سے بے نیاز کر دے۔',
+              ur: 'اے اللہ! اپنا حلال میرے لیے کافی کر کے مجھے اپنے حرام سے بچا، اور اپنے فضل سے مجھے اپنے سوا ہر ایک سے بے نیاز کر دے۔',
             },
             virtue: {
               ar: 'علّمه عليّ رجلًا عن النبي ﷺ، وقال: لو كان عليك مثل الجبل دَينًا أدّاه الله عنك.',
@@ -173,7 +180,7 @@ export const DOUBTS_AND_SETBACKS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 139,
-        citations: ['ibnHibban 2427', 'ibnSunni 351'],
+        citations: ['ibnHibbanMawarid 2427', 'ibnSunni 351'],
         parts: [
           {
             text: [quoteRow(42, 0)],

@@ -23,7 +23,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 176,
-        citations: ['abuDawud 2359'],
+        citations: ['abuDawud 2/306'],
         parts: [
           {
             title: [1, 2],
@@ -181,7 +181,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 180,
-        citations: ['abuDawud 4025', 'tirmidhi 3458', 'ibnMajah 3285'],
+        citations: ['tirmidhi 3458', 'ibnMajah 3285'],
         parts: [
           {
             title: [1, 4],
@@ -296,7 +296,7 @@ export const FOOD_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 184,
-        citations: ['abuDawud 3856', 'ibnMajah 1747'],
+        citations: ['abuDawud 3/367', 'ibnMajah 1747'],
         parts: [
           {
             text: [quoteRow(72, 0)],

@@ -1,6 +1,14 @@
-import type { ChapterDefinition } from '../definitions';
+import type { Annotation, ChapterDefinition } from '../definitions';
 import { quoteRow } from '../passages';
 import { NAME_THE_PERSON } from './recurring';
+
+const RECOMMENDED_BY_SCHOLARS: Annotation = {
+  ar: 'وإن قال ذلك فحسن، وهو مما استحبه العلماء:',
+  en: 'It is also good to say this, which scholars recommend:',
+  ru: 'Хорошо также сказать, как советуют учёные:',
+  tr: 'Âlimlerin tavsiye ettiği şu duayı okumak da güzeldir:',
+  ur: 'علما کی بتائی ہوئی یہ دعا پڑھنا بھی اچھا ہے:',
+};
 
 export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
   {
@@ -135,34 +143,37 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 160,
-        citations: ['ibnQudamah 3/416'],
+        citations: ['malik', 'ibnQudamah 3/416'],
         parts: [
           {
             title: [1, 5],
             text: [quoteRow(55, 0, [1, 5])],
+            citations: ['malik'],
             meaning: {
               en: 'O Allah, shelter him from the torment of the grave.',
               ru: 'О Аллах, укрой его от наказания в могиле.',
               tr: 'Allah’ım! Onu kabrin azabından koru.',
               ur: 'اے اللہ! اسے قبر کے عذاب سے بچا۔',
             },
+            virtue: {
+              ar: 'صلى أبو هريرة رضي الله عنه على صبي، فسأل الله أن يعيذه من عذاب القبر.',
+              en: 'Praying over a child, Abu Hurayrah asked that he be spared the grave’s torment.',
+              ru: 'В намазе по ребёнку Абу Хурайра просил укрыть его от наказания в могиле.',
+              tr: 'Ebû Hüreyre bir çocuğun cenaze namazında onun kabir azabından korunmasını dilemiştir.',
+              ur: 'ابو ہریرہ رضی اللہ عنہ نے ایک بچے کی نمازِ جنازہ میں اس کے لیے عذابِ قبر سے پناہ مانگی۔',
+            },
           },
           {
             title: [1, 3],
             text: [quoteRow(55, 0, [8, 48])],
+            citations: ['ibnQudamah 3/416'],
             meaning: {
               en: 'O Allah, make him one who goes ahead for his parents, a treasure stored for them and an intercessor who is heard. O Allah, through him weigh down their scales and enlarge their rewards. Join him to the righteous believers, put him in Ibrahim’s care, and in Your mercy shield him from the torment of the blazing Fire. Grant him a finer home than the one he had, and a finer family. O Allah, forgive our forebears, our children who went ahead, and those who believed before us.',
               ru: 'О Аллах, пусть он будет для родителей тем, кто ждёт их впереди, сбережённым сокровищем и заступником, которому внемлют. О Аллах, благодаря ему утяжели их весы и умножь их награду. Введи его в круг праведных верующих, отдай на попечение Ибрахиму и по Своей милости убереги от наказания в Аду. Замени его дом лучшим домом, а его семью — лучшей семьёй. О Аллах, прости наших предков, наших ушедших детей и тех, кто уверовал раньше нас.',
               tr: 'Allah’ım! Onu anne babası için önden giden bir karşılayıcı, saklanmış bir hazine ve sözü kabul gören bir şefaatçi eyle. Allah’ım! Onunla terazilerini ağırlaştır, sevaplarını büyüt. Onu sâlih müminlere kat, İbrâhim’in himayesine ver, rahmetinle cehennemin azabından koru. Ona yurdundan iyi bir yurt, ailesinden iyi bir aile nasip et. Allah’ım! Atalarımızı, önden giden yavrularımızı ve bizden önce iman edenleri affet.',
-              ur: 'اے اللہ! اسے اپنے والدین کے لیے پیش رو، ذخیرہ اور ایسا سفارشی بنا جس کی سفارش قبول ہو۔ اے اللہ! اس کے ذریعے ان کے ترازو بھاری کر دے اور ان کا اجر بڑھا دے۔ اسے نیک مومنوں سے ملا دے، ابراہیم علیہ السلام کی کفالت میں دے اور اپنی رحمت سے جہنم کے عذاب سے بچا۔ اسے اس کے گھر سے بہتر گھر اور گھر والوں سے بہتر گھر والے عطا فرما۔ اے اللہ! ہمارے بزرگوں، ہمارے آگے جانے والے بچوں اور ہم سے پہلے ایمان لانے والوں کو بخش دے۔',
+              ur: 'اے اللہ! اسے اس کے والدین کے لیے پیش رو، ذخیرہ اور ایسا سفارشی بنا جس کی سفارش قبول ہو۔ اے اللہ! اس کے ذریعے ان کے ترازو بھاری کر دے اور ان کا اجر بڑھا دے۔ اسے نیک مومنوں سے ملا دے، ابراہیم علیہ السلام کی کفالت میں دے اور اپنی رحمت سے جہنم کے عذاب سے بچا۔ اسے اس کے گھر سے بہتر گھر اور گھر والوں سے بہتر گھر والے عطا فرما۔ اے اللہ! ہمارے بزرگوں، ہمارے آگے جانے والے بچوں اور ہم سے پہلے ایمان لانے والوں کو بخش دے۔',
             },
-            instruction: {
-              ar: 'وإن قال ذلك فحسن:',
-              en: 'It is also good to say:',
-              ru: 'Хорошо также сказать:',
-              tr: 'Şöyle demek de güzeldir:',
-              ur: 'یہ پڑھنا بھی اچھا ہے:',
-            },
+            instruction: RECOMMENDED_BY_SCHOLARS,
           },
         ],
       },
@@ -180,9 +191,9 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
               ur: 'اے اللہ! اسے ہمارے لیے پیش رو، آگے بھیجا ہوا سرمایہ اور اجر بنا دے۔',
             },
             virtue: {
-              ar: 'كان الحسن يقرأ على الطفل بفاتحة الكتاب ويقوله.',
-              en: 'Over a child, al-Hasan would recite al-Fatihah and say this.',
-              ru: 'Над ребёнком аль-Хасан читал «Аль-Фатиху» и произносил это.',
+              ar: 'كان الحسن البصري يقرأ على الطفل بفاتحة الكتاب ويقوله.',
+              en: 'Over a child, al-Hasan al-Basri would recite al-Fatihah and say this.',
+              ru: 'Над ребёнком аль-Хасан аль-Басри читал «Аль-Фатиху» и произносил это.',
               tr: 'Hasan-ı Basrî çocuğun cenazesinde Fâtiha’yı okur ve böyle dua ederdi.',
               ur: 'حسن بصری رحمہ اللہ بچے کے جنازے میں سورۃ الفاتحہ پڑھ کر یہ دعا کرتے تھے۔',
             },
@@ -213,6 +224,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
           {
             title: [1, 4],
             text: [quoteRow(56, 0, [1, 14])],
+            citations: ['bukhari 1284', 'muslim 923'],
             meaning: {
               en: 'What Allah takes is His, and what He gives is His, and with Him everything has a set term. So be patient, and hope for His reward.',
               ru: 'Аллаху принадлежит и взятое Им, и дарованное Им, и всему у Него назначен срок. Терпи же и надейся на награду.',
@@ -223,19 +235,14 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
           {
             title: [1, 3],
             text: [quoteRow(56, 0, [17, 23])],
+            citations: ['nawawi'],
             meaning: {
               en: 'May Allah make your reward great, comfort you well and forgive the one you have lost.',
               ru: 'Пусть Аллах умножит твою награду, пошлёт тебе доброе утешение и простит твоего покойного.',
               tr: 'Allah sevabını büyük, tesellini güzel eylesin; vefat eden yakınını da affetsin.',
               ur: 'اللہ تمہارا اجر بڑھائے، تمہیں اچھی تسلی دے اور تمہارے مرحوم کو بخش دے۔',
             },
-            instruction: {
-              ar: 'وإن قال ذلك فحسن:',
-              en: 'It is also good to say:',
-              ru: 'Хорошо также сказать:',
-              tr: 'Şöyle demek de güzeldir:',
-              ur: 'یہ کہنا بھی اچھا ہے:',
-            },
+            instruction: RECOMMENDED_BY_SCHOLARS,
           },
         ],
       },
@@ -254,7 +261,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 163,
-        citations: ['abuDawud 3215', 'ahmad 5234'],
+        citations: ['abuDawud', 'ahmad 5234'],
         parts: [
           {
             text: [quoteRow(57, 0)],
@@ -282,7 +289,7 @@ export const FUNERALS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 164,
-        citations: ['abuDawud 3223'],
+        citations: ['abuDawud', 'hakim 1/370'],
         parts: [
           {
             text: [quoteRow(58, 0)],

@@ -90,7 +90,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 220,
-        citations: ['abuDawud 2044', 'ahmad 8804'],
+        citations: ['abuDawud 2/218', 'ahmad 8804'],
         narration: {
           text: [quoteRow(106, 1)],
           meaning: {
@@ -168,7 +168,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 225,
-        citations: ['fathBari 1/82'],
+        citations: ['ammarFathBari 1/82'],
         narration: {
           text: [quoteRow(107, 1)],
           meaning: {
@@ -268,7 +268,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 229,
-        citations: ['abuDawud 5105', 'ahmad 14283'],
+        citations: ['abuDawud 4/327', 'ahmad 14283'],
         narration: {
           text: [quoteRow(110, 0)],
           meaning: {
@@ -302,7 +302,7 @@ export const GREETINGS_CHAPTERS: ChapterDefinition[] = [
               en: 'O Allah, for any believer I have insulted, make that a way of drawing near to You on the Day of Resurrection.',
               ru: 'О Аллах, какого бы верующего я ни обругал, обрати это для него в близость к Тебе в День воскресения.',
               tr: 'Allah’ım! Hangi mümine ağır söz söylediysem bunu kıyamet gününde onun sana yaklaşmasına vesile eyle.',
-              ur: 'اے اللہ! میں نے جس مومن کو بھی برا بھلا کہا ہو، اسے قیامت کے دن اس کے لیے اپنے قرب کا ذریعہ بنا دے۔',
+              ur: 'اے اللہ! میں نے جس مومن کو بھی برا بھلا کہا ہو، اس بات کو قیامت کے دن اس کے لیے اپنے قرب کا ذریعہ بنا دے۔',
             },
             instruction: {
               ar: [quoteRow(111, 0, [1, 6])],

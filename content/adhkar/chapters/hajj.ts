@@ -91,7 +91,7 @@ export const HAJJ_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 235,
-        citations: ['abuDawud 1894', 'ahmad 15398'],
+        citations: ['abuDawud 2/179', 'ahmad 15398'],
         parts: [
           {
             title: {
@@ -162,7 +162,7 @@ export const HAJJ_CHAPTERS: ChapterDefinition[] = [
             title: [1, 5],
             text: [quoteRow(117, 0, [17, 21])],
             meaning: {
-              en: 'I start where Allah started.',
+              en: 'I start with what Allah named first.',
               ru: 'Начинаю с того же, с чего начал Аллах.',
               tr: 'Allah’ın önce andığından başlıyorum.',
               ur: 'میں اسی سے شروع کرتا ہوں جس سے اللہ نے شروع کیا۔',

@@ -43,13 +43,14 @@ export const ISTIKHARA_CHAPTERS: ChapterDefinition[] = [
             virtue: {
               ar: [
                 quoteRow(26, 0, [1, 25]),
+                'قال المؤلف:',
                 quoteRow(26, 0, [115, 129]),
                 quoteAyat(3, 159, 159, [19, 26]),
               ],
-              en: 'Jabir ibn Abdullah said that the Prophet ﷺ taught them istikhara for every matter, just as he taught them a surah of the Qur’an. No one regrets asking the Creator’s guidance, consulting believers and weighing a matter with care, for Allah says: “Consult them in the matter; then, once you have decided, rely on Allah” (3:159).',
-              ru: 'Джабир ибн Абдуллах рассказывал, что Пророк ﷺ учил их истихаре для любого дела так же, как учил суре Корана. Не пожалеет тот, кто просил выбора у Творца, советовался с верующими и всё взвесил, ведь Аллах сказал: «Держи с ними совет в деле, а решившись, положись на Аллаха» (3:159).',
-              tr: 'Câbir b. Abdullah, Peygamber’in ﷺ kendilerine her iş için istihâreyi, Kur’an’dan bir sûre öğretircesine öğrettiğini anlatır. Yaratandan hayırlısını dileyen, müminlere danışan ve işini iyice tartan pişman olmaz. Nitekim Allah, “İş konusunda onlarla istişare et; karar verince de Allah’a dayan” buyurur (3:159).',
-              ur: 'جابر بن عبد اللہ رضی اللہ عنہما کہتے ہیں کہ نبی ﷺ ہمیں ہر کام میں استخارہ ایسے سکھاتے تھے جیسے قرآن کی سورت۔ جو خالق سے خیر مانگے، اہلِ ایمان سے مشورہ کرے اور سوچ سمجھ کر قدم اٹھائے وہ پچھتاتا نہیں۔ اللہ کا ارشاد ہے: «کام میں ان سے مشورہ کرو، پھر جب عزم کر لو تو اللہ پر بھروسا کرو» (3:159)۔',
+              en: 'Jabir ibn Abdullah said that the Prophet ﷺ taught them istikhara for every matter, just as he taught them a surah of the Qur’an. The book’s author adds that no one regrets asking the Creator’s guidance, consulting believers and weighing a matter with care, for Allah says: “Consult them in the matter; then, once you have decided, rely on Allah” (3:159).',
+              ru: 'Джабир ибн Абдуллах рассказывал, что Пророк ﷺ учил их истихаре для любого дела так же, как учил суре Корана. Автор книги добавляет: не пожалеет тот, кто просил выбора у Творца, советовался с верующими и всё взвесил, ведь Аллах сказал: «Держи с ними совет в деле, а решившись, положись на Аллаха» (3:159).',
+              tr: 'Câbir b. Abdullah, Peygamber’in ﷺ kendilerine her iş için istihâreyi, Kur’an’dan bir sûre öğretircesine öğrettiğini anlatır. Kitabın müellifi şunu ekler: Yaratandan hayırlısını dileyen, müminlere danışan ve işini iyice tartan pişman olmaz. Nitekim Allah, “İş konusunda onlarla istişare et; karar verince de Allah’a dayan” buyurur (3:159).',
+              ur: 'جابر بن عبد اللہ رضی اللہ عنہما کہتے ہیں کہ نبی ﷺ ہمیں ہر کام میں استخارہ ایسے سکھاتے تھے جیسے قرآن کی سورت۔ کتاب کے مؤلف لکھتے ہیں: جو خالق سے خیر مانگے، اہلِ ایمان سے مشورہ کرے اور سوچ سمجھ کر قدم اٹھائے وہ پچھتاتا نہیں۔ اللہ کا ارشاد ہے: «کام میں ان سے مشورہ کرو، پھر جب عزم کر لو تو اللہ پر بھروسا کرو» (3:159)۔',
             },
           },
         ],

@@ -129,7 +129,7 @@ export const JOY_AND_FEAR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 244,
-        citations: ['ahmad 15700', 'ibnMajah 3508'],
+        citations: ['ahmad 15700', 'ibnMajah'],
         narration: {
           text: [quoteRow(124, 0)],
           meaning: {

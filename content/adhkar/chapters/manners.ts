@@ -213,7 +213,7 @@ export const MANNERS_CHAPTERS: ChapterDefinition[] = [
               en: 'May Allah repay you with good.',
               ru: 'Пусть Аллах отплатит тебе добром.',
               tr: 'Allah seni hayırla ödüllendirsin.',
-              ur: 'اللہ تمہیں بہترین بدلہ دے۔',
+              ur: 'اللہ تمہیں جزائے خیر دے۔',
             },
             virtue: {
               ar: 'من قالها لمن أحسن إليه فقد أبلغ في الثناء.',
@@ -416,8 +416,8 @@ export const MANNERS_CHAPTERS: ChapterDefinition[] = [
           {
             text: [quoteRow(93, 0)],
             meaning: {
-              en: 'O Allah, no fortune comes but from You, no good comes but from You, and there is no god other than You.',
-              ru: 'О Аллах, нет доли, кроме назначенной Тобой, нет добра, кроме Твоего, и нет божества, кроме Тебя.',
+              en: 'O Allah, no omen counts but Your decree, no good comes but from You, and there is no god other than You.',
+              ru: 'О Аллах, приметы ничего не решают, решаешь только Ты; нет добра, кроме Твоего, и нет божества, кроме Тебя.',
               tr: 'Allah’ım! Senin takdirinden başka uğur, senin hayrından başka hayır, senden başka da ilâh yoktur.',
               ur: 'اے اللہ! تیری تقدیر کے سوا کوئی شگون نہیں، تیری بھلائی کے سوا کوئی بھلائی نہیں، اور تیرے سوا کوئی معبود نہیں۔',
             },

@@ -143,7 +143,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'O Allah, through You we reach the morning and through You we reach the evening; through You we live and through You we die, and to You we shall be raised.',
               ru: 'О Аллах, по Твоей воле мы встретили утро и по Твоей воле встретили вечер, по Твоей воле живём и по Твоей воле умираем, и к Тебе — воскрешение.',
-              tr: 'Allah’ım! Senin sayende sabaha erdik, senin sayende akşama erdik. Seninle yaşar, seninle ölürüz. Diriliş de sanadır.',
+              tr: 'Allah’ım! Senin sayende sabaha erdik, senin sayende akşama erdik. Seninle yaşar, seninle ölürüz. Dirilince dönüş de sanadır.',
               ur: 'اے اللہ! تیرے ہی حکم سے ہم نے صبح کی اور تیرے ہی حکم سے شام کی، تیرے ہی حکم سے ہم جیتے اور مرتے ہیں، اور تیری ہی طرف اٹھ کر جانا ہے۔',
             },
             virtue: TAUGHT_FOR_MORNING_AND_EVENING,
@@ -196,7 +196,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 80,
-        citations: ['abuDawud 5071', 'adab 1201', 'nasaiAmal 9'],
+        citations: ['abuDawud 5069', 'adab 1201', 'nasaiAmal 9'],
         parts: [
           {
             title: [1, 4],
@@ -226,7 +226,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 81,
-        citations: ['abuDawud 5075', 'nasaiAmal 7'],
+        citations: ['abuDawud 5073', 'nasaiAmal 7'],
         parts: [
           {
             title: [1, 4],
@@ -254,7 +254,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 82,
-        citations: ['abuDawud 5092', 'ahmad 20430', 'adab 701'],
+        citations: ['abuDawud 5090', 'ahmad 20430', 'adab 701'],
         parts: [
           {
             title: [1, 4],
@@ -314,7 +314,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             },
             text: [quoteRow(0, 6)],
             meaning: {
-              en: 'O Allah, I ask Your pardon and well-being in this world and the next. O Allah, I ask Your pardon and well-being in my faith, my worldly life, my family and my property. O Allah, cover my faults and calm my fears. O Allah, guard me from before me and behind me, from my right and my left, and from above me; and I seek refuge in Your greatness from being seized unawares from beneath me.',
+              en: 'O Allah, I ask You to grant me pardon and well-being in this world and the next. O Allah, I ask You to grant me pardon and well-being in my faith, my worldly life, my family and my property. O Allah, cover my faults and calm my fears. O Allah, guard me from before me and behind me, from my right and my left, and from above me; and I seek refuge in Your greatness from being seized unawares from beneath me.',
               ru: 'О Аллах, прошу у Тебя прощения и благополучия в этой жизни и в вечной. О Аллах, прошу у Тебя прощения и благополучия в моей вере, земной жизни, семье и имуществе. О Аллах, скрой мои изъяны и уйми мои страхи. О Аллах, храни меня спереди и сзади, справа, слева и сверху; и в Твоём величии я ищу защиты от внезапной гибели снизу.',
               tr: 'Allah’ım! Senden dünyada da âhirette de af ve afiyet isterim. Allah’ım! Dinimde, dünyamda, ailemde ve malımda senden af ve afiyet isterim. Allah’ım! Kusurlarımı ört, korkularımı gider. Allah’ım! Önümden ve arkamdan, sağımdan ve solumdan, bir de üstümden beni muhafaza et. Altımdan ansızın helâk edilmekten de azametine sığınırım.',
               ur: 'اے اللہ! میں تجھ سے دنیا اور آخرت میں معافی اور عافیت مانگتا ہوں۔ اے اللہ! میں تجھ سے اپنے دین، دنیا، گھر والوں اور مال میں معافی اور عافیت مانگتا ہوں۔ اے اللہ! میرے عیب ڈھانپ دے اور میرے خوف کو امن میں بدل دے۔ اے اللہ! میرے آگے، پیچھے، دائیں، بائیں اور اوپر سے میری حفاظت فرما، اور میں تیری عظمت کی پناہ مانگتا ہوں کہ اپنے نیچے سے اچانک ہلاک کر دیا جاؤں۔',
@@ -341,8 +341,8 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
               quoteRow(27, 10, [27, 35]),
             ],
             meaning: {
-              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his snares, and from bringing harm on myself or drawing it onto any Muslim.',
-              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его сетей и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
+              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his snares, and from doing evil to my own hurt or drawing it onto any Muslim.',
+              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его сетей и от того, чтобы совершить дурное себе во вред или причинить его другому мусульманину.',
               tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve tuzaklarından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
               ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے جال سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
             },
@@ -476,7 +476,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(0, 2)],
             meaning: {
               en: 'We begin the morning on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright in faith, submitted to Allah and ascribed no partners to Him.',
-              ru: 'Мы встретили утро, держась естества ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
+              ru: 'Мы встретили утро, держась фитры ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
               tr: 'İslâm fıtratına, ihlâs kelimesine, Peygamberimiz Muhammed’in ﷺ dinine ve hanîf bir Müslüman olup asla müşriklerden olmayan atamız İbrâhim’in yoluna bağlı olarak sabaha erdik.',
               ur: 'ہم نے صبح کی فطرتِ اسلام پر، کلمۂ اخلاص پر، اپنے نبی محمد ﷺ کے دین پر اور اپنے باپ ابراہیم علیہ السلام کی ملت پر، جو یکسو اور فرماں بردار تھے اور مشرکوں میں سے نہ تھے۔',
             },
@@ -487,7 +487,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(1, 4)],
             meaning: {
               en: 'We begin the evening on the natural way of Islam, on the word of pure devotion, on the religion of our Prophet Muhammad ﷺ, and on the creed of our father Ibrahim, who was upright in faith, submitted to Allah and ascribed no partners to Him.',
-              ru: 'Мы встретили вечер, держась естества ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
+              ru: 'Мы встретили вечер, держась фитры ислама, слова искреннего единобожия, религии нашего Пророка Мухаммада ﷺ и веры нашего отца Ибрахима, который был ханифом, покорным Аллаху, и не был многобожником.',
               tr: 'İslâm fıtratına, ihlâs kelimesine, Peygamberimiz Muhammed’in ﷺ dinine ve hanîf bir Müslüman olup asla müşriklerden olmayan atamız İbrâhim’in yoluna bağlı olarak akşama erdik.',
               ur: 'ہم نے شام کی فطرتِ اسلام پر، کلمۂ اخلاص پر، اپنے نبی محمد ﷺ کے دین پر اور اپنے باپ ابراہیم علیہ السلام کی ملت پر، جو یکسو اور فرماں بردار تھے اور مشرکوں میں سے نہ تھے۔',
             },
@@ -651,7 +651,7 @@ export const MORNING_EVENING_CHAPTERS: ChapterDefinition[] = [
             },
             virtue: {
               ar: 'من قالها ثلاث مرات حين يمسي لم تضره حُمة تلك الليلة.',
-              en: 'No venomous sting will harm, that night, one who says it three times in the evening.',
+              en: 'Whoever says it three times in the evening is harmed by no venomous sting that night.',
               ru: 'Тому, кто трижды произнесёт это вечером, в ту ночь не повредит ядовитый укус.',
               tr: 'Bunu akşam üç defa söyleyene o gece zehirli hayvan sokması zarar vermez.',
               ur: 'جو شام کو اسے تین بار پڑھے، اس رات اسے کوئی زہریلا ڈنک نقصان نہیں دیتا۔',

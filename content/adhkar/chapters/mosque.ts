@@ -208,7 +208,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
             text: [quoteRow(15, 3, [2, 21])],
             meaning: {
               en: 'O Allah, Lord of this complete call and of the prayer about to begin, give Muhammad the Wasilah, the highest place in Paradise, and pre-eminence, and raise him to the praised station that You promised him. You never break a promise.',
-              ru: 'О Аллах, Господь этого совершенного призыва и наступающего намаза! Даруй Мухаммаду василю — высшее место в Раю — и превосходство, и возведи его на достохвальное место, обещанное ему Тобой. Ты ведь не отступаешь от обещанного.',
+              ru: 'О Аллах, Господь этого совершенного призыва и наступающего намаза! Даруй Мухаммаду высшую степень в Раю (аль-василя) и превосходство и возведи его на достохвальное место, обещанное ему Тобой. Ты ведь не отступаешь от обещанного.',
               tr: 'Allah’ım! Ey bu eksiksiz çağrının ve kılınacak namazın Rabbi! Muhammed’e vesîle makamını ve üstünlüğü ihsan et; onu, kendisine söz verdiğin Makâm-ı Mahmûd’a ulaştır. Sen asla sözünden caymazsın.',
               ur: 'اے اللہ! اس کامل پکار اور قائم ہونے والی نماز کے رب! محمد ﷺ کو وسیلہ اور فضیلت عطا فرما، اور انہیں اس مقامِ محمود پر فائز فرما جس کا تو نے ان سے وعدہ کیا ہے۔ بے شک تو وعدہ خلافی نہیں کرتا۔',
             },
@@ -224,7 +224,7 @@ export const MOSQUE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 26,
-        citations: ['tirmidhi 3594', 'abuDawud 525', 'ahmad 12200'],
+        citations: ['tirmidhi 3594', 'ahmad 12200'],
         narration: {
           text: [quoteRow(15, 4)],
           meaning: {

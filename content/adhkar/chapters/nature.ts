@@ -22,7 +22,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 166,
-        citations: ['abuDawud 5099', 'ibnMajah 3727'],
+        citations: ['abuDawud 4/326', 'ibnMajah 3727'],
         parts: [
           {
             title: [1, 4],
@@ -53,7 +53,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
               en: 'O Allah, I ask You for its good, the good it holds and the good it was sent to bring; and I seek refuge in You from its evil, the evil it holds and the evil it was sent to bring.',
               ru: 'О Аллах, прошу у Тебя его добра, добра, которое в нём, и добра, с которым он послан, и ищу у Тебя защиты от его зла, зла, которое в нём, и зла, с которым он послан.',
               tr: 'Allah’ım! Onun hayrını, taşıdığının hayrını ve getirmek üzere gönderildiği şeyin hayrını senden isterim. Onun şerrinden, taşıdığının şerrinden ve getirmek üzere gönderildiği şeyin şerrinden sana sığınırım.',
-              ur: 'اے اللہ! میں تجھ سے اس کی بھلائی، جو اس میں ہے اس کی بھلائی اور جو دے کر یہ بھیجی گئی اس کی بھلائی مانگتا ہوں، اور اس کے شر، جو اس میں ہے اس کے شر اور جو دے کر یہ بھیجی گئی اس کے شر سے تیری پناہ چاہتا ہوں۔',
+              ur: 'اے اللہ! میں تجھ سے اس کی بھلائی، جو اس میں ہے اس کی بھلائی اور جس چیز کے ساتھ یہ بھیجی گئی اس کی بھلائی مانگتا ہوں، اور اس کے شر، جو اس میں ہے اس کے شر اور جس چیز کے ساتھ یہ بھیجی گئی اس کے شر سے تیری پناہ چاہتا ہوں۔',
             },
           },
         ],
@@ -122,7 +122,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 169,
-        citations: ['abuDawud 1171'],
+        citations: ['abuDawud 1/303'],
         parts: [
           {
             title: [1, 3],
@@ -154,7 +154,7 @@ export const NATURE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 171,
-        citations: ['abuDawud 1178'],
+        citations: ['abuDawud 1/305'],
         parts: [
           {
             title: [1, 3],

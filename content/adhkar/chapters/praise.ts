@@ -159,7 +159,7 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 260,
-        citations: ['bukhari 4206', 'muslim 2704'],
+        citations: ['fathBari 11/213', 'muslim 2704'],
         parts: [
           {
             ...HAWQALA,
@@ -273,20 +273,20 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
             ...TAHMID,
             virtue: {
               ar: [quoteRow(129, 10, [1, 5])],
-              en: 'This is the best supplication.',
-              ru: 'Это лучшая мольба.',
-              tr: 'Duanın en üstünü budur.',
-              ur: 'یہ سب سے افضل دعا ہے۔',
+              en: 'The best supplication is “Alhamdu lillah”.',
+              ru: 'Лучшая мольба — «Аль-хамду лиллях».',
+              tr: 'Duanın en üstünü “Elhamdü lillâh”tır.',
+              ur: 'سب سے افضل دعا «الحمد للہ» ہے۔',
             },
           },
           {
             ...SHORT_TAHLIL,
             virtue: {
               ar: [quoteRow(129, 10, [6, 11])],
-              en: 'This is the best remembrance.',
-              ru: 'Это лучшее поминание.',
-              tr: 'Zikrin en üstünü budur.',
-              ur: 'یہ سب سے افضل ذکر ہے۔',
+              en: 'The best remembrance is “La ilaha illallah”.',
+              ru: 'Лучшее поминание — «Ля иляха илляллах».',
+              tr: 'Zikrin en üstünü “Lâ ilâhe illallâh”tır.',
+              ur: 'سب سے افضل ذکر «لا الٰہ الا اللہ» ہے۔',
             },
           },
         ],
@@ -366,7 +366,7 @@ export const PRAISE_CHAPTERS: ChapterDefinition[] = [
           text: [quoteRow(131, 0)],
           meaning: {
             en: 'The Prophet ﷺ said: “When night falls, or evening comes, keep your children in, because the devils spread out then. Once an hour of the night has gone, let them go. Shut the doors and say Allah’s name, because Satan opens no closed door. Tie up your waterskins and say Allah’s name. Cover your vessels and say Allah’s name, even if you only lay something across them. And put out your lamps.”',
-            ru: 'Пророк ﷺ сказал: «Когда стемнеет, или настанет вечер, не выпускайте детей: в это время расходятся шайтаны. Когда же минует час ночи, отпустите их. Запирайте двери с именем Аллаха: шайтан не отворяет запертой двери. Завязывайте бурдюки с именем Аллаха. Накрывайте посуду с именем Аллаха, хотя бы положив что-то поперёк. И гасите светильники».',
+            ru: 'Пророк ﷺ сказал: «Когда стемнеет, или настанет вечер, не выпускайте детей: в это время расходятся шайтаны. Когда же минует начало ночи, отпустите их. Запирайте двери с именем Аллаха: шайтан не отворяет запертой двери. Завязывайте бурдюки с именем Аллаха. Накрывайте посуду с именем Аллаха, хотя бы положив что-то поперёк. И гасите светильники».',
             tr: 'Peygamber ﷺ şöyle buyurdu: “Karanlık basınca, yahut akşam olunca çocuklarınızı içeride tutun; o sırada şeytanlar etrafa dağılır. Gecenin bir bölümü geçince onları salın. Besmele çekerek kapıları kapatın; şeytan kapalı kapıyı açamaz. Besmele çekerek kırbalarınızı bağlayın. Üstlerine enlemesine bir şey koyarak da olsa, besmele çekerek kaplarınızı örtün. Kandillerinizi de söndürün.”',
             ur: 'نبی ﷺ نے فرمایا: «جب رات چھانے لگے، یا شام ہو جائے، تو اپنے بچوں کو روک لو، کیونکہ اس وقت شیطان پھیلتے ہیں۔ رات کی ایک گھڑی گزر جائے تو انہیں چھوڑ دو۔ اللہ کا نام لے کر دروازے بند کرو، کیونکہ شیطان بند دروازہ نہیں کھولتا۔ اللہ کا نام لے کر مشکیزوں کے منہ باندھو۔ اللہ کا نام لے کر برتن ڈھانکو، چاہے ان پر کوئی چیز آڑی ہی رکھ دو۔ اور اپنے چراغ بجھا دو۔»',
           },

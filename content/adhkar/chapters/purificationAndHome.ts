@@ -206,14 +206,14 @@ export const PURIFICATION_AND_HOME_CHAPTERS: ChapterDefinition[] = [
             title: {
               ar: 'الاستعاذة من الضلال والظلم',
               en: 'Refuge from error and wrongdoing',
-              ru: 'Защита от заблуждения и обид',
+              ru: 'Защита от заблуждения и несправедливости',
               tr: 'Sapmaktan ve zulümden sığınma',
               ur: 'گمراہی اور ظلم سے پناہ',
             },
             text: [quoteRow(10, 1)],
             meaning: {
               en: 'O Allah, I seek refuge in You from straying or being led astray, from slipping or being made to slip, from doing wrong or being wronged, and from acting foolishly or being treated foolishly.',
-              ru: 'О Аллах, ищу у Тебя защиты от того, чтобы впасть в заблуждение или быть введённым в него, оступиться или быть подтолкнутым к ошибке, обидеть или быть обиженным, поступить невежественно или пострадать от чужого невежества.',
+              ru: 'О Аллах, ищу у Тебя защиты от того, чтобы впасть в заблуждение или быть введённым в него, оступиться или быть подтолкнутым к ошибке, притеснить или подвергнуться притеснению, поступить невежественно или пострадать от чужого невежества.',
               tr: 'Allah’ım! Yolumu şaşırmaktan ve şaşırtılmaktan, sürçmekten ve sürçtürülmekten, haksızlık etmekten ve haksızlığa uğramaktan, cahillik etmekten ve bana cahillik edilmesinden sana sığınırım.',
               ur: 'اے اللہ! میں تیری پناہ مانگتا ہوں کہ گمراہ ہوں یا گمراہ کیا جاؤں، پھسلوں یا پھسلایا جاؤں، ظلم کروں یا مجھ پر ظلم ہو، جہالت برتوں یا میرے ساتھ جہالت برتی جائے۔',
             },

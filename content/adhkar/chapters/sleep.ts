@@ -284,8 +284,8 @@ export const SLEEP_CHAPTERS: ChapterDefinition[] = [
             title: [1, 4],
             text: [quoteRow(27, 10)],
             meaning: {
-              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his call to shirk, and from bringing harm on myself or drawing it onto any Muslim.',
-              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его призыва к многобожию и от того, чтобы навлечь дурное на себя или на другого мусульманина.',
+              en: 'O Allah, Knower of the hidden and the visible, Originator of the heavens and the earth, Lord and Owner of everything: I testify that there is no god but You. I seek refuge in You from the evil of my own self, from the evil of Satan and his call to shirk, and from doing evil to my own hurt or drawing it onto any Muslim.',
+              ru: 'О Аллах, Ведающий скрытое и видимое, Создатель небес и земли, Господь всего сущего и его Властелин! Свидетельствую: нет божества, кроме Тебя. Ищу у Тебя защиты от зла моей души, от зла шайтана и его призыва к многобожию и от того, чтобы совершить дурное себе во вред или причинить его другому мусульманину.',
               tr: 'Allah’ım! Ey görüneni de görünmeyeni de bilen, gökleri ve yeri yoktan var eden, her şeyin Rabbi ve mâliki! Şahitlik ederim ki senden başka ilâh yoktur. Nefsimin şerrinden, şeytanın şerrinden ve şirke çağırmasından, kendime kötülük etmekten yahut bir Müslümanı kötülüğe uğratmaktan sana sığınırım.',
               ur: 'اے اللہ! چھپے اور ظاہر کے جاننے والے، آسمانوں اور زمین کے پیدا کرنے والے، ہر چیز کے رب اور مالک! میں گواہی دیتا ہوں کہ تیرے سوا کوئی معبود نہیں۔ میں تیری پناہ مانگتا ہوں اپنے نفس کے شر سے، شیطان کے شر اور اس کے شرک سے، اور اس سے کہ اپنے حق میں کوئی برائی کروں یا اسے کسی مسلمان تک پہنچاؤں۔',
             },

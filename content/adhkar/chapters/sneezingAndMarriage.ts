@@ -88,7 +88,7 @@ export const SNEEZING_AND_MARRIAGE_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 189,
-        citations: ['tirmidhi 2741', 'abuDawud 5040', 'ahmad 19586'],
+        citations: ['tirmidhi 5/82', 'abuDawud 4/308', 'ahmad 19586'],
         parts: [REPLY_AFTER_SNEEZING],
       },
     ],

@@ -2,7 +2,7 @@ import type { Annotation, ChapterDefinition } from '../definitions';
 import { quoteRow } from '../passages';
 
 const GREATEST_NAME_VIRTUE: Annotation = {
-  ar: 'أخبر النبي ﷺ أن من دعا بهذا فقد دعا الله باسمه الأعظم، الذي إذا دُعي به أجاب، وإذا سُئل به أعطى.',
+  ar: 'أخبر النبي ﷺ عن رجل دعا بهذا أنه دعا الله باسمه الأعظم، الذي إذا دُعي به أجاب، وإذا سُئل به أعطى.',
   en: 'The Prophet ﷺ said that a man who prayed this way had called on Allah by His greatest name, by which He answers when called and gives when asked.',
   ru: 'Пророк ﷺ сказал о молившемся так, что тот воззвал к Аллаху Его величайшим именем, на которое Он отвечает и по которому дарует просимое.',
   tr: 'Peygamber ﷺ böyle dua eden birinin, Allah’a ism-i a‘zamıyla dua ettiğini; Allah’ın bu isimle edilen duayı kabul edip isteneni verdiğini bildirdi.',
@@ -134,7 +134,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 56,
-        citations: ['bukhari 832', 'muslim 587'],
+        citations: ['bukhari 832', 'muslim 1/412'],
         parts: [
           {
             title: {
@@ -242,7 +242,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 62,
-        citations: ['nasai 1304'],
+        citations: ['nasai 3/54'],
         parts: [
           {
             title: [1, 3],
@@ -258,7 +258,7 @@ export const TASHAHHUD_CHAPTERS: ChapterDefinition[] = [
       },
       {
         number: 63,
-        citations: ['nasai 1300', 'ahmad 18974'],
+        citations: ['nasai 3/52', 'ahmad 18974'],
         parts: [
           {
             title: [1, 5],

@@ -29,7 +29,7 @@ export const WAKING_CHAPTERS: ChapterDefinition[] = [
             meaning: {
               en: 'All praise belongs to Allah, who has brought us to life after causing us to die; to Him we shall be raised.',
               ru: 'Хвала Аллаху, вернувшему нас к жизни после того, как Он упокоил нас. К Нему — воскрешение.',
-              tr: 'Canımızı aldıktan sonra bize yeniden hayat veren Allah’a hamdolsun. Diriliş de O’nadır.',
+              tr: 'Canımızı aldıktan sonra bize yeniden hayat veren Allah’a hamdolsun. Dirilince dönüş de O’nadır.',
               ur: 'سب تعریف اللہ کے لیے ہے جس نے ہمیں موت دینے کے بعد زندہ کیا، اور اسی کی طرف اٹھ کر جانا ہے۔',
             },
           },

@@ -16,21 +16,16 @@ export const WITR_CHAPTERS: ChapterDefinition[] = [
     entries: [
       {
         number: 116,
-        citations: [
-          'abuDawud 1425',
-          'tirmidhi 464',
-          'nasai 1744',
-          'bayhaqi 2/209',
-        ],
+        citations: ['abuDawud 1425', 'tirmidhi 464', 'bayhaqi 2/209'],
         parts: [
           {
             title: [1, 4],
             text: [quoteRow(31, 0)],
             meaning: {
               en: 'O Allah, guide me among those You have guided, keep me well among those You have kept well, and take me into Your care among those You have cared for. Bless me in what You have given, and shield me from the evil of what You have ordained, for You ordain and nothing is ordained over You. One whom You befriend is never humbled, and one whom You oppose is never honoured. Blessed are You, our Lord, and exalted.',
-              ru: 'О Аллах, направь меня вместе с теми, кого Ты направил, дай мне благополучие вместе с теми, кому Ты его дал, и возьми меня под Свою опеку вместе с теми, кого Ты опекаешь. Сделай благодатным для меня Твой дар и убереги меня от зла Твоего приговора, ведь Ты выносишь приговор, а над Тобой его не выносит никто. Не унизится тот, кому Ты друг, и не возвысится тот, кому Ты враг. Благодатен Ты, наш Господь, и возвышен.',
+              ru: 'О Аллах, направь меня вместе с теми, кого Ты направил, дай мне благополучие вместе с теми, кому Ты его дал, и возьми меня под Свою опеку вместе с теми, кого Ты опекаешь. Сделай благодатным для меня Твой дар и убереги меня от зла того, что Ты предопределил, ведь решение выносишь Ты, а над Тобой его не выносит никто. Не унизится тот, кому Ты друг, и не возвысится тот, кому Ты враг. Благословен Ты, наш Господь, и возвышен.',
               tr: 'Allah’ım! Doğruya ilettiklerinle birlikte beni de ilet, afiyete erdirdiklerinle birlikte beni de erdir, himayene aldıklarınla birlikte beni de al. İhsan ettiklerini bana bereketli kıl, takdir ettiklerinin şerrinden beni koru. Hükmü sen verirsin, sana karşı hüküm verilemez. Senin dost olduğun alçalmaz, düşman olduğun yücelmez. Rabbimiz, sen mübareksin, yücesin.',
-              ur: 'اے اللہ! جنہیں تو نے ہدایت دی ان کے ساتھ مجھے بھی ہدایت دے، جنہیں عافیت دی ان کے ساتھ مجھے بھی عافیت دے، اور جن کا تو کارساز بنا ان کے ساتھ میرا بھی کارساز بن۔ جو تو نے دیا اس میں مجھے برکت دے اور اپنے فیصلے کے شر سے مجھے بچا، کیونکہ فیصلہ تو کرتا ہے اور تیرے خلاف فیصلہ نہیں ہوتا۔ جس کا تو دوست ہو وہ ذلیل نہیں ہوتا اور جس کا تو دشمن ہو وہ عزت نہیں پاتا۔ اے ہمارے رب! تو بابرکت اور بلند ہے۔',
+              ur: 'اے اللہ! جنہیں تو نے ہدایت دی ان کے ساتھ مجھے بھی ہدایت دے، جنہیں عافیت دی ان کے ساتھ مجھے بھی عافیت دے، اور جن کا تو کارساز بنا ان کے ساتھ میرا بھی کارساز بن۔ جو تو نے دیا اس میں مجھے برکت دے اور جو تو نے مقدر کیا اس کے شر سے مجھے بچا، کیونکہ تو ہی فیصلہ کرتا ہے اور تیرے خلاف فیصلہ نہیں ہوتا۔ جس کا تو دوست ہو وہ ذلیل نہیں ہوتا اور جس کا تو دشمن ہو وہ عزت نہیں پاتا۔ اے ہمارے رب! تو بابرکت اور بلند ہے۔',
             },
           },
         ],
@@ -101,6 +96,7 @@ export const WITR_CHAPTERS: ChapterDefinition[] = [
           {
             title: [1, 3],
             text: [quoteRow(32, 0, [13, 15])],
+            citations: ['daraqutni 2/31'],
             meaning: {
               en: 'Lord of the angels and the Spirit.',
               ru: 'Господь ангелов и Духа.',

@@ -15,7 +15,7 @@ const ENGLISH: Alphabet = {
     [/a=/g, ' ^a'],
     [/(?<!w)al-(?=ḥamdu lillāh)/g, 'al'],
     // Keeps h from reading as half of a digraph.
-    [/(?<=[dkstḍṣṭšḏṯḫġ])(?=[hḥ])/g, '-'],
+    [/(?<=[dkstzḍṣṭẓšḏṯḫġ])(?=[hḥ])/g, '-'],
   ],
   letters: {
     ʾ: '’',
@@ -93,10 +93,11 @@ const TURKISH: Alphabet = {
     [/(?<=[aiu]h)i(?=[ ,])/g, 'ī'],
     // Short vowels are back vowels beside an emphatic or guttural consonant, else front vowels.
     [/(?<![ḥḫṣḍṭẓʿġqr])a(?!llāh|r?[ṣḍṭẓ]|[ḥḫʿġq](?![aiuāīū]))/g, 'e'],
-    [/(?<![ḥḫṣḍṭẓʿġqr])u(?!llāh|[ḥḫṣḍṭẓʿġq])/g, 'ü'],
-    [/(?<=[ḫṣḍṭẓq])i/g, 'ı'],
+    [/(?<![ḥḫṣḍṭẓʿġqr])u(?!llāh|[ḥḫṣḍṭẓʿġq]|lṭ|rq)/g, 'ü'],
+    [/(?<=[ḫṣḍṭẓq])i|(?<=r)i(?=ḍ)|i(?=[ṣṭ]r|fẓ)/g, 'ı'],
     [/(?<=[ ^-])ʿ(?=[aiuāīū])/g, ''],
-    [/(?<=[aeıiuüāīū])[ʾʿ](?=[aeıiuüāīū])/g, ''],
+    // Between equal vowels the sign stays, or they would read as one long vowel.
+    [/(?<=([aeıiuüāīū]))[ʾʿ](?!\1)(?=[aeıiuüāīū])/g, ''],
   ],
   letters: {
     ʾ: '’',

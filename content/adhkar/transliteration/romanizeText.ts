@@ -12,7 +12,7 @@ const RECITATION_RULES: RewriteRule[] = [
   // Pausal forms. A pronoun after a consonant keeps its vowel, without which it is unreadable.
   [new RegExp(`T(?:[aiu]N?)?${PAUSE}|T(?![aiu])`, 'g'), 'h'],
   [new RegExp(`aN${PAUSE}`, 'g'), 'ā'],
-  [new RegExp(`(?<![^aiuāīū]h)[aiu]N?${PAUSE}`, 'g'), ''],
+  [new RegExp(`(?<![^aiuāīūwy]h)[aiu]N?${PAUSE}`, 'g'), ''],
   [new RegExp(`iy${PAUSE}`, 'g'), 'ī'],
   [new RegExp(`uw${PAUSE}`, 'g'), 'ū'],
   // Helping vowels before hamzat al-wasl.
@@ -32,7 +32,7 @@ const RECITATION_RULES: RewriteRule[] = [
   [/ā _/g, 'a _'],
   [/ī _/g, 'i _'],
   [/ū _/g, 'u _'],
-  [/ _(?!llāh|.-)/g, '-'],
+  [/ _(?!llāh|.-)| (?=bn[aiu] )/g, '-'],
   [/ ?_| (?=ʾ[^aiuāīū])/g, ''],
   [/(?<=^|\. )(?!\^)/g, '^'],
 ];

@@ -121,6 +121,22 @@ test.each([
   expect(transliteratePassage(passage, 'en')).toBe(expected);
 });
 
+test.each([
+  ['وَأَتُوبُ إِلَيْهِ', 'en', 'Wa atubu ilayh'],
+  ['فَاحْفَظْهَا', 'en', 'Fahfaz-ha'],
+  ['فُلَانَ بْنَ فُلَانٍ', 'en', 'Fulana-bna fulan'],
+  ['بَدَأَ بِإِذْنِهِ', 'tr', 'Bede’e bi’iznih'],
+  ['حِفْظُهُمَا', 'tr', 'Hıfzuhümâ'],
+  ['سُلْطَانٌ', 'tr', 'Sultân'],
+])('%s is spelt in %s as %s', (text, language, expected) => {
+  expect(
+    transliterateSegments(
+      [{ kind: 'dhikr', text: text.normalize('NFC') }],
+      language,
+    ),
+  ).toBe(expected);
+});
+
 test.each(['ar', 'ur'])('there is no transliteration in %s', language => {
   expect(transliteratePassage(quoteRow(121, 1), language)).toBeUndefined();
 });
