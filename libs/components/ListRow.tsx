@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../styles';
+import { SPACING, useContentSize } from '../styles';
 import { Icon, IconBox, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -17,7 +17,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** A short current value, shown at the end. */
+  /** A short current value, shown at the end, or below the title in a compact layout. */
   value?: string;
   icon?: IconName;
   isDestructive?: boolean;
@@ -39,9 +39,15 @@ export function ListRow({
   children,
   ...props
 }: ListRowProps): ReactElement {
+  const { isCompact } = useContentSize();
+  const valueText = value !== undefined && (
+    <Text variant="secondary" style={isCompact ? styles.label : styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {icon && (
+      {icon && !isCompact && (
         <IconBox
           name={icon}
           color={isDestructive ? 'danger' : 'accent'}
@@ -62,12 +68,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isCompact && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isCompact && valueText}
       {accessory ??
         (onPress && <Icon name="chevron-right" color="secondaryText" />)}
     </>
@@ -105,6 +108,6 @@ const styles = StyleSheet.create({
   // No flexShrink: Yoga ignores the basis of a sole child that grows and shrinks, and never wraps.
   labels: { flexGrow: 1, flexBasis: 96 },
   label: { maxWidth: '100%' },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', flexShrink: 0 },
   control: { paddingBottom: SPACING.gap },
 });

@@ -93,5 +93,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.control,
   },
   multiline: { minHeight: 112, maxHeight: 200, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

@@ -3,6 +3,8 @@ import type { Accent } from '../core/preferences/records';
 export interface Colors {
   background: string;
   card: string;
+  /** A panel of notes inside a card. */
+  inset: string;
   /** Tracks, fields and round buttons on a card. */
   control: string;
   /** The selected segment on a `control` track. */
@@ -71,6 +73,7 @@ export function createColors(accent: Accent, isDark: boolean): Colors {
   return {
     background: pickColor('#F3F7FF', '#000000'),
     card,
+    inset: pickColor('#F3F7FF', '#2C2C2E'),
     control: pickColor('#EEF0F4', '#2C2C2E'),
     selectedControl: pickColor('#FFFFFF', '#111113'),
     border: pickColor('#E2E8F0', '#38383A'),

@@ -1,3 +1,4 @@
 export * from './colors';
 export * from './theme';
 export * from './tokens';
+export * from './useContentSize';

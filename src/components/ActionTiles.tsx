@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text, type MenuAction } from '../../libs/components';
-import { SPACING } from '../../libs/styles';
-import { useContentSize } from './useContentSize';
+import { SPACING, useContentSize } from '../../libs/styles';
 
 const MIN_TILE_WIDTH = 100;
 

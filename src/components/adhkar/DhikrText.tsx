@@ -93,10 +93,10 @@ export function DhikrNotes({
   );
 }
 
-const useStyles = createStyles(({ colors, isDark }) => ({
+const useStyles = createStyles(({ colors }) => ({
   notes: {
     padding: SPACING.gap,
     borderRadius: RADIUS.chip,
-    backgroundColor: isDark ? colors.control : colors.background,
+    backgroundColor: colors.inset,
   },
 }));

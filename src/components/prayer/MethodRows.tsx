@@ -43,7 +43,7 @@ function CustomAngleRows({
           {...CUSTOM_ANGLE_RANGE}
           label={t(`calculation.customAngles.${prayer}`)}
           value={customAngles[prayer]}
-          valueText={`${customAngles[prayer]}°`}
+          valueText={t('calculation.angle', { angle: customAngles[prayer] })}
           onChange={angle =>
             dispatch(
               updatePrayerSettings(location.id, {

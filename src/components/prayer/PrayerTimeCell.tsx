@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card, Column, IconBox, Row, Text } from '../../../libs/components';
-import { createStyles, SPACING } from '../../../libs/styles';
+import { createStyles, SPACING, useContentSize } from '../../../libs/styles';
 import { useFormatter } from '../../hooks';
 import { PRAYER_ICONS } from '../prayerIcons';
-import { useContentSize } from '../useContentSize';
 import type { PrayerTimeEntry } from './describeDayTimes';
 
 const ICON_SIZE = 32;

@@ -12,7 +12,7 @@ import {
   type IconName,
 } from '../../../libs/components';
 import type { AlertId } from '../../../libs/core/alerts';
-import { SPACING } from '../../../libs/styles';
+import { SPACING, useContentSize } from '../../../libs/styles';
 import { ModeControl } from './ModeControl';
 
 const TITLE_LINE_STYLE = { columnGap: SPACING.small };
@@ -46,6 +46,7 @@ export function AlertCard({
   children,
 }: AlertCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded && isOn);
+  const { isCompact } = useContentSize();
   const subtitle = hint ?? (isExpanded ? undefined : summary);
   const toggleAlert = (isNowOn: boolean): void => {
     onToggle(isNowOn);
@@ -60,7 +61,7 @@ export function AlertCard({
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.header}
         >
-          <IconBox name={icon} />
+          {!isCompact && <IconBox name={icon} />}
           <Column gap="none" isFlexible>
             <Row gap="none" align="baseline" canWrap style={TITLE_LINE_STYLE}>
               <Text variant="title">{title}</Text>

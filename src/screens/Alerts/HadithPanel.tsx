@@ -49,6 +49,6 @@ const useStyles = createStyles(({ colors }) => ({
     marginTop: SPACING.small,
     padding: SPACING.gap,
     borderRadius: RADIUS.chip,
-    backgroundColor: colors.background,
+    backgroundColor: colors.inset,
   },
 }));

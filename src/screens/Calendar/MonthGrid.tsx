@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { Card, Column, Row, Text } from '../../../libs/components';
 import { DAYS_PER_WEEK, listWeeks } from '../../../libs/core/calendar';
 import { WEEKDAY, type IsoDate } from '../../../libs/core/time';
-import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../../../libs/styles';
+import {
+  MIN_TOUCH_SIZE,
+  SPACING,
+  TYPOGRAPHY,
+  useContentSize,
+} from '../../../libs/styles';
 import type { MonthView } from '../../components/calendar/useMonthView';
-import { useContentSize } from '../../components/useContentSize';
 import { useFormatter } from '../../hooks';
 import { DayCell, MAX_GRID_FONT_SCALE } from './DayCell';
 

@@ -15,7 +15,6 @@ import {
 import { useAppDispatch } from '../../../libs/redux/hooks';
 import { activateLocation, deleteLocation } from '../../../libs/redux/location';
 import { writeRecords } from '../../../libs/redux/records';
-import { useTheme } from '../../../libs/styles';
 import { useFormatter, useServices } from '../../hooks';
 
 interface SavedLocationRowProps {
@@ -37,7 +36,6 @@ export function SavedLocationRow({
   const name = getLocationName(location, language);
   const isGps = location.source === 'gps';
   const icon = isGps ? 'crosshairs-gps' : 'map-marker';
-  const hasLargeText = useTheme().textScale > 1;
   const method = t(`methods.${location.settings.method}`);
 
   const handleActivate = (): void => {
@@ -64,7 +62,7 @@ export function SavedLocationRow({
           testID="saved-location"
           role="radio"
           aria-checked={isActive}
-          icon={hasLargeText ? undefined : icon}
+          icon={icon}
           title={name}
           subtitle={
             isGps ? `${t('location.followsDevice')} · ${method}` : method

@@ -6,8 +6,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Column, Text } from '../../../libs/components';
-import { DISABLED_OPACITY, useTheme } from '../../../libs/styles';
-import { useContentSize } from '../../components/useContentSize';
+import {
+  DISABLED_OPACITY,
+  useTheme,
+  useContentSize,
+} from '../../../libs/styles';
 import { useFormatter } from '../../hooks';
 import type { CompassStatus } from '../../services/qibla/watchQibla';
 

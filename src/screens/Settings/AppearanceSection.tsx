@@ -41,7 +41,11 @@ export function AppearanceSection(): ReactElement {
           onChange={themeMode => updateAppearance({ themeMode })}
         />
       </ListRow>
-      <ListRow icon="palette-outline" title={t('settings.accent')}>
+      <ListRow
+        icon="palette-outline"
+        title={t('settings.accent')}
+        value={t(`settings.accents.${appearance.accent}`)}
+      >
         <AccentSwatches onChange={accent => updateAppearance({ accent })} />
       </ListRow>
       <ListRow icon="format-size" title={t('settings.textSize')}>

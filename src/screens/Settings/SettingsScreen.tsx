@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
       <Section title={t('settings.yourDay')}>
         <ListRow
           icon="bell-outline"
-          title={t('help.groups.alerts')}
+          title={t('alerts.title')}
           onPress={() => navigation.navigate('Alerts')}
         />
         <PauseRow />

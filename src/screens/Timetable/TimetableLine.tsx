@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PRAYERS } from '../../../libs/core/prayer';
-import { RADIUS, SPACING } from '../../../libs/styles';
-import { useContentSize } from '../../components/useContentSize';
+import { RADIUS, SPACING, useContentSize } from '../../../libs/styles';
 
 /** Widths at the default text size. */
 const DATE_WIDTH = 68;

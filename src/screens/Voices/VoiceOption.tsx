@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '../../../libs/components';
-import { SPACING } from '../../../libs/styles';
+import { SPACING, useContentSize } from '../../../libs/styles';
 
 export interface SelectionProps {
   isSelected: boolean;
@@ -11,7 +11,7 @@ export interface SelectionProps {
 interface VoiceOptionProps extends SelectionProps {
   title: string;
   subtitle: string;
-  /** Buttons beside the option. */
+  /** Buttons beside the option, or below it in a compact layout. */
   children?: ReactNode;
 }
 
@@ -22,13 +22,14 @@ export function VoiceOption({
   onSelect,
   children,
 }: VoiceOptionProps): ReactElement {
+  const { isCompact } = useContentSize();
   return (
-    <Row gap="small">
+    <Column gap="none" style={!isCompact && styles.row}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
         onPress={onSelect}
-        style={styles.option}
+        style={[styles.option, !isCompact && styles.flexible]}
       >
         <Icon
           name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -39,14 +40,24 @@ export function VoiceOption({
           <Text variant="secondary">{subtitle}</Text>
         </Column>
       </Touchable>
-      {children}
-    </Row>
+      {children && (
+        <Row
+          gap="small"
+          justify="flex-end"
+          style={isCompact && styles.buttonsBelow}
+        >
+          {children}
+        </Row>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.small },
+  flexible: { flex: 1 },
+  buttonsBelow: { paddingBottom: SPACING.small },
   option: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,

@@ -73,7 +73,11 @@ export function VoicesScreen({
   return (
     <Screen title={title}>
       <Column role="radiogroup" aria-label={title}>
-        <Section footer={t(`voices.footer.${platform.os}`)}>
+        <Section
+          footer={
+            query.isPending ? undefined : t(`voices.footer.${platform.os}`)
+          }
+        >
           {prayer && (
             <VoiceOption
               {...getSelectionProps(undefined)}
