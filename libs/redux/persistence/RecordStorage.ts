@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../core/device';
 import { getPartitionKey, type StoredRecord } from '../../core/records';
 import type { RecordTable, RecordTables } from '../records/slice';
@@ -16,11 +17,14 @@ function countBytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
+const measurePartition = weakMapMemoize((partition: RecordTable) =>
+  countBytes(serializeStorageValue(Object.values(partition))),
+);
+
 /** Maps record tables to storage values, and writes only the values that changed. */
 export class RecordStorage {
   private stagedTables: RecordTables = {};
   private readonly partitionByKey = new Map<string, RecordTable>();
-  private readonly byteCountByKey = new Map<string, number>();
   private readonly dirtyKeys = new Set<string>();
   /** Keys whose records belong under other keys, and are removed once those are written. */
   private readonly obsoleteKeys = new Set<string>();
@@ -49,7 +53,6 @@ export class RecordStorage {
     for (const [key, text] of textByKey) {
       if (text === null) continue;
       const { records, isDamaged } = parseStorageValue(text);
-      this.byteCountByKey.set(key, countBytes(text));
       for (const record of records) {
         const partitionKey = getPartitionKey(record);
         const partition = ((tables[record.type] ??= {})[partitionKey] ??= {});
@@ -126,8 +129,8 @@ export class RecordStorage {
   }
 
   getStoredByteCount(): number {
-    return [...this.byteCountByKey.values()].reduce(
-      (sum, byteCount) => sum + byteCount,
+    return [...this.partitionByKey.values()].reduce(
+      (sum, partition) => sum + measurePartition(partition),
       0,
     );
   }
@@ -144,7 +147,6 @@ export class RecordStorage {
     const records = Object.values(this.partitionByKey.get(key) ?? {});
     if (records.length === 0) {
       await this.storage.removeItem(key);
-      this.byteCountByKey.delete(key);
       return;
     }
     const text = serializeStorageValue(records);
@@ -155,6 +157,5 @@ export class RecordStorage {
       );
     }
     await this.storage.setItem(key, text);
-    this.byteCountByKey.set(key, byteCount);
   }
 }

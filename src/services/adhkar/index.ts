@@ -5,5 +5,5 @@ export type AdhkarService = Service;
 
 export function createAdhkarService({ store }: ServiceContext): AdhkarService {
   const pruneSessions = (): void => store.dispatch(pruneCountSessions());
-  return { handleStart: pruneSessions, handleForeground: pruneSessions };
+  return { handleForeground: pruneSessions };
 }
