@@ -18,11 +18,20 @@ async function expectNoViolations(page, screenName) {
   expect.soft(descriptions, screenName).toEqual([]);
 }
 
-/** Runs in the page. Returns visible text that leaves the screen, or is an unresolved message. */
+/** Runs in the page. Returns visible text that leaves the screen, breaks inside a word, or is an unresolved message. */
 function findBrokenText() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   const texts = [];
+  const hasSplitWord = node =>
+    [...node.data.matchAll(/[\p{L}\p{M}]{2,}/gu)].some(({ 0: word, index }) => {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const boxes = [...range.getClientRects()].filter(
+        ({ width }) => width > 1,
+      );
+      return boxes.some(({ top }) => top !== boxes[0].top);
+    });
   while (walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
     if (parentElement.closest('[aria-hidden=true], [inert]')) continue;
@@ -35,6 +44,7 @@ function findBrokenText() {
     if (
       left < -1 ||
       right > innerWidth + 1 ||
+      hasSplitWord(walker.currentNode) ||
       /{{|^[a-z]\w+(\.[a-z]\w+)+$|undefined|NaN/.test(textContent)
     )
       texts.push(textContent);

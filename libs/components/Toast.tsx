@@ -58,7 +58,7 @@ export function ToastProvider({
         <View
           style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
-          <View style={styles.toast}>
+          <View style={[styles.toast, toast.isError && styles.errorToast]}>
             <Banner
               testID="toast"
               tone={toast.isError ? 'danger' : 'accent'}
@@ -96,7 +96,8 @@ const useStyles = createStyles(({ colors, cardShadow }) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADIUS.chip + 1,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.brightAccent,
     boxShadow: cardShadow,
   },
+  errorToast: { borderColor: colors.danger },
 }));

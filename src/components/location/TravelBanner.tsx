@@ -41,30 +41,32 @@ export function TravelBanner(): ReactNode {
     sentences.push(t('travel.correctionsApply'));
   return (
     <Card size="small" testID="travel-banner">
-      <Row align="flex-start">
-        {isOutdated ? (
-          <IconBox
-            name="map-marker-alert-outline"
-            color="warning"
-            background="warningTint"
+      <Column role="status" gap="tiny">
+        <Row>
+          {isOutdated ? (
+            <IconBox
+              name="map-marker-alert-outline"
+              color="warning"
+              background="warningTint"
+            />
+          ) : (
+            <IconBox name="map-marker-path" />
+          )}
+          <Column isFlexible>
+            <Text variant="label">
+              {t(isOutdated ? 'travel.outdatedTitle' : 'travel.movedTitle', {
+                name,
+              })}
+            </Text>
+          </Column>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={() => dispatch(dismissTravelNotice())}
           />
-        ) : (
-          <IconBox name="map-marker-path" />
-        )}
-        <Column role="status" gap="tiny" isFlexible>
-          <Text variant="label">
-            {t(isOutdated ? 'travel.outdatedTitle' : 'travel.movedTitle', {
-              name,
-            })}
-          </Text>
-          <Text variant="secondary">{sentences.join(' ')}</Text>
-        </Column>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={() => dispatch(dismissTravelNotice())}
-        />
-      </Row>
+        </Row>
+        <Text variant="secondary">{sentences.join(' ')}</Text>
+      </Column>
       {kind !== 'moved' && (
         <Button
           variant="tinted"
