@@ -143,7 +143,13 @@ test.describe('on a small screen', () => {
     await openApp(page, '/lists/sleep');
     const barCount = page.getByTestId('count-bar-count');
     await expect(barCount).toHaveText('0/3');
+    const scrollEnd = page.evaluate(
+      () =>
+        new Promise(resolve => addEventListener('scrollend', resolve, true)),
+    );
     await dragBy(page.getByTestId('counter-list'), { x: 0, y: -60 }, 'touch');
+    // As on a phone, a tap on a list that is still moving only stops it.
+    await scrollEnd;
     await page.getByTestId('counter-list').tap();
     await expect(barCount).toHaveText('1/3');
     await expect(barCount).toBeInViewport();

@@ -14,7 +14,7 @@ const RAMADAN_CASES = [
       '02-07T14:00': undefined,
       '02-07T21:00': /day 1.*Suhoor ends in/,
       '02-08T04:00': /day 1.*Suhoor ends in1:\d\d:\d\d/,
-      '02-08T14:00': /day 1.*Iftar in4:\d\d:\d\d.*Iftar du’a.*thirst/,
+      '02-08T14:00': /day 1.*Iftar in4:\d\d:\d\d.*Iftar du’a.*Thirst/,
       '02-08T18:30': /day 1.*time for iftar.*Iftar du’a/,
       '02-08T21:00': /day 2.*Suhoor ends in/,
       '03-08T21:00': undefined,
