@@ -40,7 +40,7 @@ async function startInstance(environment, mails, clock) {
  * Starts the server in this process, on its own database and mail catcher. Setting `clock.now`
  * fixes its time. `addInstance` starts another on the same database, stopped with the first.
  */
-export async function startTestServer(environment = {}, now?) {
+async function startTestServer(environment = {}, now?) {
   const { mails, ...services } = await startTemporaryServices();
   const clock = { now };
   const instances = [];

@@ -3,7 +3,7 @@ import { PAGE_COUNT } from '../quran';
 import { addDays, countDaysBetween, type IsoDate } from '../time';
 import type { PlanProgress, PlanSettings } from './records';
 
-export type { PlanProgress, PlanSettings };
+export type { PlanSettings };
 
 export type PlanGoal =
   | { mode: 'pagesPerDay'; pagesPerDay: number }

@@ -12,7 +12,6 @@ export const ARABIC_SCALE_PERCENT_RANGE = {
   step: 20,
 } as const;
 
-export type ThemeMode = (typeof THEME_MODES)[number];
 export type Accent = (typeof ACCENTS)[number];
 
 export const preferenceRecordDefinitions = {
