@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Card, IconBox, Row, Text } from '../../../libs/components';
-import { useTheme } from '../../../libs/styles';
+import { useContentSize, useTheme } from '../../../libs/styles';
 import { useFormatter, useServices } from '../../hooks';
 import { SCREEN_CONTENT_STYLE } from '../Screen';
 import { useObservable } from './useObservable';
@@ -11,6 +11,7 @@ import { useObservable } from './useObservable';
 export function AlertPlaybackBar(): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
+  const { isCompact } = useContentSize();
   const { alerts } = useServices();
   const insets = useSafeAreaInsets();
   const title = useObservable(
@@ -18,6 +19,13 @@ export function AlertPlaybackBar(): ReactNode {
     playback => playback?.notification?.title,
   );
   if (title === undefined) return null;
+  const stopButton = (
+    <Button
+      icon="stop"
+      label={t('alerts.stop')}
+      onPress={alerts.stopPlayback}
+    />
+  );
   return (
     <View style={[styles.overlay, { top: insets.top }]}>
       <Card
@@ -31,12 +39,9 @@ export function AlertPlaybackBar(): ReactNode {
           <Text variant="title" style={styles.title}>
             {title}
           </Text>
-          <Button
-            icon="stop"
-            label={t('alerts.stop')}
-            onPress={alerts.stopPlayback}
-          />
+          {!isCompact && stopButton}
         </Row>
+        {isCompact && stopButton}
       </Card>
     </View>
   );
