@@ -20,6 +20,8 @@ import {
 } from './records/slice';
 import type { AppStore, ThunkDependencies } from './types';
 
+/** Two frames, so that an edit is painted before it is written. */
+const WRITE_DELAY_MS = 33;
 const WRITE_RETRY_DELAY_MS = 5000;
 
 export interface Persistence {
@@ -105,6 +107,7 @@ export function createAppStore({ storage, clock, createId }: StoreOptions): {
     {
       key: 'records',
       timeout: 0,
+      throttle: WRITE_DELAY_MS,
       serialize: false,
       getStoredState: readState,
       storage: {

@@ -80,12 +80,10 @@ test('reading each portion completes any plan on its expected finish date', asyn
     fc
       .integer({ min: 5, max: 604 })
       .map(pagesPerDay => ({ mode: 'pagesPerDay', pagesPerDay })),
-    fc
-      .nat(90)
-      .map(dayCount => ({
-        mode: 'finishBy',
-        finishDate: addDays(START_DATE, dayCount),
-      })),
+    fc.nat(90).map(dayCount => ({
+      mode: 'finishBy',
+      finishDate: addDays(START_DATE, dayCount),
+    })),
   );
   await fc.assert(
     fc.asyncProperty(

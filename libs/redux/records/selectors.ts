@@ -56,8 +56,7 @@ export function selectPartition<Type extends RecordType>(
   idPrefix: string,
 ): RecordTable<RecordData<Type>> {
   const partitionKey = getPartitionKey({ type, id: idPrefix });
-  return (state.records.tables[type]?.[partitionKey] ??
-    EMPTY_TABLE) as RecordTable<RecordData<Type>>;
+  return state.records.tables[type]?.[partitionKey] ?? EMPTY_TABLE;
 }
 
 /** Returns the same array until a record of `type` changes. */
