@@ -50,3 +50,11 @@ test('Dhuhr is named Jumu’ah on a Friday only', () => {
   );
   expect(names).toEqual(['Dhuhr', 'Jumu’ah']);
 });
+
+test('a Russian Hijri month is in the genitive only after a day number', () => {
+  const { formatHijriDate, getHijriMonthName } = createFormatter('ru', true);
+  expect(formatHijriDate({ year: 1448, month: 7, day: 29 })).toBe(
+    '29 раджаба 1448',
+  );
+  expect(getHijriMonthName(7)).toBe('Раджаб');
+});

@@ -66,8 +66,12 @@ export function createFormatter(
     return t(hour < 12 ? 'clock.am' : 'clock.pm', { time });
   }
 
-  function getHijriMonthName(month: number): string {
-    const name = t('hijriMonths', { returnObjects: true })[month - 1];
+  /** Russian inflects a month's name after a day number. */
+  function getHijriMonthName(
+    month: number,
+    key: 'hijriMonths' | 'hijriMonthsInDate' = 'hijriMonths',
+  ): string {
+    const name = t(key, { returnObjects: true })[month - 1];
     if (name === undefined)
       throw new RangeError(`month must be in 1..12, received ${month}`);
     return name;
@@ -83,7 +87,7 @@ export function createFormatter(
     formatDate: (date, style) =>
       normalizeDigits(getDateFormat(language, style).format(Date.parse(date))),
     formatHijriDate: ({ year, month, day }) =>
-      `${day} ${getHijriMonthName(month)} ${year}`,
+      `${day} ${getHijriMonthName(month, 'hijriMonthsInDate')} ${year}`,
   };
 }
 

@@ -30,14 +30,16 @@ export function TabBar({
 
   return (
     <View style={styles.container}>
-      <Column gap="tiny" style={styles.banners}>
-        <StorageBanners />
-        {screenName !== 'Sync' && <SyncBanner />}
-        <View />
-      </Column>
-      {location && screenName !== TABS.today.rootRouteName && (
-        <CountdownStrip location={location} />
-      )}
+      <View style={styles.notices}>
+        <Column gap="tiny" style={styles.banners}>
+          <StorageBanners />
+          {screenName !== 'Sync' && <SyncBanner />}
+          <View />
+        </Column>
+        {location && screenName !== TABS.today.rootRouteName && (
+          <CountdownStrip location={location} />
+        )}
+      </View>
       <View
         role="tablist"
         style={[styles.tabs, { paddingBottom: insets.bottom }]}
@@ -85,6 +87,7 @@ export function TabBar({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { backgroundColor: colors.background },
+  notices: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   banners: { paddingHorizontal: SPACING.small },
   tabs: {
     flexDirection: 'row',
