@@ -75,11 +75,13 @@ export async function searchQuran(
       query.includes(DAGGER_ALIF),
     );
     if (textMatches.ayahIndices.length === 0) continue;
+    const isListed = matches.ar?.hasAyah;
+    ayahIndices = isListed
+      ? ayahIndices.concat(
+          textMatches.ayahIndices.filter(index => !isListed(index)),
+        )
+      : textMatches.ayahIndices;
     matches[textLanguage] = textMatches;
-    ayahIndices =
-      ayahIndices.length > 0
-        ? [...new Set([...ayahIndices, ...textMatches.ayahIndices])]
-        : textMatches.ayahIndices;
   }
   const translationLanguage = [
     ...textLanguages.filter(code => matches[code]),

@@ -5,6 +5,7 @@ import { findTerms, type MatchedTerm } from './findTerms';
 export interface AyahMatches {
   /** Phrases first, then whole words, then word starts; each group in mushaf order. */
   ayahIndices: number[];
+  hasAyah: (ayahIndex: number) => boolean;
   listWordIndices: (ayahIndex: number) => number[];
 }
 
@@ -49,17 +50,27 @@ function recordMatches(
   ];
   const tokenBits = tokenIndex << wordBits;
   const newCount = recordedTokenCount + 1;
+  const previousCounts = tokenCounts.slice();
   let { nodeCount } = table;
   for (const { positionDeltas, isWholeWord } of terms) {
     const { length } = positionDeltas;
-    for (let index = 0, position = 0; index < length; index += 1) {
-      position += positionDeltas[index] ?? 0;
+    let position = positionDeltas[0] ?? 0;
+    for (let index = 0; index < length;) {
       const ayahIndex = position >> wordBits;
       if (
-        recordedTokenCount > 0 &&
-        (tokenCounts[ayahIndex] ?? 0) < recordedTokenCount
-      )
+        recordedTokenCount &&
+        previousCounts[ayahIndex] !== recordedTokenCount
+      ) {
+        const candidateIndex = previousCounts.indexOf(
+          recordedTokenCount,
+          ayahIndex,
+        );
+        if (candidateIndex < 0) break;
+        const candidatePosition = candidateIndex << wordBits;
+        do position += positionDeltas[++index] ?? candidatePosition;
+        while (position < candidatePosition);
         continue;
+      }
       tokenCounts[ayahIndex] = newCount;
       if (isWholeWord && wholeWordCounts[ayahIndex] === recordedTokenCount)
         wholeWordCounts[ayahIndex] = newCount;
@@ -69,6 +80,7 @@ function recordMatches(
         (position & wordMask);
       headIndices[ayahIndex] = nodeCount;
       nodeCount += 1;
+      position += positionDeltas[++index] ?? 0;
     }
   }
   table.nodeCount = nodeCount;
@@ -151,10 +163,13 @@ export function matchAyat(
   tokenTerms
     .sort((first, second) => first.positionCount - second.positionCount)
     .forEach((entry, index) => recordMatches(table, entry, index));
+  const hasAyah = (ayahIndex: number): boolean =>
+    table.tokenCounts[ayahIndex] === tokens.length;
   return {
+    hasAyah,
     ayahIndices: rankAyat(table, tokens.length),
     listWordIndices: ayahIndex =>
-      table.tokenCounts[ayahIndex] === tokens.length
+      hasAyah(ayahIndex)
         ? listMatches(table, ayahIndex).map(match => match & WORD_INDEX_MASK)
         : [],
   };
