@@ -33,9 +33,11 @@ async function renderApp(os) {
 }
 
 test('a second passing re-renders no text on Today but the countdown', async () => {
-  const { controls } = await renderApp('android');
-  // The tab navigator renders once more shortly after it mounts.
+  const app = await renderApp('android');
+  const { controls } = app;
+  // The tab bar and the cards below the fold render shortly after the first frame.
   await act(() => jest.advanceTimersByTimeAsync(1000));
+  await waitUntilIdle(app);
   jest.mocked(Text).mockClear();
   controls.clock.setTime(controls.clock.getTime() + 1000);
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -43,8 +43,10 @@ export function CountBar({
         <Touchable
           aria-hidden
           tabIndex={-1}
+          onPointerDown={() => setIsPressed(true)}
           onPressIn={() => setIsPressed(true)}
-          onPressOut={() => setIsPressed(false)}
+          // `onPress` follows `onPressOut`, and needs the bar to be mounted.
+          onPressOut={() => setTimeout(() => setIsPressed(false))}
           onPress={() => actions.countItem(item)}
           onLongPress={() => actions.undoCount(item)}
           style={styles.control}
