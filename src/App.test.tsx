@@ -12,7 +12,9 @@ jest.mock(
 jest.mock('../libs/components/Text', () => ({
   Text: jest.fn(jest.requireActual('../libs/components/Text').Text),
 }));
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+jest.useFakeTimers({
+  doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+});
 
 /** Lets content files load and the renders that they cause finish. */
 async function waitUntilIdle({ queryClient }) {
@@ -38,6 +40,7 @@ test('a second passing re-renders no text on Today but the countdown', async () 
   // The tab bar and the cards below the fold render shortly after the first frame.
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await waitUntilIdle(app);
+  expect(screen.getByTestId('daily-text')).toBeOnTheScreen();
   jest.mocked(Text).mockClear();
   controls.clock.setTime(controls.clock.getTime() + 1000);
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -1,10 +1,15 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { GENERATED_DIRECTORY } from '../../content/paths';
 import type { ContentReader } from '../../libs/core/device';
 
-/** Reads the generated content from disk, for tests and benchmarks under Node. */
+/** Reads the generated content under Node. A read ends in a microtask, so no test races with it. */
 export const fileContentReader: ContentReader = {
   readText: dataPath =>
-    readFile(path.join(GENERATED_DIRECTORY, 'assets/data', dataPath), 'utf8'),
+    Promise.resolve().then(() =>
+      readFileSync(
+        path.join(GENERATED_DIRECTORY, 'assets/data', dataPath),
+        'utf8',
+      ),
+    ),
 };
