@@ -4,7 +4,6 @@ import {
   getQuotationFile,
   type Quotation,
 } from '../../libs/core/daily';
-import { LANGUAGES, type Language } from '../../libs/core/language';
 import {
   formatAyahMarker,
   getAyahIndex,
@@ -12,6 +11,7 @@ import {
   parseAyahReference,
 } from '../../libs/core/quran';
 import { buildCatalog } from '../adhkar';
+import { mapLanguages } from '../collections';
 import { writeJsonFile } from '../jsonFile';
 import { readTranslation, readUthmaniText } from '../sources/quran';
 
@@ -26,14 +26,6 @@ const ROTATION = `
   .split(/\s+/);
 
 const IFTAR_ENTRY_NUMBER = 176;
-
-function mapLanguages<Value>(
-  createValue: (language: Language) => Value,
-): Record<Language, Value> {
-  return Object.fromEntries(
-    LANGUAGES.map(language => [language, createValue(language)]),
-  ) as Record<Language, Value>;
-}
 
 export function runStep(): void {
   const uthmaniText = readUthmaniText();

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../libs/core/device';
+import { countUtf8Bytes, type KeyValueStorage } from '../../libs/core/device';
 import type { DevDevice } from './device';
 
 export const APP_KEY_PREFIX = 'app/';
@@ -12,8 +12,6 @@ export function createStorageStandIn({
   storageState,
 }: DevDevice): KeyValueStorage {
   const byteCountByKey = new Map<string, number>();
-  const countBytes = (text = ''): number =>
-    new TextEncoder().encode(text).length;
 
   function listKeys(): string[] {
     return [...disk.keys()]
@@ -23,7 +21,7 @@ export function createStorageStandIn({
 
   function readItem(key: string): string | null {
     const value = disk.get(APP_KEY_PREFIX + key);
-    const byteCount = countBytes(value);
+    const byteCount = countUtf8Bytes(value ?? '');
     if (byteCount > MAX_READABLE_BYTE_COUNT)
       throw new Error('Row too big to fit into CursorWindow');
     byteCountByKey.set(key, byteCount);
@@ -37,7 +35,7 @@ export function createStorageStandIn({
   }
 
   function writeItem(key: string, value: string): void {
-    const byteCount = countBytes(value);
+    const byteCount = countUtf8Bytes(value);
     let totalByteCount = byteCount - (byteCountByKey.get(key) ?? 0);
     byteCountByKey.forEach(count => (totalByteCount += count));
     if (

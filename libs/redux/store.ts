@@ -31,6 +31,8 @@ export interface Persistence {
   retryRead: () => void;
   /** Resolves once every edit so far is in device storage; rejects if a write fails. */
   flushWrites: () => Promise<void>;
+  /** Like `flushWrites`, but a failure is reported only through `storageStatus`. */
+  tryFlushWrites: () => Promise<void>;
   /** Erases every record and quarantined value, and assigns a new device id. */
   eraseRecords: () => Promise<void>;
 }
@@ -86,15 +88,14 @@ export function createAppStore({ storage, clock, createId }: StoreOptions): {
     } catch (error) {
       reportWriteResult(true);
       writeRetryTimer = setTimeout(
-        () => void writeState(),
+        () => void tryFlushWrites(),
         WRITE_RETRY_DELAY_MS,
       );
       throw error;
     }
   }
 
-  /** A failure is reported through `storageStatus` instead of a rejection. */
-  function writeState(): Promise<void> {
+  function tryFlushWrites(): Promise<void> {
     return flushWrites().catch(() => undefined);
   }
 
@@ -112,7 +113,7 @@ export function createAppStore({ storage, clock, createId }: StoreOptions): {
       getStoredState: readState,
       storage: {
         getItem: readState,
-        setItem: writeState,
+        setItem: tryFlushWrites,
         removeItem: eraseRecords,
       },
     },
@@ -150,6 +151,7 @@ export function createAppStore({ storage, clock, createId }: StoreOptions): {
     persistence: {
       whenReady,
       flushWrites,
+      tryFlushWrites,
       eraseRecords,
       retryRead: () => resumeRead?.(),
     },

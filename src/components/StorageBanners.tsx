@@ -18,8 +18,7 @@ export function StorageBanners(): ReactElement {
   );
   const { acknowledgedQuarantineCount } = useSettings('installation');
   // A repeated failure leaves the banner in place.
-  const retryWrite = (): void =>
-    void persistence.flushWrites().catch(() => undefined);
+  const retryWrite = (): void => void persistence.tryFlushWrites();
   const acknowledgeDamage = (): void =>
     dispatch(
       updateSettings('installation', {

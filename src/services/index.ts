@@ -58,8 +58,8 @@ function createServices(platform: Platform): Services {
   platform.lifecycle.subscribe(isForeground => {
     // A read that failed while the device was locked succeeds now.
     if (isForeground) context.persistence.retryRead();
-    // Timers stop in the background. A failed write is shown through `storageStatus`.
-    else context.persistence.flushWrites().catch(() => undefined);
+    // Timers stop in the background.
+    else void context.persistence.tryFlushWrites();
   });
   return {
     ...context,

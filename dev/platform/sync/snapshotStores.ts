@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../../../libs/core/device';
 import { SyncError } from '../../../libs/core/sync';
 import type {
   DriveCredential,
@@ -48,10 +49,7 @@ function createDiskStore({
     const otherTexts = listNames()
       .filter(otherName => otherName !== name)
       .map(otherName => disk.get(getPath(otherName)));
-    if (
-      new TextEncoder().encode(text + otherTexts.join('')).length >
-      getQuotaBytes()
-    )
+    if (countUtf8Bytes(text + otherTexts.join('')) > getQuotaBytes())
       throw new SyncError('quotaExceeded');
     disk.set(getPath(name), text);
   }

@@ -8,6 +8,11 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
+/** Storage and request limits are in UTF-8 bytes. */
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /** Reads the bundled output of the content build. */
 export interface ContentReader {
   /** `path` is relative to the build's `data` directory. Rejects if the file is missing. */

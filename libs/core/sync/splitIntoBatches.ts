@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../device';
 import {
   MAX_SYNC_BYTES,
   MAX_SYNC_RECORD_COUNT,
@@ -12,13 +13,12 @@ const MAX_BATCH_BYTES = MAX_SYNC_BYTES - 1000;
 export function splitIntoBatches(
   records: readonly StoredRecord[],
 ): StoredRecord[][] {
-  const encoder = new TextEncoder();
   const batches: StoredRecord[][] = [];
   let batch: StoredRecord[] = [];
   let freeByteCount = 0;
   for (const record of records) {
     if (!syncRecordSchema.safeParse(record).success) continue;
-    const byteCount = encoder.encode(`${JSON.stringify(record)},`).length;
+    const byteCount = countUtf8Bytes(`${JSON.stringify(record)},`);
     if (byteCount > MAX_BATCH_BYTES) continue;
     if (byteCount > freeByteCount || batch.length === MAX_SYNC_RECORD_COUNT) {
       batch = [];

@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../../core/device';
 import {
   assertCapacity,
   formatListItemId,
@@ -44,7 +45,7 @@ export function createContentDeletions(
 }
 
 function countDataBytes(data: object | null | undefined): number {
-  return data ? new TextEncoder().encode(JSON.stringify(data)).length : 0;
+  return data ? countUtf8Bytes(JSON.stringify(data)) : 0;
 }
 
 /** Throws `CapacityError`, having written nothing, if `changes` grow the records past their limit. */

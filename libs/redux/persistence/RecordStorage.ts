@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { KeyValueStorage } from '../../core/device';
+import { createTaskQueue } from '../../core/concurrency/createTaskQueue';
+import { countUtf8Bytes, type KeyValueStorage } from '../../core/device';
 import { getPartitionKey, type StoredRecord } from '../../core/records';
 import type { RecordTable, RecordTables } from '../records/slice';
 import {
@@ -13,12 +14,8 @@ import {
 /** Android accepts a larger value but can never read it back (2 MB cursor window). */
 const MAX_VALUE_BYTE_COUNT = 1_900_000;
 
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
 const measurePartition = weakMapMemoize((partition: RecordTable) =>
-  countBytes(serializeStorageValue(Object.values(partition))),
+  countUtf8Bytes(serializeStorageValue(Object.values(partition))),
 );
 
 /** Maps record tables to storage values, and writes only the values that changed. */
@@ -30,7 +27,7 @@ export class RecordStorage {
   private readonly obsoleteKeys = new Set<string>();
   /** Unreadable values that are not yet copied to a quarantine key. */
   private readonly damagedTextByKey = new Map<string, string>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createTaskQueue();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -99,7 +96,7 @@ export class RecordStorage {
 
   /** Writes run one at a time. A value that fails stays dirty, and the others are still tried. */
   writeDirtyValues(): Promise<void> {
-    const write = this.lastWrite.then(async () => {
+    return this.enqueueWrite(async () => {
       const failures: { key: string; error: unknown }[] = [];
       for (const key of [...this.dirtyKeys]) {
         this.dirtyKeys.delete(key);
@@ -117,8 +114,6 @@ export class RecordStorage {
       for (const key of this.obsoleteKeys) await this.writeValue(key);
       this.obsoleteKeys.clear();
     });
-    this.lastWrite = write.catch(() => undefined);
-    return write;
   }
 
   async removeQuarantinedValues(): Promise<void> {
@@ -150,7 +145,7 @@ export class RecordStorage {
       return;
     }
     const text = serializeStorageValue(records);
-    const byteCount = countBytes(text);
+    const byteCount = countUtf8Bytes(text);
     if (byteCount > MAX_VALUE_BYTE_COUNT) {
       throw new RangeError(
         `A value must not exceed ${MAX_VALUE_BYTE_COUNT} bytes, received ${byteCount}`,

@@ -131,8 +131,8 @@ export function createScheduler(context: ServiceContext): Scheduler {
     );
     if (shallowEqual(timestampById, storedLog)) return;
     store.dispatch(updateSettings('scheduleLog', { timestampById }));
-    // A background process may end with the task. A failed write shows through `storageStatus`.
-    await persistence.flushWrites().catch(() => undefined);
+    // A background process may end with the task.
+    await persistence.tryFlushWrites();
   }
 
   function refillNotifications(): Promise<void> {

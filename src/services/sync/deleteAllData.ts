@@ -45,7 +45,7 @@ export async function eraseDevice(
   const { store, persistence, platform, queryClient } = context;
   store.dispatch(setSyncProvider('none'));
   // Full storage must not prevent the erasure that frees it.
-  await persistence.flushWrites().catch(() => undefined);
+  await persistence.tryFlushWrites();
   for (const provider of LOGIN_PROVIDERS)
     await connections.disconnectProvider(provider);
   await clearAndroidBackup(context);

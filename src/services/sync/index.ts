@@ -12,7 +12,7 @@ import {
 } from '../../../libs/redux/sync';
 import type { AlertService } from '../alerts';
 import type { Service, ServiceContext } from '../context';
-import { createTaskQueue } from '../createTaskQueue';
+import { createTaskQueue } from '../../../libs/core/concurrency/createTaskQueue';
 import { resolveLanguage } from '../resolveLocale';
 import { clearAndroidBackup } from './clearAndroidBackup';
 import { createConnections, type Connections } from './createConnections';
